@@ -1,0 +1,3 @@
+export * from "./generate-booster";
+export * from "./play-booster";
+export * from "./set-eligibility";
