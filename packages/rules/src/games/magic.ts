@@ -1,0 +1,47 @@
+import { PLAY_BOOSTER_SLOTS } from "../booster";
+import type { GameDefinition } from "./game-definition";
+
+export const MAGIC: GameDefinition = {
+  code: "mtg",
+  name: "Magic",
+  status: "full",
+  modules: ["draft", "boosters", "collection", "decks", "table"],
+  variants: [
+    { value: "nonfoil", label: "Regular" },
+    { value: "foil", label: "Foil" },
+    { value: "etched", label: "Etched" },
+  ],
+  colorFilter: {
+    label: "Colour",
+    options: [
+      { value: "W", label: "White" },
+      { value: "U", label: "Blue" },
+      { value: "B", label: "Black" },
+      { value: "R", label: "Red" },
+      { value: "G", label: "Green" },
+      { value: "C", label: "Colourless" },
+    ],
+  },
+  typeFilter: {
+    label: "Type",
+    options: [
+      "Creature",
+      "Planeswalker",
+      "Battle",
+      "Instant",
+      "Sorcery",
+      "Artifact",
+      "Enchantment",
+      "Land",
+    ],
+  },
+  rarityLabels: {
+    common: "Common",
+    uncommon: "Uncommon",
+    rare: "Rare",
+    mythic: "Mythic rare",
+    special: "Special",
+  },
+  boosterSlotTables: [PLAY_BOOSTER_SLOTS],
+  cardFace: "magic",
+};
