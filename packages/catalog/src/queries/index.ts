@@ -1,0 +1,7 @@
+export * from "./card-queries";
+export type { CatalogDatabase } from "./catalog-database";
+export * from "./expressions";
+export * from "./reference";
+export * from "./resolve-queries";
+export * from "./search-queries";
+export * from "./set-queries";

@@ -1,0 +1,112 @@
+import type { Card } from "@cardloft/rules/cards";
+import { getNameKey, normalizeSearchText } from "@cardloft/rules/text";
+import { sql, type RawBuilder } from "kysely";
+
+import { listCardsByIds } from "./card-queries";
+import { getCatalogTables, type CatalogDatabase } from "./catalog-database";
+import { matchAllWords, matchNamePrefix, selectOracleKeysByName } from "./expressions";
+import { matchCardFilters, selectResultPrintingId, type CardFilters } from "./search-filters";
+
+export { MAX_MANA_VALUE_FILTER, type CardFilters } from "./search-filters";
+
+const DEFAULT_PAGE_SIZE = 30;
+/** Longer than every card name. Characters after this length are ignored. */
+const MAX_TEXT_LENGTH = 200;
+
+export interface CardSearch extends CardFilters {
+  /** Empty text lists every card that passes the filters, in name order. */
+  text: string;
+  /** `all` lists name matches first, then type line and rules text matches. Defaults to `name`. */
+  field?: "name" | "type" | "rulesText" | "all";
+}
+
+/** A position in the results: an offset into one of the tiers, which are listed in order. */
+export interface CardSearchCursor {
+  tierIndex: number;
+  offset: number;
+}
+
+export interface CardSearchPage {
+  cards: Card[];
+  /** Null on the last page. */
+  nextCursor: CardSearchCursor | null;
+}
+
+/** The part of a statement from `from` to `order by`. No card is in two tiers of one search. */
+type Tier = RawBuilder<unknown>;
+
+function buildNameTiers(text: string, passesFilters: RawBuilder<unknown>): Tier[] {
+  const source = sql`cardNames cross join oracleCards using (oracleKey)`;
+  const prefixTier = sql`from ${source} where ${matchNamePrefix(text)} and ${passesFilters}
+    group by oracleKey order by max(nameKey = ${getNameKey(text)}) desc, min(kind) > 1, oracleKey`;
+  const searchText = normalizeSearchText(text);
+  if (searchText === "") {
+    return [prefixTier];
+  }
+  const substringTier = sql`from ${source}
+    where ${matchAllWords(sql.ref("searchName"), text)} and ${passesFilters}
+      and oracleKey not in (select oracleKey from cardNames where ${matchNamePrefix(text)})
+    group by oracleKey order by max(searchName like ${`% ${searchText}%`}) desc, oracleKey`;
+  return [prefixTier, substringTier];
+}
+
+/** Cards whose `column` has every word; those with the words as one phrase come first. */
+function buildTextTier(column: RawBuilder<unknown>, text: string, condition: RawBuilder<unknown>) {
+  return sql`from oracleTexts cross join oracleCards using (oracleKey)
+    where ${matchAllWords(column, text)} and ${condition}
+    order by ${column} like ${`%${normalizeSearchText(text)}%`} desc, oracleKey`;
+}
+
+function buildTiers(search: CardSearch): Tier[] {
+  const text = search.text.trim().slice(0, MAX_TEXT_LENGTH);
+  const passesFilters = matchCardFilters(search);
+  if (text === "") {
+    return [sql`from oracleCards where ${passesFilters} order by oracleKey`];
+  }
+  const { field = "name" } = search;
+  const nameTiers = field === "name" || field === "all" ? buildNameTiers(text, passesFilters) : [];
+  if (field === "name" || normalizeSearchText(text) === "") {
+    return nameTiers;
+  }
+  if (field === "all") {
+    const isRemaining = sql`${passesFilters} and oracleKey not in ${selectOracleKeysByName(text)}`;
+    const matchesType = matchAllWords(sql.ref("searchType"), text);
+    return [
+      ...nameTiers,
+      buildTextTier(sql.ref("searchType"), text, isRemaining),
+      buildTextTier(sql.ref("searchText"), text, sql`not ${matchesType} and ${isRemaining}`),
+    ];
+  }
+  return [
+    buildTextTier(sql.ref(field === "type" ? "searchType" : "searchText"), text, passesFilters),
+  ];
+}
+
+/**
+ * Returns one page of the cards that match `search`, ignoring case, accents and punctuation. Names
+ * rank as exact match, prefix, word start, then substring; ties are in name order.
+ */
+export async function searchCards(
+  database: CatalogDatabase,
+  search: CardSearch,
+  page: { cursor?: CardSearchCursor | null; pageSize?: number } = {},
+): Promise<CardSearchPage> {
+  const { cursor, pageSize = DEFAULT_PAGE_SIZE } = page;
+  const cardIds: string[] = [];
+  let nextCursor: CardSearchCursor | null = null;
+
+  for (const [tierIndex, tier] of [...buildTiers(search).entries()].slice(cursor?.tierIndex)) {
+    const offset = tierIndex === cursor?.tierIndex ? cursor.offset : 0;
+    const remainingCount = pageSize - cardIds.length;
+    // One extra row shows whether another page exists.
+    const { rows } = await sql<{ cardId: string }>`
+      select ${selectResultPrintingId(search)} as cardId ${tier}
+      limit ${remainingCount + 1} offset ${offset}`.execute(getCatalogTables(database));
+    cardIds.push(...rows.slice(0, remainingCount).map((row) => row.cardId));
+    if (rows.length > remainingCount) {
+      nextCursor = { tierIndex, offset: offset + remainingCount };
+      break;
+    }
+  }
+  return { cards: await listCardsByIds(database, cardIds), nextCursor };
+}

@@ -1,0 +1,3 @@
+export * from "./codecs";
+export * from "./ddl";
+export * from "./tables";

@@ -1,0 +1,3 @@
+export * from "./catalog-content";
+export * from "./collector-number";
+export * from "./write-catalog";
