@@ -1,7 +1,12 @@
 export * from "./commander";
 export * from "./deck";
+export * from "./edit-entries";
+export * from "./infer-commanders";
+export * from "./pool";
 export * from "./problems";
+export * from "./sample-hand";
 export * from "./statistics";
 export * from "./suggest-deck";
 export { isUnlimitedBasicLand } from "./suggest-lands";
+export * from "./type-groups";
 export * from "./validate-deck";

@@ -1,5 +1,7 @@
 import { getSymbolColors, MANA_COLORS, parseManaSymbols, type Card, type CardFace } from "../cards";
 
+export { buildDeckEntry } from "./deck-entry";
+
 /** Builds a `Card` for tests. Face fields in `overrides` describe its single face. */
 export function buildCard(overrides: Partial<Card & CardFace> = {}): Card {
   const {
