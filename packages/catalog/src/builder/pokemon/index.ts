@@ -1,0 +1,2 @@
+export { isPokemonCard, parsePokemonCard } from "./parse-card";
+export { isPokemonSet, parsePokemonSet } from "./parse-set";
