@@ -4,6 +4,7 @@ import path from "node:path";
 import Papa from "papaparse";
 
 import { readMagicSets, type MagicSampleSet } from "./magic-sets";
+import { buildPokemonCards, POKEMON_SET } from "./pokemon-set";
 import { buildScryfallCards, buildScryfallSetList } from "./scryfall-objects";
 
 const PRICE_DATE = "2027-01-09";
@@ -26,6 +27,8 @@ export function writeSampleSources(outputDirectory: string): void {
       .join(""),
     "sets.json": JSON.stringify(buildScryfallSetList(magicSets)),
     "ratings.csv": formatRatings(magicSets),
+    "pokemon-cards.json": JSON.stringify({ data: buildPokemonCards(PRICE_DATE) }),
+    "pokemon-sets.json": JSON.stringify([POKEMON_SET]),
   };
   mkdirSync(outputDirectory, { recursive: true });
   for (const [fileName, content] of Object.entries(contentByFileName)) {

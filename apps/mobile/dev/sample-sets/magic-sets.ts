@@ -1,7 +1,7 @@
 import { RARITIES } from "@cardloft/rules/cards";
 import { z } from "zod";
 
-import { readTable, wordListSchema } from "./read-table";
+import { priceSchema, readTable, wordListSchema } from "./read-table";
 
 /**
  * One printing. The cells of a card with two faces hold `front // back`, and `\n` in `rulesText`
@@ -15,8 +15,7 @@ const magicRowSchema = z.object({
   typeLine: z.string(),
   /** `power/toughness`, or a planeswalker's loyalty. */
   stats: z.string(),
-  /** Empty for an unpriced printing. */
-  priceEur: z.string().regex(/^(\d+\.\d\d)?$/),
+  priceEur: priceSchema,
   /** Position at which a drafter takes the card, from 1 to 14. Draft sets only. */
   averagePick: z.coerce.number().optional(),
   /** Defaults to nonfoil and foil. */

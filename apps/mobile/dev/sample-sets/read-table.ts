@@ -20,3 +20,6 @@ export const wordListSchema = z
   .string()
   .default("")
   .transform((cell) => cell.split(" ").filter(Boolean));
+
+/** Euros with two decimals, or empty for an unpriced printing. */
+export const priceSchema = z.string().regex(/^(\d+\.\d\d)?$/);
