@@ -1,3 +1,4 @@
+import { groupBy } from "../arrays";
 import type { LegalityFormat } from "../cards";
 import { findCommanderProblems } from "./commander-problems";
 import { getCopyLimit } from "./copy-limit";
@@ -72,10 +73,7 @@ function findSizeProblems(entries: readonly DeckEntry[], rules: FormatRules): De
 }
 
 function findCopyProblems(entries: AvailableDeckEntry[], formatLimit: number): DeckProblem[] {
-  const entriesByName = new Map<string, [AvailableDeckEntry, ...AvailableDeckEntry[]]>();
-  for (const entry of entries) {
-    entriesByName.set(entry.card.name, [entry, ...(entriesByName.get(entry.card.name) ?? [])]);
-  }
+  const entriesByName = groupBy(entries, ({ card }) => card.name);
   return [...entriesByName].flatMap(([cardName, copies]): DeckProblem[] => {
     const cardCount = sumCounts(copies);
     const limit = getCopyLimit(copies[0].card, formatLimit);

@@ -1,0 +1,3 @@
+export * from "./decklist";
+export * from "./parse-decklist";
+export * from "./write-decklist";
