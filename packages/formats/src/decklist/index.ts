@@ -1,3 +1,4 @@
+export * from "./card-line";
 export * from "./decklist";
 export * from "./parse-decklist";
 export * from "./write-decklist";
