@@ -1,0 +1,2 @@
+export * from "./evaluate-draft";
+export type { EvaluationNote } from "./notes";
