@@ -1,3 +1,5 @@
+const createScreensProject = require("./apps/mobile/test/jest-project");
+
 const nodeProject = {
   testEnvironment: "node",
   transform: { "\\.ts$": "@swc/jest" },
@@ -15,5 +17,7 @@ module.exports = {
       testPathIgnorePatterns: ["/node_modules/", "\\.data\\.test\\.ts$"],
     },
     { ...nodeProject, displayName: "data", testMatch: ["**/*.data.test.ts"] },
+    createScreensProject("ios"),
+    createScreensProject("android"),
   ],
 };

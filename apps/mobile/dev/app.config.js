@@ -1,0 +1,12 @@
+const { name, slug, version, scheme, userInterfaceStyle } = require("../app.json").expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ["ios", "android", "web"],
+  web: { output: "single" },
+  plugins: ["expo-router"],
+};

@@ -1,0 +1,37 @@
+import "@expo/metro-runtime";
+
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { registerApp } from "../src/register-app";
+import type { PhoneServices } from "../src/services/device/phone-services";
+import { createPortableServices } from "../src/services/device/portable-services";
+import catalogAssetId from "./build/catalog/catalog.db";
+import { createFakeAds } from "./stand-ins/ads";
+import { createFakeBilling } from "./stand-ins/billing";
+import { consoleCrashReporter } from "./stand-ins/crash-reporter";
+
+const isBrowser = Platform.OS === "web";
+
+// `require` defers loading, because some phone libraries throw on import in a browser.
+const phoneServices: PhoneServices = isBrowser
+  ? require("./stand-ins/browser").createBrowserStandIns(catalogAssetId)
+  : require("../src/services/device/phone-services").createPhoneServices(catalogAssetId);
+
+/** The server runs on the computer that serves the bundle; `localhost` on a phone is the phone. */
+function getApiUrl(): string {
+  const bundleHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
+  const { hostname } = new URL(`http://${bundleHost ?? "localhost"}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? 8080}`;
+}
+
+const portableServices = createPortableServices();
+
+registerApp({
+  ...portableServices,
+  ...phoneServices,
+  apiUrl: getApiUrl(),
+  ads: createFakeAds(),
+  billing: createFakeBilling(phoneServices.secureStorage, portableServices.now),
+  crashReporter: consoleCrashReporter,
+});

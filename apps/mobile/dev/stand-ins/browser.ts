@@ -1,0 +1,18 @@
+import { TextInput } from "react-native";
+
+import type { PhoneServices } from "../../src/services/device/phone-services";
+import { createBrowserCatalogStorage } from "./catalog-storage";
+import { browserFiles } from "./files";
+import { browserSecureStorage } from "./secure-storage";
+
+// The bottom sheet's text input calls this method, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+/** Creates the browser preview's replacements for the services that need a phone. */
+export function createBrowserStandIns(catalogAssetId: number): PhoneServices {
+  return {
+    catalogStorage: createBrowserCatalogStorage(catalogAssetId),
+    files: browserFiles,
+    secureStorage: browserSecureStorage,
+  };
+}

@@ -1,0 +1,3 @@
+const appConfig = require("../tailwind.config");
+
+module.exports = { ...appConfig, content: [...appConfig.content, `${__dirname}/**/*.tsx`] };

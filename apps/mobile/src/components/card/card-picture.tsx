@@ -1,0 +1,75 @@
+import type { Card, Variant } from "@cardloft/rules/cards";
+import { Image } from "expo-image";
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useServices } from "../../services";
+import { GradientFill } from "../ui/gradient-fill";
+import { CARD_ASPECT_RATIO, CARD_RADIUS_RATIO, type CardSide } from "./card-layout";
+import { MagicFace } from "./magic-face";
+
+const PLAIN_VARIANTS: readonly Variant[] = ["nonfoil", "normal"];
+const FOIL_SHEEN = ["#FF7AD940", "#FFE9782E", "#FFFFFF59", "#7AFFD42E", "#8C9BFF4D"] as const;
+const FOIL_BORDER = ["#FF9BE0", "#FFE978", "#8DFFDA", "#9CA8FF"] as const;
+/** Wider cards load the full-size image. */
+const GRID_IMAGE_MAXIMUM_WIDTH = 160;
+
+export function isFoilVariant(variant: Variant | undefined): boolean {
+  return variant !== undefined && !PLAIN_VARIANTS.includes(variant);
+}
+
+export interface CardPictureProps {
+  card: Card;
+  width: number;
+  side?: CardSide;
+  /** A foil variant gets a sheen. */
+  variant?: Variant;
+}
+
+function useImageUrl({ card, width, side }: CardPictureProps): string | null {
+  const { apiUrl } = useServices();
+  const isBack = side === "back";
+  if (apiUrl === null || card.imageCount < (isBack ? 2 : 1)) {
+    return null;
+  }
+  const size = width > GRID_IMAGE_MAXIMUM_WIDTH ? "full" : "grid";
+  return `${apiUrl}/media/cards/${size}/${encodeURIComponent(card.id)}${isBack ? "-back" : ""}.jpg`;
+}
+
+/**
+ * The drawn face of a card, with its image faded in above it once loaded. The image is never
+ * tinted or cropped, so a foil image gets a border instead of the sheen. Not interactive.
+ */
+export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
+  const { card, width, side = "front", variant } = props;
+  const imageUrl = useImageUrl(props);
+  const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
+  const isFoil = isFoilVariant(variant);
+  const borderRadius = width * CARD_RADIUS_RATIO;
+  const imageInset = isFoil ? Math.max(2, width * 0.015) : 0;
+  return (
+    <View
+      aria-hidden
+      style={{ width, height: width / CARD_ASPECT_RATIO, borderRadius, overflow: "hidden" }}
+    >
+      <MagicFace card={card} side={side} width={width} />
+      {isFoil && (
+        <GradientFill
+          colors={imageUrl !== null && imageUrl === loadedImageUrl ? FOIL_BORDER : FOIL_SHEEN}
+        />
+      )}
+      {imageUrl !== null && (
+        <Image
+          source={imageUrl}
+          alt=""
+          recyclingKey={imageUrl}
+          contentFit="contain"
+          cachePolicy="memory-disk"
+          transition={150}
+          onLoad={() => setLoadedImageUrl(imageUrl)}
+          style={[StyleSheet.absoluteFill, { margin: imageInset, borderRadius }]}
+        />
+      )}
+    </View>
+  );
+});

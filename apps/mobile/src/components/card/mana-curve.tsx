@@ -1,0 +1,49 @@
+import { View } from "react-native";
+
+import { usePalette } from "../../theme";
+import { GradientFill, Text } from "../ui";
+
+export interface CurveBar {
+  /** The mana value, such as "2" or "6+". */
+  label: string;
+  count: number;
+}
+
+const MINIMUM_BAR_HEIGHT = 3;
+
+/** A bar chart of card counts by mana value. Fills the width of its parent. */
+export function ManaCurve({ bars, height = 52 }: { bars: readonly CurveBar[]; height?: number }) {
+  const palette = usePalette();
+  const maximumCount = Math.max(1, ...bars.map((bar) => bar.count));
+  const description = bars.map((bar) => `${bar.count} at ${bar.label} mana`).join(", ");
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Mana curve: ${description}`}
+      className="flex-row items-end gap-1.5"
+    >
+      {bars.map(({ label, count }) => (
+        <View key={label} className="flex-1 items-center gap-0.5">
+          <View
+            className="w-full items-center justify-end gap-0.5"
+            style={{ minHeight: height + 18 }}
+          >
+            <Text variant="label" color="subtle" isTabular>
+              {count}
+            </Text>
+            <View
+              className="w-full overflow-hidden rounded-b rounded-t-lg bg-border"
+              style={{ height: Math.max(MINIMUM_BAR_HEIGHT, (count / maximumCount) * height) }}
+            >
+              {count > 0 && <GradientFill colors={palette.brand.gradient} />}
+            </View>
+          </View>
+          <Text variant="caption" color="subtle" isTabular>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

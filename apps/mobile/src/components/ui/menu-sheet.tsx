@@ -1,0 +1,42 @@
+import { IconBadge, type IconComponent } from "./icon";
+import { ListItem } from "./list-item";
+import { ListPanel } from "./panel";
+import { Sheet, type SheetProps } from "./sheet";
+
+export interface MenuAction {
+  label: string;
+  icon: IconComponent;
+  description?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface MenuSheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "title" | "subtitle"> {
+  actions: MenuAction[];
+}
+
+/** A sheet of actions. Calls `onClose` before the chosen action's `onPress`. */
+export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps) {
+  return (
+    <Sheet {...sheetProps}>
+      <ListPanel>
+        {actions.map(({ label, icon, description, isDestructive, onPress }) => (
+          <ListItem
+            key={label}
+            title={label}
+            titleColor={isDestructive ? "negative" : "foreground"}
+            subtitle={description}
+            hasChevron={false}
+            leading={
+              <IconBadge icon={icon} size={36} colorRole={isDestructive ? "negative" : "brand"} />
+            }
+            onPress={() => {
+              sheetProps.onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </ListPanel>
+    </Sheet>
+  );
+}

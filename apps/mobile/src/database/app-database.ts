@@ -1,0 +1,45 @@
+import type { CatalogTables } from "@cardloft/catalog/schema";
+import { createQueryBuilder, type SqlConnection } from "@cardloft/catalog/sqlite";
+import { Migrator, sql, type Kysely } from "kysely";
+
+import { MIGRATIONS } from "./migrations";
+import type { UserTables } from "./tables";
+
+/** The user's database with the catalog attached, or a transaction on it. */
+export type AppDatabase = Kysely<CatalogTables & UserTables>;
+
+/** 32 MiB, in SQLite's negative notation for KiB. Keeps the searched tables in memory. */
+const CATALOG_CACHE_SIZE = -32_768;
+
+async function applyMigrations(database: AppDatabase): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error("Migrating the user database failed", { cause: error });
+  }
+}
+
+/**
+ * Migrates the user's database on `connection` and attaches the catalog at `catalogPath`.
+ * On failure it closes `connection` and leaves the data as it was.
+ */
+export async function openAppDatabase(
+  connection: SqlConnection,
+  catalogPath: string,
+): Promise<AppDatabase> {
+  const database: AppDatabase = createQueryBuilder(connection);
+  try {
+    await sql`pragma main.journal_mode = wal`.execute(database);
+    await sql`pragma foreign_keys = on`.execute(database);
+    await applyMigrations(database);
+    await sql`attach database ${catalogPath} as catalog`.execute(database);
+    await sql`pragma catalog.cache_size = ${sql.lit(CATALOG_CACHE_SIZE)}`.execute(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}

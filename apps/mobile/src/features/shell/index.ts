@@ -1,0 +1,3 @@
+export { NotFoundScreen } from "./not-found-screen";
+export { OverlayContext, RootLayout } from "./root-layout";
+export { TabsLayout } from "./tabs-layout";

@@ -1,0 +1,43 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+import type { ZodType } from "zod";
+
+import { useServices } from "./services-context";
+
+/** A small JSON value in key-value storage. */
+export interface StoredValue<Value> {
+  key: string;
+  schema: ZodType<Value>;
+  /** Applies while the value loads, and when it is absent or fails `schema`. */
+  defaultValue: Value;
+}
+
+/** Reads and writes `storedValue`. All components that use one key share its state. */
+export function useStoredValue<Value>({ key, schema, defaultValue }: StoredValue<Value>) {
+  const { keyValueStorage } = useServices();
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: ["storedValue", key],
+    queryFn: async () => {
+      const json = await keyValueStorage.getItem(key);
+      const result = schema.safeParse(json === null ? defaultValue : JSON.parse(json));
+      return { value: result.success ? result.data : defaultValue };
+    },
+    gcTime: Infinity,
+  });
+  const { mutate: writeValue } = useMutation({
+    mutationFn: (value: Value) => keyValueStorage.setItem(key, JSON.stringify(value)),
+  });
+  const setValue = useCallback(
+    (value: Value) => {
+      queryClient.setQueryData(["storedValue", key], { value });
+      writeValue(value);
+    },
+    [key, queryClient, writeValue],
+  );
+  return {
+    value: query.data ? query.data.value : defaultValue,
+    isLoaded: !query.isPending,
+    setValue,
+  };
+}
