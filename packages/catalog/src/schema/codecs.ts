@@ -10,7 +10,7 @@ export function getSetId(game: GameCode, setCode: string): string {
   return `${game}:${setCode.toLowerCase()}`;
 }
 
-const LEGALITIES: Legality[] = ["not_legal", "legal", "restricted", "banned"];
+export const LEGALITIES: Legality[] = ["not_legal", "legal", "restricted", "banned"];
 
 /** Encodes one digit per entry of `LEGALITY_FORMATS`. */
 export function encodeLegalities(legalities: Card["legalities"]): string {

@@ -84,3 +84,6 @@ export const CREATE_INDEX_STATEMENTS = [
   "create index printingsByOracleKey on printings (oracleKey, rarity)",
   "create index printingsBySet on printings (setId, collectorNo)",
 ];
+
+/** Value for `pragma cache_size`, in negated KiB, that keeps the searched tables in memory. */
+export const CATALOG_CACHE_SIZE = -32_000;

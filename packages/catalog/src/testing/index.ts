@@ -1,1 +1,2 @@
 export * from "./test-catalog";
+export * from "./real-catalog";

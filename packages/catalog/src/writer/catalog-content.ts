@@ -12,7 +12,7 @@ export interface VendorIds {
 export interface CatalogCard extends Card {
   isBoosterCard: boolean;
   /** Source URLs, front face first. Only the server's export contains them. */
-  imageUrls: string[];
+  imageUrls: { grid: string; full: string }[];
   vendorIds: VendorIds;
   /** The printing with the highest value is its card's default and supplies the shared text. */
   defaultPriority: number;

@@ -1,3 +1,4 @@
 export * from "./catalog-content";
 export * from "./collector-number";
 export * from "./write-catalog";
+export { rankCollectorNumbers } from "./printing-rows";

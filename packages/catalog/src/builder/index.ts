@@ -1,0 +1,2 @@
+export * from "./build-catalog";
+export { formatBuildReport, type BuildReport } from "./build-report";
