@@ -4,7 +4,7 @@ import type { Billing, PremiumEntitlement, PurchaseOutcome } from "../../src/ser
 import type { SecureStorage } from "../../src/services/secure-storage";
 
 const ENTITLEMENT_KEY = "dev.premiumEntitlement";
-const PREMIUM_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+export const PREMIUM_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** The receipt that the dev server's verifier accepts. */
 export const VALID_RECEIPT = "dev-premium";
@@ -20,7 +20,11 @@ export function createFakeBilling(storage: SecureStorage, now: () => number) {
   }
 
   async function grantPremium(): Promise<void> {
-    const entitlement = { until: now() + PREMIUM_PERIOD_MS, receipt: VALID_RECEIPT };
+    const entitlement: PremiumEntitlement = {
+      until: now() + PREMIUM_PERIOD_MS,
+      platform: "ios",
+      receipt: VALID_RECEIPT,
+    };
     await storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
   }
 

@@ -6,6 +6,7 @@ export interface PremiumOffer {
 }
 
 export interface PremiumEntitlement extends PremiumGrant {
+  platform: "ios" | "android";
   /** The app store's proof of purchase, which the server verifies for the account. */
   receipt: string;
 }

@@ -1,0 +1,48 @@
+import type { z } from "zod";
+
+import type { ApiSchemas } from "../../src/api";
+import type { operations } from "../../src/api/schema.gen";
+
+export interface RouteRequest {
+  token: string | undefined;
+  query: Record<string, string | undefined>;
+  body: unknown;
+}
+
+type SuccessResponse<Responses> = {
+  [Status in Exclude<keyof Responses, "default">]: Responses[Status] extends {
+    content: { "application/json": infer Body };
+  }
+    ? { status: Status; body: Body }
+    : { status: Status; body?: undefined };
+}[Exclude<keyof Responses, "default">];
+
+/** A handler whose response type is that of `Operation` in the OpenAPI file. */
+export type Handler<Operation extends keyof operations> = (
+  request: RouteRequest,
+) => SuccessResponse<operations[Operation]["responses"]>;
+
+/** Handlers keyed by "METHOD /path". */
+export type Routes = Record<string, (request: RouteRequest) => { status: number; body?: unknown }>;
+
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ApiSchemas["ErrorCode"],
+  ) {
+    super(`Request refused with status ${status} and code "${code}"`);
+  }
+}
+
+/** Returns `value` parsed by `schema`, or throws a 400 response with `code`. */
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  code: ApiSchemas["ErrorCode"] = "invalid_request",
+): Output {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    throw new HttpError(400, code);
+  }
+  return result.data;
+}

@@ -1,0 +1,6 @@
+import type { components } from "./schema.gen";
+
+export type ApiSchemas = components["schemas"];
+
+export type User = ApiSchemas["User"];
+export type Session = ApiSchemas["Session"];
