@@ -7,7 +7,8 @@ const CREATE_TABLES = [
     userId text primary key not null,
     email text not null,
     cursor text,
-    lastSyncedAt integer
+    lastSyncedAt integer,
+    clockOffsetMs integer not null
   )`,
   `create table syncOutbox (
     tableName text not null,

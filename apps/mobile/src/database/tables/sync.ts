@@ -7,6 +7,8 @@ export interface SyncOwnerRow {
   /** The server's opaque position after the last pulled page; null before the first pull. */
   cursor: string | null;
   lastSyncedAt: number | null;
+  /** Server time minus device time, as last measured. */
+  clockOffsetMs: number;
 }
 
 /** A row with a change that the server has not acknowledged. Triggers insert these. */
@@ -18,7 +20,7 @@ export interface SyncOutboxRow {
   /** The highest `updatedAt` that the server is known to hold for the row; 0 when none. */
   serverUpdatedAt: number;
   /** Why the server refused this version; null while it is waiting to be pushed. */
-  rejection: "clockAhead" | "invalid" | null;
+  rejection: "invalid_row" | "future_timestamp" | "quota_exceeded" | null;
 }
 
 export interface SyncTables {

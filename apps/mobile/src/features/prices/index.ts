@@ -1,0 +1,1 @@
+export { useDailyPriceRefresh, usePriceRefresh } from "./use-price-refresh";

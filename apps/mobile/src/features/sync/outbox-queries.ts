@@ -1,0 +1,123 @@
+import { sql } from "kysely";
+
+import type { ApiSchemas } from "../../api";
+import type { AppDatabase } from "../../database";
+import type { SyncedTableName } from "../../database/tables/sync";
+import {
+  BOOLEAN_COLUMNS,
+  SYNCED_COLUMNS,
+  SYNCED_TABLE_NAMES,
+  type SyncedRow,
+} from "./synced-tables";
+
+const MAX_PUSH_ROW_COUNT = 2000;
+/** The server accepts 4 MiB; the rest is margin for the envelope. */
+const MAX_PUSH_BYTE_COUNT = 3 * 1024 * 1024;
+
+const DECK_CARDS_PROPERTY = sql`'cards', (
+  select json_group_array(json_object('cardId', cardId, 'zone', zone, 'count', count))
+  from deckCards where deckId = record.id)`;
+
+export interface OutboxCounts {
+  pendingCount: number;
+  /** Rows that the server refused and that are not pushed again until they are edited. */
+  rejectedCount: number;
+}
+
+function buildJsonProperty(column: string) {
+  const value = sql.ref(`record.${column}`);
+  return BOOLEAN_COLUMNS.includes(column)
+    ? sql`${sql.lit(column)}, json(iif(${value}, 'true', 'false'))`
+    : sql`${sql.lit(column)}, ${value}`;
+}
+
+/** Returns the next pending rows of `tableName` that fit in one push. */
+export async function getPendingRows(database: AppDatabase, tableName: SyncedTableName) {
+  const properties = SYNCED_COLUMNS[tableName].map(buildJsonProperty);
+  if (tableName === "decks") {
+    properties.push(DECK_CARDS_PROPERTY);
+  }
+  const { rows } = await sql<{ json: string; byteCount: number }>`
+    select json, octet_length(json) as byteCount from (
+      select json_object(${sql.join(properties)}) as json
+      from syncOutbox join ${sql.table(tableName)} as record on record.id = recordId
+      where tableName = ${tableName} and rejection is null
+      limit ${MAX_PUSH_ROW_COUNT})`.execute(database);
+
+  const pendingRows: SyncedRow[] = [];
+  let totalByteCount = 0;
+  for (const { json, byteCount } of rows) {
+    totalByteCount += byteCount;
+    if (totalByteCount > MAX_PUSH_BYTE_COUNT && pendingRows.length > 0) {
+      break;
+    }
+    pendingRows.push(JSON.parse(json) as SyncedRow);
+  }
+  return pendingRows;
+}
+
+/** Records the result of pushing `rows`. A row that was edited meanwhile stays pending. */
+export async function acknowledgeRows(
+  transaction: AppDatabase,
+  tableName: SyncedTableName,
+  push: { rows: SyncedRow[]; rejectedRows: ApiSchemas["RejectedRow"][] },
+): Promise<void> {
+  const codeByIndex = new Map(push.rejectedRows.map(({ index, code }) => [index, code]));
+  const results = push.rows.map(({ id, updatedAt }, index) => ({
+    id,
+    updatedAt,
+    code: codeByIndex.get(index),
+  }));
+  const withResults = sql`with pushed as materialized (
+    select value ->> 'id' as id, value ->> 'updatedAt' as updatedAt, value ->> 'code' as code
+    from json_each(${JSON.stringify(results)}))`;
+
+  await sql`${withResults} delete from syncOutbox
+    where (tableName, recordId) in (select ${tableName}, id from pushed where code is null)
+      and (recordId, updatedAt) in (select id, updatedAt from pushed)`.execute(transaction);
+  await sql`${withResults} update syncOutbox set
+      rejection = iif(syncOutbox.updatedAt = pushed.updatedAt, code, null),
+      serverUpdatedAt = max(serverUpdatedAt, iif(code is null, pushed.updatedAt, 0))
+    from pushed where tableName = ${tableName} and recordId = pushed.id`.execute(transaction);
+}
+
+/**
+ * Dates the rows that were refused as `future_timestamp` at `now`, or just after the server's
+ * version if that is later. The outbox trigger makes them pending again.
+ */
+export async function redateFutureRows(transaction: AppDatabase, now: number): Promise<void> {
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    await sql`update ${sql.table(tableName)} set updatedAt = max(${now}, serverUpdatedAt + 1)
+      from syncOutbox
+      where tableName = ${tableName} and recordId = id
+        and rejection = 'future_timestamp'`.execute(transaction);
+  }
+}
+
+/** Makes every refused row pending again. */
+export async function clearRejections(database: AppDatabase): Promise<void> {
+  await database.updateTable("syncOutbox").set({ rejection: null }).execute();
+}
+
+export async function getOutboxCounts(database: AppDatabase): Promise<OutboxCounts> {
+  const { totalCount, rejectedCount } = await database
+    .selectFrom("syncOutbox")
+    .select([
+      sql<number>`count(*)`.as("totalCount"),
+      sql<number>`count(*) filter (where rejection <> 'future_timestamp')`.as("rejectedCount"),
+    ])
+    .executeTakeFirstOrThrow();
+  return { pendingCount: totalCount - rejectedCount, rejectedCount };
+}
+
+/** Returns the card or deck name of up to `limit` refused rows, with the reason. */
+export function getRejectedRows(database: AppDatabase, limit: number) {
+  return database
+    .selectFrom("syncOutbox")
+    .leftJoin("collectionEntries", "collectionEntries.id", "recordId")
+    .leftJoin("decks", "decks.id", "recordId")
+    .select(({ fn }) => ["recordId", "rejection", fn.coalesce("cardName", "decks.name").as("name")])
+    .where("rejection", "<>", "future_timestamp")
+    .limit(limit)
+    .execute();
+}

@@ -1,0 +1,69 @@
+import { sql } from "kysely";
+
+import type { ApiSchemas } from "../../api";
+import type { AppDatabase } from "../../database";
+import type { SyncedTableName } from "../../database/tables/sync";
+import { SYNCED_COLUMNS, SYNCED_TABLE_NAMES, type SyncedRow } from "./synced-tables";
+
+function selectIds(rows: SyncedRow[]) {
+  return sql`(select value from json_each(${JSON.stringify(rows.map(({ id }) => id))}))`;
+}
+
+/**
+ * Returns the `rows` that replace the local ones. A pending row that is at least as new stays,
+ * since only the server breaks ties; the server's `updatedAt` is recorded for it.
+ */
+async function selectWinningRows(
+  transaction: AppDatabase,
+  tableName: SyncedTableName,
+  rows: SyncedRow[],
+): Promise<SyncedRow[]> {
+  const updatedAtById = Object.fromEntries(rows.map(({ id, updatedAt }) => [id, updatedAt]));
+  const { rows: keptRows } = await sql<{ recordId: string }>`
+    update syncOutbox set serverUpdatedAt = pulled.value
+    from json_each(${JSON.stringify(updatedAtById)}) as pulled
+    where tableName = ${tableName} and recordId = pulled.key and updatedAt >= pulled.value
+      and recordId in ${selectIds(rows)}
+    returning recordId`.execute(transaction);
+  const keptIds = new Set(keptRows.map(({ recordId }) => recordId));
+  return rows.filter(({ id }) => !keptIds.has(id));
+}
+
+async function upsertRows(transaction: AppDatabase, tableName: SyncedTableName, rows: SyncedRow[]) {
+  const columns = SYNCED_COLUMNS[tableName];
+  const values = columns.map((column) => sql`value ->> ${sql.lit(column)}`);
+  const assignments = [...columns.filter((column) => column !== "id"), "userId"].map(
+    (column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`,
+  );
+  // `where true` resolves SQLite's parsing ambiguity between a join's ON and an upsert's.
+  await sql`insert into ${sql.table(tableName)} (${sql.join(columns.map(sql.ref))}, userId)
+    select ${sql.join(values)}, (select userId from syncOwner)
+    from json_each(${JSON.stringify(rows)}) where true
+    on conflict (id) do update set ${sql.join(assignments)}`.execute(transaction);
+  // The triggers have just recorded these rows as local changes.
+  await sql`delete from syncOutbox
+    where tableName = ${tableName} and recordId in ${selectIds(rows)}`.execute(transaction);
+}
+
+async function replaceDeckCards(transaction: AppDatabase, decks: SyncedRow[]): Promise<void> {
+  await sql`delete from deckCards where deckId in ${selectIds(decks)}`.execute(transaction);
+  await sql`insert into deckCards (deckId, cardId, zone, count)
+    select deck.value ->> 'id', card.value ->> 'cardId', card.value ->> 'zone', card.value ->> 'count'
+    from json_each(${JSON.stringify(decks)}) as deck,
+      json_each(deck.value, '$.cards') as card`.execute(transaction);
+}
+
+/** Stores one pulled `page` with its cursor, and returns the number of rows written. */
+export async function applyPage(transaction: AppDatabase, page: ApiSchemas["SyncPage"]) {
+  let writtenRowCount = 0;
+  for (const tableName of SYNCED_TABLE_NAMES.filter((name) => page[name].length > 0)) {
+    const rows = await selectWinningRows(transaction, tableName, page[tableName]);
+    await upsertRows(transaction, tableName, rows);
+    if (tableName === "decks") {
+      await replaceDeckCards(transaction, rows);
+    }
+    writtenRowCount += rows.length;
+  }
+  await transaction.updateTable("syncOwner").set({ cursor: page.cursor }).execute();
+  return writtenRowCount;
+}

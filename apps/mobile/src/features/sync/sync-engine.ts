@@ -1,0 +1,136 @@
+import { hasErrorCode, pullRows, pushRows, type ApiClient } from "../../api";
+import type { AppDatabase } from "../../database";
+import type { SyncedTableName, SyncOwnerRow } from "../../database/tables/sync";
+import type { Clock } from "../../services/clock";
+import {
+  acknowledgeRows,
+  getOutboxCounts,
+  getPendingRows,
+  redateFutureRows,
+} from "./outbox-queries";
+import { adoptRows, enqueueAllRows, getOwner } from "./owner-queries";
+import { applyPage } from "./pull-queries";
+import { SYNCED_TABLE_NAMES } from "./synced-tables";
+
+/** A smaller difference between the clock and the server's time is left alone. */
+export const CLOCK_TOLERANCE_MS = 5000;
+
+export interface SyncContext {
+  database: AppDatabase;
+  /** Authenticated as `userId`. */
+  client: ApiClient;
+  userId: string;
+  clock: Clock;
+  /** Called after each pulled page that changed local rows. */
+  onRowsPulled?: () => void;
+}
+
+/** Runs `operation` in a transaction, and rejects when the database has changed its owner. */
+function runAsOwner<Result>(
+  { database, userId }: SyncContext,
+  operation: (transaction: AppDatabase, owner: SyncOwnerRow) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    const owner = await getOwner(transaction);
+    if (owner?.userId !== userId) {
+      throw new Error("Sync aborted: syncOwner.userId differs from the session's userId");
+    }
+    return operation(transaction, owner);
+  });
+}
+
+function getCursor(context: SyncContext): Promise<string | undefined> {
+  return runAsOwner(context, async (_transaction, owner) => owner.cursor ?? undefined);
+}
+
+/** Sends a request, and corrects `clock` when `serverTime` lies outside the request's interval. */
+async function sendAndCorrectClock<Response extends { serverTime: number }>(
+  clock: Clock,
+  sendRequest: () => Promise<Response>,
+): Promise<Response> {
+  const sentAt = clock.now();
+  const response = await sendRequest();
+  const nearestLocalTime = Math.min(Math.max(response.serverTime, sentAt), clock.now());
+  const driftMs = response.serverTime - nearestLocalTime;
+  if (Math.abs(driftMs) > CLOCK_TOLERANCE_MS) {
+    clock.setOffsetMs(clock.getOffsetMs() + driftMs);
+  }
+  return response;
+}
+
+async function pushTable(context: SyncContext, tableName: SyncedTableName): Promise<void> {
+  for (;;) {
+    const rows = await runAsOwner(context, (transaction) => getPendingRows(transaction, tableName));
+    if (rows.length === 0) {
+      return;
+    }
+    const since = await getCursor(context);
+    const { rejectedRows, cursor = since } = await sendAndCorrectClock(context.clock, () =>
+      pushRows(context.client, { [tableName]: rows, since }),
+    );
+    await runAsOwner(context, async (transaction) => {
+      await acknowledgeRows(transaction, tableName, { rows, rejectedRows });
+      await transaction
+        .updateTable("syncOwner")
+        .set({ cursor: cursor ?? null })
+        .execute();
+    });
+  }
+}
+
+async function pullChanges(context: SyncContext): Promise<void> {
+  for (let hasMore = true; hasMore;) {
+    const since = await getCursor(context);
+    const page = await sendAndCorrectClock(context.clock, () => pullRows(context.client, since));
+    if ((await runAsOwner(context, (transaction) => applyPage(transaction, page))) > 0) {
+      context.onRowsPulled?.();
+    }
+    hasMore = page.hasMore;
+  }
+}
+
+async function pushAndPull(context: SyncContext): Promise<void> {
+  await runAsOwner(context, (transaction) => adoptRows(transaction, context.userId));
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    await pushTable(context, tableName);
+  }
+  await pullChanges(context);
+}
+
+async function exchangeRows(context: SyncContext): Promise<void> {
+  if ((await getCursor(context)) === undefined) {
+    // With a cursor, the push can skip the echo of its own rows.
+    await pullChanges(context);
+  }
+  await pushAndPull(context);
+  if ((await getOutboxCounts(context.database)).pendingCount > 0) {
+    await runAsOwner(context, (transaction) => redateFutureRows(transaction, context.clock.now()));
+    await pushAndPull(context);
+  }
+}
+
+/**
+ * Pushes pending rows and pulls the server's changes. Safe to repeat after a failure at any point.
+ * Calls for one database must not overlap.
+ */
+export async function synchronizeDatabase(context: SyncContext): Promise<void> {
+  try {
+    await exchangeRows(context);
+  } catch (error) {
+    if (!hasErrorCode(error, "invalid_cursor")) {
+      throw error;
+    }
+    // The server was restored from a backup, so it may lack rows that it had acknowledged.
+    await runAsOwner(context, async (transaction) => {
+      await transaction.updateTable("syncOwner").set({ cursor: null }).execute();
+      await enqueueAllRows(transaction);
+    });
+    await exchangeRows(context);
+  }
+  await runAsOwner(context, (transaction) =>
+    transaction
+      .updateTable("syncOwner")
+      .set({ lastSyncedAt: context.clock.now(), clockOffsetMs: context.clock.getOffsetMs() })
+      .execute(),
+  );
+}
