@@ -8,6 +8,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { CardViewerHost } from "../../components/card";
 import { ConfirmationHost, ToastHost } from "../../components/ui";
 import { usePalette } from "../../theme";
+import { AccessHost } from "../access";
+import { ErrorBoundary } from "../recovery";
 import { AppTheme } from "./app-theme";
 import { createQueryClient } from "./query-client";
 import { Startup } from "./startup";
@@ -28,15 +30,18 @@ export function RootLayout() {
       <QueryClientProvider client={queryClient}>
         <KeyboardProvider>
           <AppTheme>
-            <Startup>
-              <BottomSheetModalProvider>
-                <RootStack />
-                {overlay}
-              </BottomSheetModalProvider>
-              <ToastHost />
-              <CardViewerHost />
-              <ConfirmationHost />
-            </Startup>
+            <ErrorBoundary>
+              <Startup>
+                <BottomSheetModalProvider>
+                  <RootStack />
+                  <AccessHost />
+                  {overlay}
+                </BottomSheetModalProvider>
+                <ToastHost />
+                <CardViewerHost />
+                <ConfirmationHost />
+              </Startup>
+            </ErrorBoundary>
           </AppTheme>
         </KeyboardProvider>
       </QueryClientProvider>

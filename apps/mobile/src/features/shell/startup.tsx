@@ -3,11 +3,13 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 
-import { ErrorState } from "../../components/ui";
+import { useSession } from "../../api";
 import { DatabaseContext, openAppDatabase, type AppDatabase } from "../../database";
 import { useServices, useStoredValue, type Services } from "../../services";
 import { FONT_ASSETS } from "../../theme";
+import { FEATURE_FLAGS } from "../access";
 import { ACTIVE_GAME } from "../games";
+import { RecoveryScreen } from "../recovery";
 
 async function openDatabase(services: Services): Promise<AppDatabase> {
   try {
@@ -19,11 +21,13 @@ async function openDatabase(services: Services): Promise<AppDatabase> {
   }
 }
 
-/** Holds the splash screen until the fonts, the preferences and the database have loaded. */
+/** Holds the splash screen until the fonts, the stored state and the database have loaded. */
 export function Startup({ children }: { children: ReactNode }) {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { isLoaded: isGameLoaded } = useStoredValue(ACTIVE_GAME);
+  const { isLoaded: areFlagsLoaded } = useStoredValue(FEATURE_FLAGS);
+  const { isLoaded: isSessionLoaded } = useSession();
   // A static query is exempt from invalidation, so the database opens once.
   const databaseQuery = useQuery({
     queryKey: ["database"],
@@ -32,7 +36,11 @@ export function Startup({ children }: { children: ReactNode }) {
     gcTime: Infinity,
   });
   const isSettled =
-    (areFontsLoaded || fontError !== null) && isGameLoaded && !databaseQuery.isPending;
+    (areFontsLoaded || fontError !== null) &&
+    isGameLoaded &&
+    areFlagsLoaded &&
+    isSessionLoaded &&
+    !databaseQuery.isPending;
 
   useEffect(() => {
     if (isSettled) {
@@ -44,9 +52,7 @@ export function Startup({ children }: { children: ReactNode }) {
     return null;
   }
   if (!databaseQuery.data) {
-    return (
-      <ErrorState title="Couldn't open your data" onRetry={() => void databaseQuery.refetch()} />
-    );
+    return <RecoveryScreen failure="database" onRetry={() => void databaseQuery.refetch()} />;
   }
   return <DatabaseContext value={databaseQuery.data}>{children}</DatabaseContext>;
 }

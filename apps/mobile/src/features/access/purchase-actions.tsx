@@ -1,0 +1,82 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import Crown from "lucide-react-native/icons/crown";
+import Info from "lucide-react-native/icons/info";
+
+import { Banner, Button, showToast } from "../../components/ui";
+import { useServices } from "../../services";
+import type { PurchaseOutcome, RestoreOutcome } from "../../services/billing";
+import type { ColorRole } from "../../theme";
+import { ACCESS_QUERY_KEY } from "./use-entitlements";
+
+type BillingOutcome = PurchaseOutcome | RestoreOutcome;
+
+const NOTICES: Partial<Record<BillingOutcome, { message: string; colorRole: ColorRole }>> = {
+  pending: {
+    message: "Your purchase is waiting for approval. Premium starts as soon as it goes through.",
+    colorRole: "warning",
+  },
+  cancelled: { message: "Purchase cancelled. You weren't charged.", colorRole: "informative" },
+  failed: {
+    message: "The app store couldn't finish that. Please try again.",
+    colorRole: "negative",
+  },
+  notFound: { message: "No active purchase was found to restore.", colorRole: "informative" },
+  unavailable: {
+    message: "Premium can't be bought here right now. Premium on your account still applies.",
+    colorRole: "informative",
+  },
+};
+
+function useBillingAction() {
+  const { billing } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (action: "buy" | "restore"): Promise<BillingOutcome> => {
+      const outcome = await billing[action]().catch(() => "failed" as const);
+      await queryClient.invalidateQueries({ queryKey: ACCESS_QUERY_KEY });
+      if (outcome === "purchased" || outcome === "restored") {
+        showToast(outcome === "purchased" ? "Welcome to Premium" : "Premium restored");
+      }
+      return outcome;
+    },
+  });
+}
+
+/** The buy and restore buttons, below the outcome of the last attempt. */
+export function PurchaseActions() {
+  const { billing } = useServices();
+  const action = useBillingAction();
+  const offer = useQuery({
+    queryKey: ["premiumOffer"],
+    queryFn: () => billing.getOffer().catch(() => null),
+    staleTime: 0,
+  });
+  const outcome = offer.data === null ? "unavailable" : action.data;
+  const notice = outcome && NOTICES[outcome];
+  const runningAction = action.isPending ? action.variables : undefined;
+  return (
+    <>
+      {notice && <Banner icon={Info} {...notice} />}
+      {offer.data !== null && (
+        <>
+          <Button
+            label={offer.data ? `Get Premium · ${offer.data.priceLabel}` : "Get Premium"}
+            icon={Crown}
+            colorRole="premium"
+            isLoading={offer.isPending || runningAction === "buy"}
+            isDisabled={outcome === "pending" || runningAction === "restore"}
+            onPress={() => action.mutate("buy")}
+          />
+          <Button
+            label="Restore purchase"
+            variant="plain"
+            size="small"
+            isLoading={runningAction === "restore"}
+            isDisabled={runningAction === "buy"}
+            onPress={() => action.mutate("restore")}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { UNLOCK_DURATION_HOURS, type GatedFeature } from "@cardloft/rules/access";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { showToast } from "../../components/ui";
+import { useDatabase } from "../../database";
+import { useServices } from "../../services";
+import type { AdOutcome, Ads } from "../../services/ads";
+import { FEATURE_DESCRIPTIONS } from "./feature-descriptions";
+import { saveUnlock } from "./unlock-queries";
+import { ACCESS_QUERY_KEY } from "./use-entitlements";
+
+async function playAd(ads: Ads): Promise<AdOutcome> {
+  try {
+    return (await ads.load()) === "loaded" ? await ads.show() : "failed";
+  } catch {
+    return "failed";
+  }
+}
+
+/** The mutation that plays an ad, and unlocks its `feature` only when the ad is completed. */
+export function useAdUnlock() {
+  const { ads, createId, now } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (feature: GatedFeature) => {
+      const outcome = await playAd(ads);
+      if (outcome === "completed") {
+        await saveUnlock(database, { id: createId(), feature, now: now() });
+        await queryClient.invalidateQueries({ queryKey: ACCESS_QUERY_KEY });
+        showToast(
+          `${FEATURE_DESCRIPTIONS[feature].name} unlocked for ${UNLOCK_DURATION_HOURS} hours`,
+        );
+      }
+      return outcome;
+    },
+  });
+}

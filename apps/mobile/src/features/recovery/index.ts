@@ -1,0 +1,2 @@
+export { ErrorBoundary } from "./error-boundary";
+export { RecoveryScreen } from "./recovery-screen";
