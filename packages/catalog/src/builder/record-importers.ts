@@ -1,3 +1,4 @@
+import { pokemonCardImporter, pokemonSetImporter } from "./pokemon";
 import type { RecordImporter } from "./records";
 import { scryfallBulkDataImporter, scryfallCardImporter, scryfallSetImporter } from "./scryfall";
 
@@ -6,4 +7,6 @@ export const RECORD_IMPORTERS: RecordImporter[] = [
   scryfallCardImporter,
   scryfallSetImporter,
   scryfallBulkDataImporter,
+  pokemonCardImporter,
+  pokemonSetImporter,
 ];

@@ -1,4 +1,4 @@
-import { isPokemonCard, isPokemonSet, parsePokemonCard, parsePokemonSet } from ".";
+import { pokemonCardImporter, pokemonSetImporter } from ".";
 
 const SOURCE_CARD = {
   id: "tst1-7",
@@ -20,12 +20,13 @@ const SOURCE_SET = {
   releaseDate: "2025/03/28",
 };
 
-const parseCard = (overrides) => parsePokemonCard({ ...SOURCE_CARD, ...overrides });
+const parseCard = (overrides) => pokemonCardImporter.parse({ ...SOURCE_CARD, ...overrides }).card;
+const parseSet = (overrides) => pokemonSetImporter.parse({ ...SOURCE_SET, ...overrides }).set;
 const withPrices = (prices) => ({ cardmarket: { updatedAt: "2025/04/25", prices } });
 
 test("cards and sets are told apart", () => {
-  expect([SOURCE_CARD, SOURCE_SET].map(isPokemonCard)).toEqual([true, false]);
-  expect([SOURCE_CARD, SOURCE_SET].map(isPokemonSet)).toEqual([false, true]);
+  expect([SOURCE_CARD, SOURCE_SET].map(pokemonCardImporter.accepts)).toEqual([true, false]);
+  expect([SOURCE_CARD, SOURCE_SET].map(pokemonSetImporter.accepts)).toEqual([false, true]);
 });
 
 test("a card's face has its hit points, type, abilities and attacks", () => {
@@ -43,7 +44,11 @@ test("a card's face has its hit points, type, abilities and attacks", () => {
 });
 
 test("a card without a set field belongs to the set in its id", () => {
-  expect(parseCard({}).setId).toBe(parsePokemonSet(SOURCE_SET).id);
+  expect(parseCard({}).setId).toBe(parseSet({}).id);
+});
+
+test("a card with a set field describes its set", () => {
+  expect(pokemonCardImporter.parse({ ...SOURCE_CARD, set: SOURCE_SET }).set).toEqual(parseSet({}));
 });
 
 test.each([
@@ -105,7 +110,7 @@ test("a card without a number is rejected", () => {
 });
 
 test("a set uses the code that players know and an ISO date", () => {
-  expect(parsePokemonSet({ ...SOURCE_SET, ptcgoCode: "TST" })).toEqual({
+  expect(parseSet({ ptcgoCode: "TST" })).toEqual({
     id: "pokemon:tst1",
     game: "pokemon",
     code: "tst",

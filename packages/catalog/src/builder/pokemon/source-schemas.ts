@@ -37,7 +37,7 @@ export const pokemonCardSchema = z.object({
     )
     .default([]),
   images: z.object({ small: z.string(), large: z.string() }).optional(),
-  set: z.object({ name: z.string() }).optional(),
+  set: pokemonSetSchema.optional(),
   tcgplayer: z.object({ prices: z.record(z.string(), z.unknown()).optional() }).optional(),
   cardmarket: z
     .object({
@@ -47,6 +47,7 @@ export const pokemonCardSchema = z.object({
     .optional(),
 });
 
+export type PokemonSourceSet = z.infer<typeof pokemonSetSchema>;
 export type PokemonSourceCard = z.infer<typeof pokemonCardSchema>;
 
 export function getSourceSetId(card: PokemonSourceCard): string {

@@ -5,16 +5,12 @@ import { LEGALITY_FORMATS, type Card, type CardFace } from "@cardloft/rules/card
 import { getSetId } from "../../schema";
 import type { CatalogCard } from "../../writer";
 import { getRarityTier } from "./rarity";
-import { getSourceSetId, pokemonCardSchema, type PokemonSourceCard } from "./source-schemas";
+import { getSourceSetId, type PokemonSourceCard } from "./source-schemas";
 import { getPriceCentsByVariant, getVariants } from "./variants";
 
 const NOT_LEGAL_IN_ANY_FORMAT = Object.fromEntries(
   LEGALITY_FORMATS.map((format) => [format, "not_legal"]),
 ) as Card["legalities"];
-
-export function isPokemonCard(object: object): boolean {
-  return "supertype" in object;
-}
 
 function buildFace(card: PokemonSourceCard): CardFace {
   const abilityTexts = card.abilities.map(({ name, text }) => `${name}: ${text}`);
@@ -34,9 +30,7 @@ function createOracleId(face: CardFace): string {
   return `pokemon-${createHash("sha256").update(JSON.stringify(face)).digest("hex").slice(0, 16)}`;
 }
 
-/** Throws a `ZodError` when `object` is not a valid card. */
-export function parsePokemonCard(object: unknown): CatalogCard {
-  const card = pokemonCardSchema.parse(object);
+export function toCatalogCard(card: PokemonSourceCard): CatalogCard {
   const face = buildFace(card);
   const rarity = getRarityTier(card.rarity);
   const variants = getVariants(card);
@@ -69,7 +63,7 @@ export function parsePokemonCard(object: unknown): CatalogCard {
     imageCount: card.images ? 1 : 0,
     draftRating: 0,
     isBoosterCard: card.rarity !== "Promo",
-    imageUrls: card.images ? [card.images.large] : [],
+    imageUrls: card.images ? [{ grid: card.images.small, full: card.images.large }] : [],
     vendorIds: {},
     defaultPriority: rarity === "special" ? 0 : 1,
   };
