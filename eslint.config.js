@@ -31,8 +31,8 @@ const importZones = [
         .map((other) => `${SOURCE}/features/${other}`),
     ],
     from: `${SOURCE}/features/${name}`,
-    except: ["./index.ts"],
-    message: `Import features/${name} through its index.ts.`,
+    except: ["./index.ts", "./queries/index.ts"],
+    message: `Import features/${name} through its index.ts, or queries/index.ts for React-free code.`,
   })),
 ];
 

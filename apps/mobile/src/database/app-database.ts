@@ -1,4 +1,4 @@
-import type { CatalogTables } from "@cardloft/catalog/schema";
+import { CATALOG_CACHE_SIZE, type CatalogTables } from "@cardloft/catalog/schema";
 import { createQueryBuilder, type SqlConnection } from "@cardloft/catalog/sqlite";
 import { Migrator, sql, type Kysely } from "kysely";
 
@@ -7,9 +7,6 @@ import type { UserTables } from "./tables";
 
 /** The user's database with the catalog attached, or a transaction on it. */
 export type AppDatabase = Kysely<CatalogTables & UserTables>;
-
-/** 32 MiB, in SQLite's negative notation for KiB. Keeps the searched tables in memory. */
-const CATALOG_CACHE_SIZE = -32_768;
 
 async function applyMigrations(database: AppDatabase): Promise<void> {
   const migrator = new Migrator({

@@ -25,7 +25,7 @@ export function getSideFaces(card: Card, side: CardSide): [CardFace, ...CardFace
 
 export const RULES_LINE_HEIGHT = 1.22;
 /** Mean advance of a Nunito character, in ems, with an allowance for word wrapping. */
-const CHARACTER_WIDTH = 0.52;
+const CHARACTER_WIDTH = 0.5;
 const FONT_SIZE_STEP = 0.25;
 
 interface TextBox {

@@ -22,8 +22,24 @@ export interface DrawnFaceProps {
 }
 
 /** All lengths are in percent of the card's width. */
-const REGULAR_METRICS = { border: 3.4, frame: 2.4, nameBar: 11, art: 58, typeBar: 9, text: 42 };
-const COMPACT_METRICS = { border: 2.6, frame: 2, nameBar: 15, art: 53, typeBar: 12, text: 44 };
+const REGULAR_METRICS = {
+  border: 3.4,
+  frame: 2.4,
+  nameBar: 11,
+  art: 58,
+  typeBar: 9,
+  text: 42,
+  statistics: 5,
+};
+const COMPACT_METRICS = {
+  border: 2.6,
+  frame: 2,
+  nameBar: 15,
+  art: 53,
+  typeBar: 12,
+  text: 43,
+  statistics: 10,
+};
 const BOX_GAP = 1.4;
 const MINIMUM_COMPACT_FONT_SIZE = 6.5;
 
@@ -57,7 +73,7 @@ export function MagicFace({ card, side, width }: DrawnFaceProps) {
   };
   const barStyle: ViewStyle = { ...boxStyle, flexDirection: "row", alignItems: "center" };
   const fitLine = (text: string, lineWidth: number, maximum: number) =>
-    unit * Math.max(maximum * 0.62, Math.min(maximum, lineWidth / (text.length * 0.54)));
+    unit * Math.max(maximum * 0.5, Math.min(maximum, lineWidth / (text.length * 0.54)));
 
   return (
     <View style={{ flex: 1, padding: metrics.border * unit, backgroundColor: CARD_INK }}>
@@ -114,7 +130,7 @@ export function MagicFace({ card, side, width }: DrawnFaceProps) {
             <RulesText
               text={getRulesText(faces)}
               width={width}
-              height={(metrics.text - (statistics === undefined ? 2 : 8)) * unit}
+              height={(metrics.text - (statistics === undefined ? 0 : metrics.statistics)) * unit}
             />
           )}
         </View>
