@@ -2,6 +2,8 @@ import { VARIANTS } from "@cardloft/rules/cards";
 import { getNameKey, normalizeSearchText } from "@cardloft/rules/text";
 import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 
+import { NAME_BLOCK_SIZE } from "../schema";
+
 /** The value of a colour filter that selects cards without a colour. */
 export const COLORLESS = "C";
 
@@ -47,14 +49,20 @@ export function matchAnyType(types: readonly string[]): Condition {
   );
 }
 
-/** True when the normalised text in `column` contains every word of `text`. */
-export function matchAllWords(column: Expression<unknown>, text: string): Condition {
+/** True when the normalised text in `column` contains every word of `text`, after `wordPrefix`. */
+export function matchAllWords(column: string, text: string, wordPrefix: "" | " " = ""): Condition {
   const words = normalizeSearchText(text).split(" ").slice(0, MAX_SEARCH_WORD_COUNT);
   // Normalised words contain no LIKE wildcard.
-  return sql`(${sql.join(
-    words.map((word) => sql`${column} like ${`%${word}%`}`),
-    sql` and `,
-  )})`;
+  const conditions = words.map((word) => sql`${sql.ref(column)} like ${`%${wordPrefix}${word}%`}`);
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** The `from` and `where` clauses for the rows in `oracleCards` whose names contain every word. */
+export function buildNameScan(text: string, wordPrefix: "" | " "): RawBuilder<unknown> {
+  return sql`from nameBlocks cross join oracleCards
+    on oracleKey between firstOracleKey and firstOracleKey + ${sql.lit(NAME_BLOCK_SIZE - 1)}
+    where ${matchAllWords("nameBlocks.searchNames", text, wordPrefix)}
+      and ${matchAllWords("oracleCards.searchNames", text, wordPrefix)}`;
 }
 
 /** True when the row in `cardNames` starts with `text`. Uses the primary key. */
@@ -69,6 +77,5 @@ export function selectOracleKeysByName(text: string): RawBuilder<number> {
   if (normalizeSearchText(text) === "") {
     return sql<number>`(${selectByPrefix})`;
   }
-  const containsWords = matchAllWords(sql.ref("cardNames.searchName"), text);
-  return sql<number>`(${selectByPrefix} union all select oracleKey from cardNames where ${containsWords})`;
+  return sql<number>`(${selectByPrefix} union all select oracleKey ${buildNameScan(text, "")})`;
 }

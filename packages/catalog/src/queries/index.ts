@@ -1,6 +1,13 @@
 export * from "./card-queries";
 export type { CatalogDatabase } from "./catalog-database";
-export * from "./expressions";
+export {
+  COLORLESS,
+  matchAnyColor,
+  matchAnyType,
+  selectJsonValues,
+  selectOracleKeysByName,
+  selectVariantPriceCents,
+} from "./expressions";
 export * from "./reference";
 export * from "./resolve-queries";
 export * from "./search-queries";

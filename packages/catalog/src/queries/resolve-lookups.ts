@@ -41,7 +41,7 @@ const COLUMNS_BY_VENDOR_FIELD = {
 
 export type VendorField = keyof typeof COLUMNS_BY_VENDOR_FIELD;
 
-/** Scans `printings` once per column: indexes on vendor ids would cost 20 MB. */
+/** Scans `printings` once per column: indexes on vendor ids would cost 12 MB. */
 export async function loadPrintingsByVendorId(
   database: CatalogDatabase,
   field: VendorField,
@@ -51,7 +51,12 @@ export async function loadPrintingsByVendorId(
     (vendorIds.length === 0 ? [] : COLUMNS_BY_VENDOR_FIELD[field]).map((column) =>
       selectPrintingRows(database)
         .select(sql.ref<number>(column).as("vendorId"))
-        .where(column, "in", selectJsonValues(vendorIds))
+        .where(
+          "id",
+          "in",
+          sql<string>`(select id from printings
+          where ${sql.ref(column)} in ${selectJsonValues(vendorIds)})`,
+        )
         .orderBy("collectorIndex")
         .execute(),
     ),

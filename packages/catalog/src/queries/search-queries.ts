@@ -2,9 +2,15 @@ import type { Card } from "@cardloft/rules/cards";
 import { getNameKey, normalizeSearchText } from "@cardloft/rules/text";
 import { sql, type RawBuilder } from "kysely";
 
+import { NAME_KIND } from "../schema";
 import { listCardsByIds } from "./card-queries";
 import { getCatalogTables, type CatalogDatabase } from "./catalog-database";
-import { matchAllWords, matchNamePrefix, selectOracleKeysByName } from "./expressions";
+import {
+  buildNameScan,
+  matchAllWords,
+  matchNamePrefix,
+  selectOracleKeysByName,
+} from "./expressions";
 import { matchCardFilters, selectResultPrintingId, type CardFilters } from "./search-filters";
 
 export { MAX_MANA_VALUE_FILTER, type CardFilters } from "./search-filters";
@@ -36,25 +42,33 @@ export interface CardSearchPage {
 type Tier = RawBuilder<unknown>;
 
 function buildNameTiers(text: string, passesFilters: RawBuilder<unknown>): Tier[] {
-  const source = sql`cardNames cross join oracleCards using (oracleKey)`;
-  const prefixTier = sql`from ${source} where ${matchNamePrefix(text)} and ${passesFilters}
-    group by oracleKey order by max(nameKey = ${getNameKey(text)}) desc, min(kind) > 1, oracleKey`;
-  const searchText = normalizeSearchText(text);
-  if (searchText === "") {
+  const prefixTier = sql`from cardNames cross join oracleCards using (oracleKey)
+    where ${matchNamePrefix(text)} and ${passesFilters}
+    group by oracleKey
+    order by max(nameKey = ${getNameKey(text)}) desc, min(kind) > ${NAME_KIND.frontFace}, oracleKey`;
+  if (normalizeSearchText(text) === "") {
     return [prefixTier];
   }
-  const substringTier = sql`from ${source}
-    where ${matchAllWords(sql.ref("searchName"), text)} and ${passesFilters}
-      and oracleKey not in (select oracleKey from cardNames where ${matchNamePrefix(text)})
-    group by oracleKey order by max(searchName like ${`% ${searchText}%`}) desc, oracleKey`;
-  return [prefixTier, substringTier];
+  // The scan yields rows in this order, so it needs no sort and stops when the page is full.
+  const remainder = sql`oracleKey not in (select oracleKey from cardNames where ${matchNamePrefix(text)})
+    and ${passesFilters} order by firstOracleKey, oracleKey`;
+  const matchesWordStarts = matchAllWords("oracleCards.searchNames", text, " ");
+  return [
+    prefixTier,
+    sql`${buildNameScan(text, " ")} and ${remainder}`,
+    sql`${buildNameScan(text, "")} and not ${matchesWordStarts} and ${remainder}`,
+  ];
 }
 
 /** Cards whose `column` has every word; those with the words as one phrase come first. */
-function buildTextTier(column: RawBuilder<unknown>, text: string, condition: RawBuilder<unknown>) {
+function buildTextTier(
+  column: "searchType" | "searchText",
+  text: string,
+  condition: RawBuilder<unknown>,
+): Tier {
   return sql`from oracleTexts cross join oracleCards using (oracleKey)
     where ${matchAllWords(column, text)} and ${condition}
-    order by ${column} like ${`%${normalizeSearchText(text)}%`} desc, oracleKey`;
+    order by ${sql.ref(column)} like ${`%${normalizeSearchText(text)}%`} desc, oracleKey`;
 }
 
 function buildTiers(search: CardSearch): Tier[] {
@@ -70,16 +84,14 @@ function buildTiers(search: CardSearch): Tier[] {
   }
   if (field === "all") {
     const isRemaining = sql`${passesFilters} and oracleKey not in ${selectOracleKeysByName(text)}`;
-    const matchesType = matchAllWords(sql.ref("searchType"), text);
+    const matchesType = matchAllWords("searchType", text);
     return [
       ...nameTiers,
-      buildTextTier(sql.ref("searchType"), text, isRemaining),
-      buildTextTier(sql.ref("searchText"), text, sql`not ${matchesType} and ${isRemaining}`),
+      buildTextTier("searchType", text, isRemaining),
+      buildTextTier("searchText", text, sql`not ${matchesType} and ${isRemaining}`),
     ];
   }
-  return [
-    buildTextTier(sql.ref(field === "type" ? "searchType" : "searchText"), text, passesFilters),
-  ];
+  return [buildTextTier(field === "type" ? "searchType" : "searchText", text, passesFilters)];
 }
 
 /**

@@ -31,7 +31,12 @@ export const CREATE_TABLE_STATEMENTS = [
     isDeckCard integer not null,
     isPrimaryForName integer not null,
     isCommanderCandidate integer not null,
-    defaultPrintingId text not null
+    defaultPrintingId text not null,
+    searchNames text not null
+  )`,
+  `create table nameBlocks (
+    firstOracleKey integer primary key,
+    searchNames text not null
   )`,
   `create table oracleTexts (
     oracleKey integer primary key,
@@ -43,7 +48,6 @@ export const CREATE_TABLE_STATEMENTS = [
   `create table cardNames (
     nameKey text not null,
     oracleKey integer not null,
-    searchName text not null,
     kind integer not null,
     printingId text,
     primary key (nameKey, oracleKey)

@@ -50,6 +50,19 @@ export interface OracleCardsTable {
   /** 1 for a card that can be a commander, alone or as a Background. */
   isCommanderCandidate: SqlBoolean;
   defaultPrintingId: string;
+  /** The normalised words of all of the card's names, each after a space. */
+  searchNames: string;
+}
+
+export const NAME_BLOCK_SIZE = 16;
+
+/**
+ * The `searchNames` of the cards from `firstOracleKey` on, `NAME_BLOCK_SIZE` to a row. A scan costs
+ * more per row than per byte, so a substring search tests blocks first, then the cards of each hit.
+ */
+export interface NameBlocksTable {
+  firstOracleKey: number;
+  searchNames: string;
 }
 
 /** The long columns that all printings of a card share, kept apart so that joins stay fast. */
@@ -73,8 +86,6 @@ export interface CardNamesTable {
   /** See `getNameKey`. */
   nameKey: string;
   oracleKey: number;
-  /** See `normalizeSearchText`. */
-  searchName: string;
   kind: (typeof NAME_KIND)[keyof typeof NAME_KIND];
   /** For `NAME_KIND.printed`, a printing that shows the name. */
   printingId: string | null;
@@ -121,6 +132,7 @@ export interface CatalogTables {
   oracleCards: OracleCardsTable;
   oracleTexts: OracleTextsTable;
   cardNames: CardNamesTable;
+  nameBlocks: NameBlocksTable;
   printings: PrintingsTable;
   draftRatings: DraftRatingsTable;
 }

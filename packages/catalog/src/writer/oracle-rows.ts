@@ -6,8 +6,10 @@ import { getNameKey, normalizeSearchText } from "@cardloft/rules/text";
 import {
   encodeFaces,
   encodeLegalities,
+  NAME_BLOCK_SIZE,
   NAME_KIND,
   type CardNamesTable,
+  type NameBlocksTable,
   type OracleCardsTable,
   type OracleTextsTable,
   type SqlBoolean,
@@ -43,6 +45,34 @@ export function groupByOracleId(cards: CatalogCard[]): OracleGroup[] {
   });
 }
 
+/** Lists a card's names in `NAME_KIND` order, with repeats. */
+function listNames({ printings }: OracleGroup) {
+  const [card] = printings;
+  const faceNames = card.faces.map(({ name }, faceIndex) => ({
+    name,
+    kind: faceIndex === 0 ? NAME_KIND.frontFace : NAME_KIND.otherFace,
+    printingId: null,
+  }));
+  const printedNames = printings.flatMap(({ id, printedName }) =>
+    (printedName?.split(" // ") ?? []).map((name) => ({
+      name,
+      kind: NAME_KIND.printed,
+      printingId: id,
+    })),
+  );
+  return [
+    { name: card.name, kind: NAME_KIND.full, printingId: null },
+    ...faceNames,
+    ...printedNames,
+  ];
+}
+
+function getSearchNames(group: OracleGroup): string {
+  const names = new Set(listNames(group).map(({ name }) => name));
+  const words = new Set(normalizeSearchText([...names].join(" ")).split(" "));
+  return [...words].map((word) => ` ${word}`).join("");
+}
+
 export function toOracleCardRow(group: OracleGroup): OracleCardsTable {
   const [card] = group.printings;
   return {
@@ -58,6 +88,7 @@ export function toOracleCardRow(group: OracleGroup): OracleCardsTable {
     isPrimaryForName: toSqlBoolean(group.isPrimaryForName),
     isCommanderCandidate: toSqlBoolean(card.isDeckCard && canBeCommander(card)),
     defaultPrintingId: card.id,
+    searchNames: getSearchNames(group),
   };
 }
 
@@ -79,24 +110,20 @@ export function toOracleTextRow({ oracleKey, printings: [card] }: OracleGroup): 
   };
 }
 
-export function toCardNameRows({ oracleKey, printings }: OracleGroup): CardNamesTable[] {
-  const rowByNameKey = new Map<string, CardNamesTable>();
-  const addName = (name: string, kind: CardNamesTable["kind"], printingId: string | null) => {
-    const nameKey = getNameKey(name);
-    if (nameKey !== "" && !rowByNameKey.has(nameKey)) {
-      const searchName = normalizeSearchText(name);
-      rowByNameKey.set(nameKey, { nameKey, oracleKey, searchName, kind, printingId });
-    }
-  };
+export function toCardNameRows(group: OracleGroup): CardNamesTable[] {
+  const rows = listNames(group).map(({ name, kind, printingId }) => ({
+    nameKey: getNameKey(name),
+    oracleKey: group.oracleKey,
+    kind,
+    printingId,
+  }));
+  return [...groupBy(rows, (row) => row.nameKey).values()].map(([firstRow]) => firstRow);
+}
 
-  addName(printings[0].name, NAME_KIND.full, null);
-  printings[0].faces.forEach((face, faceIndex) =>
-    addName(face.name, faceIndex === 0 ? NAME_KIND.frontFace : NAME_KIND.otherFace, null),
-  );
-  for (const { id, printedName } of printings) {
-    for (const name of printedName?.split(" // ") ?? []) {
-      addName(name, NAME_KIND.printed, id);
-    }
-  }
-  return [...rowByNameKey.values()];
+export function listNameBlockRows(groups: OracleGroup[]): NameBlocksTable[] {
+  const blocks = groupBy(groups, ({ oracleKey }) => oracleKey - (oracleKey % NAME_BLOCK_SIZE));
+  return [...blocks].map(([firstOracleKey, blockGroups]) => ({
+    firstOracleKey,
+    searchNames: blockGroups.map(getSearchNames).join(""),
+  }));
 }

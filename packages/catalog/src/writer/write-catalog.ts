@@ -9,7 +9,13 @@ import {
 } from "../schema";
 import type { SqlConnection } from "../sqlite";
 import type { CatalogCard, CatalogContent } from "./catalog-content";
-import { groupByOracleId, toCardNameRows, toOracleCardRow, toOracleTextRow } from "./oracle-rows";
+import {
+  groupByOracleId,
+  listNameBlockRows,
+  toCardNameRows,
+  toOracleCardRow,
+  toOracleTextRow,
+} from "./oracle-rows";
 import { rankCollectorNumbers, toCardSetRow, toPrintingRow } from "./printing-rows";
 
 export type CatalogVersion = Pick<CatalogInfoTable, "contentVersion" | "builtAt">;
@@ -77,6 +83,7 @@ export async function writeCatalog(
   await insertRows(connection, "oracleCards", groups, toOracleCardRow);
   await insertRows(connection, "oracleTexts", groups, toOracleTextRow);
   await insertRows(connection, "cardNames", groups, toCardNameRows);
+  await insertRows(connection, "nameBlocks", listNameBlockRows(groups), (row) => row);
   await insertRows(
     connection,
     "printings",

@@ -34,7 +34,7 @@ export function getDefaultPriority(card: ScryfallCard): number {
     card.lang === "en" && !card.oversized && card.set_type !== "memorabilia",
     !card.flavor_name && !card.printed_name && !card.promo,
     REGULAR_SET_TYPES.includes(card.set_type) && /^\d+$/.test(card.collector_number),
-    card.border_color !== "borderless" &&
+    (card.border_color ?? "black") === "black" &&
       !card.full_art &&
       !card.frame_effects.some((effect) => SPECIAL_FRAME_EFFECTS.includes(effect)),
     Boolean(card.prices.eur),
