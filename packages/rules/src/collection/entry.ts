@@ -95,3 +95,13 @@ export interface EntryContent extends EntryAttributes {
 export interface CollectionEntry extends EntryContent {
   id: string;
 }
+
+/** Entries with equal keys hold interchangeable copies, so their quantities can be summed. */
+export function getEntryKey(entry: EntryAttributes & { cardId: string }): string {
+  const { cardId, variant, condition, language, binder, notes, isProxy, isVirtual } = entry;
+  return JSON.stringify([cardId, variant, condition, language, binder, notes, isProxy, isVirtual]);
+}
+
+export function sumQuantities(items: readonly { quantity: number }[]): number {
+  return items.reduce((sum, item) => sum + item.quantity, 0);
+}

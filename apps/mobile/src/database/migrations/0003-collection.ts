@@ -1,5 +1,11 @@
 import { sql, type Migration } from "kysely";
 
+function createStaleCardTrigger(table: string, event: string, cardIdRows: string) {
+  return sql.raw(`create trigger ${table}_${event}_markStale after ${event} on ${table} begin
+    insert into staleCards values ${cardIdRows} on conflict do nothing;
+  end`);
+}
+
 const STATEMENTS = [
   sql`create table collectionEntries (
     id text primary key not null,
@@ -41,6 +47,45 @@ const STATEMENTS = [
     priceDate text not null,
     primary key (cardId, variant)
   ) without rowid`,
+  // Clustered in name order, with the entries of one printing and variant adjacent.
+  sql`create table indexedEntries (
+    game text not null,
+    oracleKey integer not null,
+    cardId text not null,
+    variant text not null,
+    virtual integer not null,
+    proxy integer not null,
+    quantity integer not null,
+    priceCents integer,
+    setId text,
+    collectorIndex integer,
+    rarity text,
+    priceDate text,
+    condition text not null,
+    binder text not null,
+    addedAt integer not null,
+    entryId text not null,
+    primary key (game, oracleKey, cardId, variant, entryId)
+  ) without rowid`,
+  sql`create index indexedEntriesByCard on indexedEntries (cardId)`,
+  sql`create table indexedCards (
+    oracleKey integer primary key,
+    game text not null,
+    priceCents integer,
+    setId text not null,
+    collectorIndex integer not null,
+    rarity text not null,
+    cardId text not null,
+    variant text not null
+  )`,
+  sql`create table indexedCatalog (contentVersion text not null)`,
+  sql`insert into indexedCatalog values ('')`,
+  sql`create table staleCards (cardId text primary key not null) without rowid`,
+  ...["collectionEntries", "cardPrices"].flatMap((table) => [
+    createStaleCardTrigger(table, "insert", "(new.cardId)"),
+    createStaleCardTrigger(table, "update", "(old.cardId), (new.cardId)"),
+    createStaleCardTrigger(table, "delete", "(old.cardId)"),
+  ]),
 ];
 
 export const collectionMigration: Migration = {

@@ -1,4 +1,4 @@
-import type { GameCode, Variant } from "@cardloft/rules/cards";
+import type { GameCode, Rarity, Variant } from "@cardloft/rules/cards";
 import type { Condition, Language } from "@cardloft/rules/collection";
 
 export interface CollectionEntryRow {
@@ -47,9 +47,48 @@ export interface CardPriceRow {
   priceDate: string;
 }
 
+/**
+ * A live entry with the catalog columns that lists filter, sort and sum by, so that those queries
+ * need no join. Derived data: call `refreshEntryIndex` before reading it.
+ */
+export interface IndexedEntryRow extends Pick<
+  CollectionEntryRow,
+  | "game"
+  | "cardId"
+  | "variant"
+  | "virtual"
+  | "proxy"
+  | "quantity"
+  | "condition"
+  | "binder"
+  | "addedAt"
+> {
+  entryId: string;
+  /** `UNAVAILABLE_ORACLE_KEY` when the catalog lacks the card; the columns below are then null. */
+  oracleKey: number;
+  setId: string | null;
+  collectorIndex: number | null;
+  rarity: Rarity | null;
+  /** The current price of one real copy. */
+  priceCents: number | null;
+  priceDate: string | null;
+}
+
+/** The default printing and variant of each catalog card. Derived like `IndexedEntryRow`. */
+export type IndexedCardRow = Pick<
+  IndexedEntryRow,
+  "oracleKey" | "game" | "priceCents" | "setId" | "collectorIndex" | "rarity" | "cardId" | "variant"
+>;
+
 export interface CollectionTables {
   collectionEntries: CollectionEntryRow;
   collectionImports: CollectionImportRow;
   collectionImportAdditions: CollectionImportAdditionRow;
   cardPrices: CardPriceRow;
+  indexedEntries: IndexedEntryRow;
+  indexedCards: IndexedCardRow;
+  /** Has one row: the version of the catalog from which the indexed rows were derived. */
+  indexedCatalog: { contentVersion: string };
+  /** Cards whose indexed rows are out of date. Triggers insert them. */
+  staleCards: { cardId: string };
 }

@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { useDatabase, type AppDatabase } from "../../../database";
+import { COLLECTION_QUERY_KEY } from "./query-keys";
+
+export interface CollectionQueryOptions {
+  /** While false, the query does not run; an invalidated one runs when this becomes true. */
+  isEnabled?: boolean;
+  /** Returns the previous key's data while the new key's loads. */
+  keepsPreviousData?: boolean;
+}
+
+/** A read of the database that every change to the collection invalidates. */
+export function useCollectionQuery<Data>(
+  key: readonly unknown[],
+  readData: (database: AppDatabase) => Promise<Data>,
+  { isEnabled = true, keepsPreviousData = false }: CollectionQueryOptions = {},
+) {
+  const database = useDatabase();
+  return useQuery<Data>({
+    queryKey: [...COLLECTION_QUERY_KEY, ...key],
+    queryFn: () => readData(database),
+    enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,17 @@
+import type { Card } from "@cardloft/rules/cards";
+
+import { formatEuro } from "../../components/format";
+
+export function formatPrice(priceCents: number | null | undefined): string {
+  return priceCents === null || priceCents === undefined ? "No price" : formatEuro(priceCents);
+}
+
+/** Formats a printing as "EMB · No. 94". */
+export function describePrinting(card: Card): string {
+  return `${card.setCode.toUpperCase()} · No. ${card.collectorNo}`;
+}
+
+/** Joins the parts that are not empty or false with middle dots. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -1,0 +1,9 @@
+import type { AppDatabase } from "../../../database/app-database";
+
+/** Runs `operation` in the caller's transaction, or else in a new one. */
+export function runInTransaction<Result>(
+  database: AppDatabase,
+  operation: (transaction: AppDatabase) => Promise<Result>,
+): Promise<Result> {
+  return database.isTransaction ? operation(database) : database.transaction().execute(operation);
+}
