@@ -1,9 +1,4 @@
-import {
-  matchAllWords,
-  matchAnyColor,
-  matchAnyType,
-  selectOracleKeysByName,
-} from "@cardloft/catalog/queries";
+import { matchAnyColor, matchAnyType, selectOracleKeysByName } from "@cardloft/catalog/queries";
 import type { GameCode, Rarity } from "@cardloft/rules/cards";
 import type { Condition } from "@cardloft/rules/collection";
 import { sql, type RawBuilder } from "kysely";
@@ -69,7 +64,7 @@ function matchEntryName(text: string): SqlCondition {
   return sql`oracleKey in (
       select oracleKey from ${selectOracleKeysByName(text)} union all select ${UNAVAILABLE_ORACLE_KEY})
     and (oracleKey <> ${UNAVAILABLE_ORACLE_KEY} or exists (
-      select 1 from collectionEntries where id = entryId and ${matchAllWords(sql.ref("cardName"), text)}))`;
+      select 1 from collectionEntries where id = entryId and instr(lower(cardName), lower(${text.trim()}))))`;
 }
 
 /** True for the rows of `indexedEntries` that pass `filters`. */
