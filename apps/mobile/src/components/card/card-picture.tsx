@@ -1,13 +1,16 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
+import { getGame } from "@cardloft/rules/games";
 import { Image } from "expo-image";
-import { memo, useState } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../services";
 import { GradientFill } from "../ui/gradient-fill";
 import { CARD_ASPECT_RATIO, CARD_RADIUS_RATIO, type CardSide } from "./card-layout";
 import { MagicFace } from "./magic-face";
+import { PokemonFace } from "./pokemon-face";
 
+const FACE_COMPONENTS = { magic: MagicFace, pokemon: PokemonFace };
 const PLAIN_VARIANTS: readonly Variant[] = ["nonfoil", "normal"];
 const FOIL_SHEEN = ["#FF7AD940", "#FFE9782E", "#FFFFFF59", "#7AFFD42E", "#8C9BFF4D"] as const;
 const FOIL_BORDER = ["#FF9BE0", "#FFE978", "#8DFFDA", "#9CA8FF"] as const;
@@ -24,6 +27,8 @@ export interface CardPictureProps {
   side?: CardSide;
   /** A foil variant gets a sheen. */
   variant?: Variant;
+  /** Drawn over the drawn face and under the image, which it therefore never tints. */
+  faceOverlay?: ReactNode;
 }
 
 function useImageUrl({ card, width, side }: CardPictureProps): string | null {
@@ -41,7 +46,8 @@ function useImageUrl({ card, width, side }: CardPictureProps): string | null {
  * tinted or cropped, so a foil image gets a border instead of the sheen. Not interactive.
  */
 export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
-  const { card, width, side = "front", variant } = props;
+  const { card, width, side = "front", variant, faceOverlay } = props;
+  const Face = FACE_COMPONENTS[getGame(card.game).cardFace];
   const imageUrl = useImageUrl(props);
   const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
   const isFoil = isFoilVariant(variant);
@@ -52,12 +58,13 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
       aria-hidden
       style={{ width, height: width / CARD_ASPECT_RATIO, borderRadius, overflow: "hidden" }}
     >
-      <MagicFace card={card} side={side} width={width} />
+      <Face card={card} side={side} width={width} />
       {isFoil && (
         <GradientFill
           colors={imageUrl !== null && imageUrl === loadedImageUrl ? FOIL_BORDER : FOIL_SHEEN}
         />
       )}
+      {faceOverlay}
       {imageUrl !== null && (
         <Image
           source={imageUrl}

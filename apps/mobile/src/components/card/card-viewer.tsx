@@ -1,4 +1,5 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
+import { getRarityLabel } from "@cardloft/rules/games";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useState } from "react";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,7 +8,6 @@ import { create } from "zustand";
 
 import { ThemeScope } from "../../theme";
 import { Button, Text } from "../ui";
-import { RARITY_LABELS } from "./art-palettes";
 import { CARD_ASPECT_RATIO, getSideFaces, hasBackSide, type CardSide } from "./card-layout";
 import { CardPicture } from "./card-picture";
 
@@ -44,6 +44,8 @@ function describeSide(card: Card, side: CardSide): string {
       face.manaCost,
       face.typeLine,
       face.rulesText,
+      face.hitPoints && `${face.hitPoints} HP`,
+      ...(face.attacks ?? []).flatMap((attack) => [attack.name, attack.damage, attack.text]),
       face.power && `${face.power}/${face.toughness}`,
     ])
     .filter(Boolean)
@@ -87,7 +89,7 @@ function CardViewer({ card, variant }: ViewedCard) {
             <CardPicture card={card} side={side} variant={variant} width={width} />
           </View>
           <Text variant="caption" color="subtle" numberOfLines={2} className="px-5 text-center">
-            {`${card.setName} · No. ${card.collectorNo} · ${RARITY_LABELS[card.rarity]}`}
+            {`${card.setName} · No. ${card.collectorNo} · ${getRarityLabel(card)}`}
           </Text>
           <View className="flex-row gap-3" style={{ width }}>
             {hasBackSide(card) && (

@@ -13,9 +13,21 @@ import { CardArt } from "./card-art";
 
 const SET_PALETTES = [...MANA_COLORS, "multicolor" as const].map((name) => ART_PALETTES[name]);
 
+const PALETTES_BY_THEME: [RegExp, ArtPalette][] = [
+  [/ember|fire|flame|dragon/i, ART_PALETTES.R],
+  [/tide|sea|ocean|frost/i, ART_PALETTES.U],
+  [/wild|bloom|wood|jungle/i, ART_PALETTES.G],
+  [/dusk|shadow|horror|murder/i, ART_PALETTES.B],
+];
+
 /** Returns the palette of a set's drawn art, which follows from its name. */
 export function getSetPalette(set: Pick<CardSet, "name">): ArtPalette {
-  return SET_PALETTES[hashText(set.name) % SET_PALETTES.length] ?? ART_PALETTES.multicolor;
+  const themePalette = PALETTES_BY_THEME.find(([pattern]) => pattern.test(set.name))?.[1];
+  return (
+    themePalette ??
+    SET_PALETTES[hashText(set.name) % SET_PALETTES.length] ??
+    ART_PALETTES.multicolor
+  );
 }
 
 export function SetThumbnail({ set }: { set: Pick<CardSet, "name"> }) {

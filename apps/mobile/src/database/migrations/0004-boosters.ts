@@ -8,6 +8,7 @@ export const boostersMigration: Migration = {
       .addColumn("game", "text", (column) => column.notNull())
       .addColumn("setId", "text", (column) => column.notNull())
       .addColumn("openedAt", "integer", (column) => column.notNull())
+      .addColumn("revealedCount", "integer", (column) => column.notNull())
       .addColumn("outcome", "text")
       .execute();
     await database.schema

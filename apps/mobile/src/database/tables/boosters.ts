@@ -7,6 +7,8 @@ export interface OpenedPackTable {
   game: GameCode;
   setId: string;
   openedAt: number;
+  /** Number of cards that the user has turned face up. */
+  revealedCount: number;
   /** Null until the user adds the cards to the collection or discards them. */
   outcome: PackOutcome | null;
 }
