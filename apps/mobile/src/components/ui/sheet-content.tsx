@@ -1,6 +1,6 @@
 import { BottomSheetScrollView, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
 
 import { GAP } from "../../theme";
 import { useListPadding } from "./screen";
@@ -19,7 +19,7 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
 }
 
 /** A virtualised list that fills a full `Sheet` and shares its drag gesture. */
-export function SheetList<Item>(props: FlashListProps<Item>) {
+export function SheetList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const padding = useListPadding();
   const scrollComponent = useBottomSheetScrollableCreator();
   return (

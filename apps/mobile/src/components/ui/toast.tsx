@@ -22,12 +22,14 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export function showToast(message: string, { action }: ToastOptions = {}): void {
-  toast.success(message, {
+/** Returns a function that dismisses the toast early. */
+export function showToast(message: string, { action }: ToastOptions = {}): () => void {
+  const toastId = toast.success(message, {
     duration: action ? ACTION_DURATION_MS : DURATION_MS,
     action: action && { label: action.label },
     data: { onActionPress: action?.onPress },
   });
+  return () => void toast.dismiss(toastId);
 }
 
 export function showErrorToast(message: string): void {
