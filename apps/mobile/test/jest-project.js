@@ -20,6 +20,7 @@ module.exports = function createScreensProject(platform) {
     displayName: platform,
     rootDir: path.dirname(require.resolve("../package.json")),
     testMatch: ["**/*.test.tsx"],
+    fakeTimers: { enableGlobally: true },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["<rootDir>/test/setup.js"],
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },

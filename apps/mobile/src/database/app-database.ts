@@ -8,6 +8,9 @@ import type { UserTables } from "./tables";
 /** The user's database with the catalog attached, or a transaction on it. */
 export type AppDatabase = Kysely<CatalogTables & UserTables>;
 
+/** Value for `pragma cache_size`, in negated KiB, that holds a large collection's indexes. */
+const USER_CACHE_SIZE = -16_384;
+
 async function applyMigrations(database: AppDatabase): Promise<void> {
   const migrator = new Migrator({
     db: database,
@@ -17,6 +20,11 @@ async function applyMigrations(database: AppDatabase): Promise<void> {
   if (error) {
     throw new Error("Migrating the user database failed", { cause: error });
   }
+}
+
+export async function attachCatalog(database: AppDatabase, catalogPath: string): Promise<void> {
+  await sql`attach database ${catalogPath} as catalog`.execute(database);
+  await sql`pragma catalog.cache_size = ${sql.lit(CATALOG_CACHE_SIZE)}`.execute(database);
 }
 
 /**
@@ -30,10 +38,10 @@ export async function openAppDatabase(
   const database: AppDatabase = createQueryBuilder(connection);
   try {
     await sql`pragma main.journal_mode = wal`.execute(database);
+    await sql`pragma main.cache_size = ${sql.lit(USER_CACHE_SIZE)}`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
     await applyMigrations(database);
-    await sql`attach database ${catalogPath} as catalog`.execute(database);
-    await sql`pragma catalog.cache_size = ${sql.lit(CATALOG_CACHE_SIZE)}`.execute(database);
+    await attachCatalog(database, catalogPath);
     return database;
   } catch (error) {
     await database.destroy();
