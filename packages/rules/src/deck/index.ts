@@ -1,3 +1,4 @@
+export * from "./command-zone";
 export * from "./commander";
 export * from "./deck";
 export * from "./edit-entries";

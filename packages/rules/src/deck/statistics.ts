@@ -6,6 +6,7 @@ import {
   type Card,
   type ManaColor,
 } from "../cards";
+import { getCommanders } from "./command-zone";
 import { getCombinedIdentity } from "./commander";
 import {
   getZoneEntries,
@@ -49,11 +50,10 @@ export function countManaSymbols(cardCounts: readonly CardCount[]): Record<ManaC
 
 /** Returns the commanders' identity or, without a commander, the colours of the main deck. */
 export function getDeckColors(entries: readonly DeckEntry[]): ManaColor[] {
-  const availableEntries = entries.filter(isAvailableEntry);
-  const commanders = getZoneEntries(availableEntries, "commander").map(({ card }) => card);
+  const commanders = getCommanders(entries);
   if (commanders.length > 0) {
     return getCombinedIdentity(commanders);
   }
-  const mainEntries = getZoneEntries(availableEntries, "main");
+  const mainEntries = getZoneEntries(entries, "main").filter(isAvailableEntry);
   return MANA_COLORS.filter((color) => mainEntries.some(({ card }) => card.colors.includes(color)));
 }

@@ -19,24 +19,31 @@ interface MenuSheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "title"
 export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps) {
   return (
     <Sheet {...sheetProps}>
-      <ListPanel>
-        {actions.map(({ label, icon, description, isDestructive, onPress }) => (
-          <ListItem
-            key={label}
-            title={label}
-            titleColor={isDestructive ? "negative" : "foreground"}
-            subtitle={description}
-            hasChevron={false}
-            leading={
-              <IconBadge icon={icon} size={36} colorRole={isDestructive ? "negative" : "brand"} />
-            }
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListPanel>
+      <MenuList actions={actions} onClose={sheetProps.onClose} />
     </Sheet>
+  );
+}
+
+/** The panel of a `MenuSheet`, for a sheet that has other content too. */
+export function MenuList({ actions, onClose }: Pick<MenuSheetProps, "actions" | "onClose">) {
+  return (
+    <ListPanel>
+      {actions.map(({ label, icon, description, isDestructive, onPress }) => (
+        <ListItem
+          key={label}
+          title={label}
+          titleColor={isDestructive ? "negative" : "foreground"}
+          subtitle={description}
+          hasChevron={false}
+          leading={
+            <IconBadge icon={icon} size={36} colorRole={isDestructive ? "negative" : "brand"} />
+          }
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </ListPanel>
   );
 }

@@ -1,0 +1,4 @@
+export { CardRow, type CardRowProps } from "./card-row";
+export { CardSearchSheet } from "./card-search-sheet";
+export { toggleValue } from "./search-state";
+export { useCardSearch } from "./use-card-search";

@@ -1,0 +1,22 @@
+import { searchCards, type CardSearch, type CardSearchCursor } from "@cardloft/catalog/queries";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { useDatabase } from "../../database";
+
+/** Every keystroke creates a query, so unused results are dropped soon. */
+const RESULT_CACHE_TIME_MS = 30_000;
+
+/** Pages through the cards that match `search`. The previous results stay while new ones load. */
+export function useCardSearch(search: CardSearch, { isEnabled = true } = {}) {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey: ["catalog", "search", search],
+    queryFn: ({ pageParam }) => searchCards(database, search, { cursor: pageParam }),
+    initialPageParam: null as CardSearchCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.cards),
+    placeholderData: keepPreviousData,
+    gcTime: RESULT_CACHE_TIME_MS,
+    enabled: isEnabled,
+  });
+}

@@ -1,0 +1,29 @@
+import { buildCard, buildDeckEntry } from "../testing";
+import { assignCommanders, selectCommander } from "./command-zone";
+
+const buildLegend = (name, rulesText = "") =>
+  buildCard({ name, rulesText, typeLine: "Legendary Creature — Elf" });
+const [ada, bo] = [buildLegend("Ada"), buildLegend("Bo")];
+
+test("takes a new commander from the sideboard and moves the old one to the main deck", () => {
+  const entries = [buildDeckEntry(ada, 1, "commander"), buildDeckEntry(bo, 1, "side")];
+
+  expect(assignCommanders(entries, [bo])).toEqual([
+    buildDeckEntry(ada),
+    buildDeckEntry(bo, 1, "commander"),
+  ]);
+});
+
+test("adds a commander that the deck does not contain", () => {
+  expect(assignCommanders([], [ada])).toEqual([buildDeckEntry(ada, 1, "commander")]);
+});
+
+test("a chosen card replaces a commander that it cannot pair with", () => {
+  expect(selectCommander([ada], bo)).toEqual([bo]);
+});
+
+test("a chosen card joins its partner", () => {
+  const partners = [buildLegend("Ada", "Partner"), buildLegend("Bo", "Partner")];
+
+  expect(selectCommander([partners[0]], partners[1])).toEqual(partners);
+});
