@@ -1,0 +1,87 @@
+import { getCardsByIds } from "@cardloft/catalog/queries";
+import { mergeEntries } from "@cardloft/rules/deck";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { useDatabase } from "../../database";
+import { useServices } from "../../services";
+import { FREE_DECK_LIMIT, useFeatureAccess } from "../access";
+import { fitDeckName } from "./deck-details";
+import { countDecks, findDraftDeckId, insertDeck, type NewDeck } from "./deck-queries";
+import { DECKS_QUERY_KEY } from "./use-decks";
+
+/** Creations run one at a time, so that two quick taps cannot both pass the deck limit. */
+const CREATION_SCOPE = { id: "createDeck" };
+
+export function getDeckPath(deckId: string) {
+  return `/decks/${encodeURIComponent(deckId)}` as const;
+}
+
+/**
+ * Returns the only function that creates decks. At the free limit it offers the unlock first, and
+ * resolves to null instead of the new deck's id when the user does not get it.
+ */
+function useDeckFactory(): (deck: NewDeck) => Promise<string | null> {
+  const database = useDatabase();
+  const { createId, now } = useServices();
+  const queryClient = useQueryClient();
+  const { isUnlocked, requestAccess } = useFeatureAccess("unlimitedDecks");
+  return async (deck) => {
+    const hasFreeSlot = isUnlocked || (await countDecks(database)) < FREE_DECK_LIMIT;
+    if (!hasFreeSlot && !(await requestAccess())) {
+      return null;
+    }
+    const id = createId();
+    await insertDeck(database, { ...deck, id, updatedAt: now() });
+    void queryClient.invalidateQueries({ queryKey: DECKS_QUERY_KEY });
+    return id;
+  };
+}
+
+/** Calls `onCreated` unless the deck limit refuses the deck. */
+export function useCreateDeck(onCreated: (deckId: string) => void) {
+  return useMutation({
+    scope: CREATION_SCOPE,
+    mutationFn: useDeckFactory(),
+    onSuccess: (deckId) => deckId !== null && onCreated(deckId),
+  });
+}
+
+export interface DraftPool {
+  draftId: string;
+  /** The name of a newly created deck. */
+  name: string;
+  /** One element per drafted copy. */
+  poolCardIds: readonly string[];
+}
+
+/** Opens the deck built from a draft, first creating it with the whole pool in its sideboard. */
+export function useOpenDraftDeck() {
+  const database = useDatabase();
+  const createDeck = useDeckFactory();
+  const createDraftDeck = async ({ draftId, name, poolCardIds }: DraftPool) => {
+    const cardById = await getCardsByIds(database, poolCardIds);
+    const entries = mergeEntries(
+      poolCardIds.map((cardId) => ({
+        cardId,
+        card: cardById.get(cardId) ?? null,
+        zone: "side",
+        count: 1,
+      })),
+    );
+    return createDeck({
+      game: "mtg",
+      name: fitDeckName(name),
+      format: "limited",
+      sourceDraftId: draftId,
+      entries,
+    });
+  };
+  const { mutate, isPending } = useMutation({
+    scope: CREATION_SCOPE,
+    mutationFn: async (pool: DraftPool) =>
+      (await findDraftDeckId(database, pool.draftId)) ?? createDraftDeck(pool),
+    onSuccess: (deckId) => deckId !== null && router.navigate(getDeckPath(deckId)),
+  });
+  return { openDraftDeck: mutate, isPending };
+}
