@@ -3,7 +3,7 @@ import { RARITIES } from "@cardloft/rules/cards";
 import type { GameDefinition } from "@cardloft/rules/games";
 import { View } from "react-native";
 
-import { ManaSymbol, RARITY_LABELS } from "../../components/card";
+import { ManaSymbol } from "../../components/card";
 import { Chip, SegmentedControl, Text } from "../../components/ui";
 import { toggleValue, type SearchFilters } from "./search-state";
 
@@ -17,7 +17,6 @@ const MANA_VALUE_OPTIONS = Array.from({ length: MAX_MANA_VALUE_FILTER + 1 }, (_,
   value,
   label: value === MAX_MANA_VALUE_FILTER ? `${value}+` : String(value),
 }));
-const RARITY_OPTIONS = RARITIES.map((value) => ({ value, label: RARITY_LABELS[value] }));
 
 interface FilterGroupProps<Value> {
   label: string;
@@ -81,7 +80,7 @@ export function FilterPanel({ game, filters, onChange }: FilterPanelProps) {
       )}
       <FilterGroup
         label="Rarity"
-        options={RARITY_OPTIONS}
+        options={RARITIES.map((value) => ({ value, label: game.rarityLabels[value] }))}
         values={filters.rarities}
         onChange={(rarities) => onChange({ ...filters, rarities })}
       />
