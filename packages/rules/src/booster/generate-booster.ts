@@ -1,3 +1,4 @@
+import { groupBy } from "../arrays";
 import {
   isBasicLand,
   RARITIES,
@@ -49,14 +50,15 @@ export function generateBooster<Printing extends BoosterCandidate>(
   random: RandomSource,
 ): BoosterCard<Printing>[] {
   const pack: BoosterCard<Printing>[] = [];
-  let remainingCards = boosterCards.map((card) => ({ card, slotRarity: getSlotRarity(card) }));
+  const cardsByRarity = groupBy(boosterCards, getSlotRarity);
+  const usedNames = new Set<string>();
   for (const slot of slots) {
     for (let cardIndex = 0; cardIndex < slot.cardCount; cardIndex += 1) {
-      const candidates = findCandidates(remainingCards, drawRarity(slot, random));
+      const candidates = findCandidates(cardsByRarity, drawRarity(slot, random), usedNames);
       const card = drawPrinting(preferVariant(candidates, slot.variant), random);
       const variant = card.variants.find((value) => value === slot.variant) ?? card.variants[0];
       pack.push({ card, variant, slotName: slot.name });
-      remainingCards = remainingCards.filter((entry) => entry.card.name !== card.name);
+      usedNames.add(card.name);
     }
   }
   return pack;
@@ -76,14 +78,15 @@ function drawRarity(slot: BoosterSlot, random: RandomSource): SlotRarity {
   return rarity;
 }
 
-function findCandidates<Printing>(
-  remainingCards: { card: Printing; slotRarity: SlotRarity }[],
+function findCandidates<Printing extends BoosterCandidate>(
+  cardsByRarity: ReadonlyMap<SlotRarity, Printing[]>,
   drawnRarity: SlotRarity,
+  usedNames: ReadonlySet<string>,
 ): Printing[] {
   for (const rarity of RARITY_FALLBACK_ORDER[drawnRarity]) {
-    const entries = remainingCards.filter((entry) => entry.slotRarity === rarity);
-    if (entries.length > 0) {
-      return entries.map((entry) => entry.card);
+    const candidates = cardsByRarity.get(rarity)?.filter((card) => !usedNames.has(card.name)) ?? [];
+    if (candidates.length > 0) {
+      return candidates;
     }
   }
   throw new RangeError("boosterCards has fewer distinct names than the slots require");

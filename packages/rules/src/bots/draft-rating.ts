@@ -30,7 +30,7 @@ export function computeDraftRatings(setStatistics: readonly PickStatistics[]): n
   });
 }
 
-// The points below are a least-squares fit to the ratings of 30 sets.
+// The points below follow a least-squares fit to the ratings of 30 sets.
 const POINTS_BY_RARITY: Record<Rarity, number> = {
   common: 3,
   uncommon: 5.1,
@@ -43,7 +43,10 @@ const PLANESWALKER_POINTS = 2.6;
 const SECOND_FACE_POINTS = 1;
 const POINTS_PER_EXTRA_STAT = 0.15;
 const MAX_EXTRA_STATS = 3;
-const MAX_ESTIMATED_RATING = 15;
+const MULTICOLOR_POINTS = 1;
+/** Pulling an uncertain estimate towards the mean lets colour fit decide more picks. */
+const MEAN_RATING = 7;
+const ESTIMATE_SHRINKAGE = 0.6;
 
 interface TextFeature {
   pattern: RegExp;
@@ -105,6 +108,7 @@ export function estimateDraftRating(card: RatedAttributes): number {
     scoreRulesText(card, TEXT_FEATURES) +
     (isCreature(card) ? scoreCreature(card) : 0) +
     (hasType(card, "Planeswalker") ? PLANESWALKER_POINTS : 0) +
+    (card.faces[0].colors.length > 1 ? MULTICOLOR_POINTS : 0) +
     (card.faces.length > 1 ? SECOND_FACE_POINTS : 0);
-  return Math.min(points, MAX_ESTIMATED_RATING);
+  return MEAN_RATING + ESTIMATE_SHRINKAGE * (points - MEAN_RATING);
 }

@@ -1,4 +1,5 @@
 import type { ManaColor } from "../cards";
+import { suggestDeck } from "../deck";
 import { clampValue } from "../math";
 import {
   CURVE_TARGETS,
@@ -16,6 +17,7 @@ export interface DraftEvaluation {
   pickValue: number;
   colorFocus: number;
   curve: number;
+  /** The colours of the suggested deck. */
   colors: ManaColor[];
   notes: EvaluationNote[];
 }
@@ -44,7 +46,8 @@ function scoreCurve(counts: CurveCounts): number {
 export function evaluateDraft(picks: readonly EvaluatedPick[]): DraftEvaluation {
   const pool = picks.map(({ pickedCard }) => pickedCard);
   const focus = measureColorFocus(pool);
-  const curveCounts = measureCurve(pool);
+  const deck = suggestDeck(pool, []);
+  const curveCounts = measureCurve(deck.spells);
   const colorShare =
     focus.coloredSpellCount === 0 ? 1 : focus.castableCount / focus.coloredSpellCount;
 
@@ -58,7 +61,7 @@ export function evaluateDraft(picks: readonly EvaluatedPick[]): DraftEvaluation 
     pickValue,
     colorFocus,
     curve,
-    colors: focus.colors,
+    colors: deck.colors,
     notes: [
       describePickValue(pool, pickValue),
       describeColorFocus(focus, colorFocus),

@@ -1,6 +1,5 @@
 import { getColorRequirements } from "../bots";
 import { isCreature, isLand, MANA_COLORS, type Card, type ManaColor } from "../cards";
-import { suggestDeck } from "../deck";
 import type { PickRecord } from "../draft";
 import { getMean, sumValues } from "../math";
 
@@ -65,8 +64,7 @@ export function measureColorFocus(pool: readonly Card[]): ColorFocus {
   );
 }
 
-export function measureCurve(pool: readonly Card[]): CurveCounts {
-  const { spells } = suggestDeck(pool, []);
+export function measureCurve(spells: readonly Card[]): CurveCounts {
   return {
     cheapCount: spells.filter((card) => card.manaValue <= 2).length,
     threeDropCount: spells.filter((card) => card.manaValue === 3).length,

@@ -1,0 +1,1 @@
+export { OfflineDraftScreen as default } from "../../features/draft";

@@ -1,0 +1,97 @@
+import { listBoosterCards } from "@cardloft/catalog/queries";
+import { groupBy } from "@cardloft/rules/arrays";
+import { getPickPosition } from "@cardloft/rules/draft";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import Play from "lucide-react-native/icons/play";
+import { View } from "react-native";
+
+import { CardPicture } from "../../components/card";
+import { Button, GradientFill, Text } from "../../components/ui";
+import { useDatabase, type AppDatabase } from "../../database";
+import { formatPickPosition } from "./labels";
+import { useDraftSetChoice } from "./lobby/lobby-preferences";
+import { openOfflineDraft, useUnfinishedDraft } from "./offline/offline-hooks";
+
+const HERO_GRADIENT = ["#6234D6", "#5A2DC9", "#A23AB0"] as const;
+const CARD_WIDTH = 88;
+/** By rank of the card, so that the best one is in the middle and on top. */
+const FAN_STYLES = [
+  { zIndex: 1, transform: [{ translateY: -4 }] },
+  { transform: [{ translateX: -34 }, { translateY: 8 }, { rotate: "-14deg" }] },
+  { transform: [{ translateX: 34 }, { translateY: 8 }, { rotate: "14deg" }] },
+];
+
+/** Returns the best rated cards of `setId`, each in different colours. */
+async function listShowcaseCards(database: AppDatabase, setId: string) {
+  const rankedCards = (await listBoosterCards(database, setId)).sort(
+    (first, second) => second.draftRating - first.draftRating,
+  );
+  return [...groupBy(rankedCards, (card) => card.colors.join()).values()]
+    .slice(0, FAN_STYLES.length)
+    .map(([card]) => card);
+}
+
+function CardFan({ setId }: { setId: string | undefined }) {
+  const database = useDatabase();
+  const { data: cards = [] } = useQuery({
+    queryKey: ["catalog", "showcase", setId],
+    queryFn: setId === undefined ? skipToken : () => listShowcaseCards(database, setId),
+  });
+  return (
+    <View aria-hidden className="w-[136px] items-center justify-center pl-4">
+      {cards.map((card, index) => (
+        <View
+          key={card.id}
+          className="absolute right-2 rounded"
+          style={{ ...FAN_STYLES[index], boxShadow: "0 4px 12px rgba(20, 8, 56, 0.45)" }}
+        >
+          <CardPicture card={card} width={CARD_WIDTH} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Home's draft card: resumes the newest unfinished draft, or else leads to the lobby. */
+export function DraftHero() {
+  const summary = useUnfinishedDraft();
+  const { selectedSet } = useDraftSetChoice();
+  const content = summary
+    ? {
+        title: "Pick up where you left off",
+        caption: `${summary.setName} · ${formatPickPosition(getPickPosition(summary.pickCount))}`,
+        label: "Resume",
+        onPress: () => openOfflineDraft(summary.id),
+      }
+    : {
+        title: "Take a seat at the table",
+        caption: `${selectedSet?.name ?? "Three packs"} against seven bots`,
+        label: "New draft",
+        onPress: () => router.navigate("/draft"),
+      };
+  return (
+    <View className="min-h-44 flex-row overflow-hidden rounded-panel pr-4">
+      <GradientFill colors={HERO_GRADIENT} />
+      <View className="flex-1 items-start justify-center gap-1 py-4 pl-5">
+        <Text variant="label" color="white" className="uppercase tracking-widest">
+          Draft
+        </Text>
+        <Text role="heading" variant="heading" color="white" maxFontSizeMultiplier={1.2}>
+          {content.title}
+        </Text>
+        <Text variant="caption" color="white" numberOfLines={3} className="pb-2">
+          {content.caption}
+        </Text>
+        <Button
+          label={content.label}
+          icon={Play}
+          variant="inverse"
+          size="small"
+          onPress={content.onPress}
+        />
+      </View>
+      <CardFan setId={summary?.setId ?? selectedSet?.id} />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { DraftHero } from "./draft-hero";
+export { LobbyScreen } from "./lobby/lobby-screen";
+export { OfflineDraftScreen } from "./offline/offline-draft-screen";

@@ -1,0 +1,61 @@
+import type { Card } from "@cardloft/rules/cards";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Layers from "lucide-react-native/icons/layers";
+import { useState } from "react";
+import { Pressable, View } from "react-native";
+
+import { ManaSymbol } from "../../../components/card";
+import { formatCount } from "../../../components/format";
+import { EmptyState, Icon, Sheet, Text } from "../../../components/ui";
+import { countSpellsByColor } from "../pool/pool-groups";
+import { PoolList } from "../pool/pool-list";
+
+const SHOWN_COLOR_COUNT = 3;
+
+/** The pool's size and main colours. Pressing it opens the pool in a sheet. */
+export function PoolBar({ pool }: { pool: Card[] }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const cardCount = formatCount(pool.length, "card");
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Your pool, ${cardCount}`}
+        onPress={() => setIsOpen(true)}
+        className="min-h-11 flex-row items-center gap-3 rounded-full border border-border bg-panel px-4 active:opacity-70"
+      >
+        <Text variant="bodyStrong" numberOfLines={1} isTabular className="flex-1">
+          Your pool · {pool.length}
+        </Text>
+        {countSpellsByColor(pool)
+          .slice(0, SHOWN_COLOR_COUNT)
+          .map(({ color, count }) => (
+            <View key={color} className="flex-row items-center gap-1">
+              <ManaSymbol symbol={color} />
+              <Text variant="captionStrong" isTabular>
+                {count}
+              </Text>
+            </View>
+          ))}
+        <Icon icon={ChevronUp} />
+      </Pressable>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="Your pool"
+        subtitle={cardCount}
+        size={pool.length === 0 ? "content" : "full"}
+      >
+        {pool.length === 0 ? (
+          <EmptyState
+            icon={Layers}
+            title="No picks yet"
+            message="The cards you pick gather here, by colour and mana value."
+          />
+        ) : (
+          <PoolList cards={pool} />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import Bot from "lucide-react-native/icons/bot";
+import Check from "lucide-react-native/icons/check";
+import { View } from "react-native";
+
+import { CardThumbnail } from "../../../components/card";
+import { Divider, Icon, ListItem, SectionTitle, Text } from "../../../components/ui";
+import { matchesHardBot, type PickReview } from "./pick-reviews";
+
+export function PickReviewRow({ review, onPress }: { review: PickReview; onPress: () => void }) {
+  const { packNo, pickNo, pickedCard, botCard } = review;
+  const isMatch = matchesHardBot(review);
+  const color = isMatch ? "positive" : "subtle";
+  const verdict = isMatch ? "Hard bot agrees" : `Hard bot: ${botCard.faces[0].name}`;
+  return (
+    <View>
+      {pickNo === 1 ? <SectionTitle title={`Pack ${packNo}`} /> : <Divider />}
+      <ListItem
+        title={pickedCard.faces[0].name}
+        subtitle={
+          <View className="flex-row items-center gap-1">
+            <Icon icon={isMatch ? Check : Bot} size={14} color={color} />
+            <Text variant="caption" color={color} numberOfLines={1} className="shrink">
+              {verdict}
+            </Text>
+          </View>
+        }
+        leading={
+          <>
+            <Text variant="captionStrong" color="subtle" isTabular className="min-w-5 text-center">
+              {pickNo}
+            </Text>
+            <CardThumbnail card={pickedCard} />
+          </>
+        }
+        accessibilityLabel={`Pack ${packNo}, pick ${pickNo}: ${pickedCard.name}. ${verdict}`}
+        onPress={onPress}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { chooseTopCard } from "@cardloft/rules/bots";
+import type { Card } from "@cardloft/rules/cards";
+import { listPickRecords, type PickRecord } from "@cardloft/rules/draft";
+
+import type { FinishedSession } from "../draft-session";
+import { formatPickPosition } from "../labels";
+
+export interface PickReview extends PickRecord {
+  /** What the hard bot would have taken from the same pack with the same pool. */
+  botCard: Card;
+}
+
+export function listPickReviews({ draft, ownSeat }: FinishedSession): PickReview[] {
+  return listPickRecords(draft, ownSeat.seatNo).map((record) => ({
+    ...record,
+    botCard: chooseTopCard(record),
+  }));
+}
+
+export function matchesHardBot({ pickedCard, botCard }: PickReview): boolean {
+  return pickedCard.id === botCard.id;
+}
+
+/** Formats the score, the notes and every pick as plain text for sharing. */
+export function formatDraftLog(session: FinishedSession, reviews: PickReview[]): string {
+  const { score, notes } = session.ownSeat.evaluation;
+  return [
+    `${session.setName} draft: ${score} of 100`,
+    ...notes.map((note) => note.text),
+    "",
+    ...reviews.map((review) => `${formatPickPosition(review)}: ${review.pickedCard.name}`),
+    "",
+  ].join("\n");
+}
