@@ -1,3 +1,5 @@
+import { isNativeError } from "node:util/types";
+
 import { readCsv } from "@cardloft/formats/csv";
 import { z } from "zod";
 
@@ -58,7 +60,7 @@ export function describeError(error: unknown): string {
   if (error instanceof z.ZodError) {
     return error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`).join("; ");
   }
-  if (!(error instanceof Error)) {
+  if (!isNativeError(error)) {
     return String(error);
   }
   return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;

@@ -64,9 +64,10 @@ export function matchCardFilters(filters: CardFilters): RawBuilder<SqlBool> {
       sql`min(cast(oracleCards.manaValue as integer), ${MAX_MANA_VALUE_FILTER})
         in ${selectJsonValues(manaValues)}`,
     ...excludedColors.map((color) => sql`not instr(oracleCards.colorIdentity, ${color})`),
-    // Redundant with the next condition, but lets SQLite start from the set's few hundred cards.
+    // Redundant with the next condition, but faster. The unary plus stops SQLite from
+    // driving the join from this list, which it would then walk once per name block.
     setId !== undefined &&
-      sql`oracleCards.oracleKey in (select oracleKey from printings where setId = ${setId})`,
+      sql`+oracleCards.oracleKey in (select oracleKey from printings where setId = ${setId})`,
     printingSource !== null && sql`exists (select 1 from ${printingSource})`,
   ]);
 }
