@@ -1,3 +1,3 @@
 export { GameSwitcher } from "./game-switcher";
 export { MODULE_APPEARANCES } from "./modules";
-export { ACTIVE_GAME, useActiveGame } from "./use-active-game";
+export { ACTIVE_GAME, useActiveGame, useIsGameAvailable } from "./use-active-game";

@@ -1,21 +1,36 @@
+import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Dices from "lucide-react-native/icons/dices";
+import Settings from "lucide-react-native/icons/settings";
 
-import { Badge, Screen, ScreenScrollView, TabHeader } from "../../components/ui";
-import { useIsOnline } from "../../services";
-import { GameSwitcher } from "../games";
+import { Badge, IconButton, Screen, ScreenScrollView, TabHeader } from "../../components/ui";
+import { useIsOnline, useServices } from "../../services";
+import { DraftHero } from "../draft";
+import { GameSwitcher, useActiveGame } from "../games";
+import { ModuleTiles } from "./module-tiles";
+import { SetOverview } from "./set-overview";
 
-export function HomeScreen() {
+function HomeHeader() {
+  const hasServer = useServices().apiUrl !== null;
   const isOnline = useIsOnline();
   return (
-    <Screen
-      header={
-        <TabHeader title="Cardloft">
-          {!isOnline && <Badge label="Offline" icon={CloudOff} colorRole="warning" />}
-        </TabHeader>
-      }
-    >
+    <TabHeader title="Cardloft">
+      {!(hasServer && isOnline) && <Badge label="Offline" icon={CloudOff} colorRole="warning" />}
+      <IconButton icon={Dices} label="Dice and coin" onPress={() => router.push("/dice")} />
+      <IconButton icon={Settings} label="Settings" onPress={() => router.push("/settings")} />
+    </TabHeader>
+  );
+}
+
+export function HomeScreen() {
+  const game = useActiveGame();
+  return (
+    <Screen header={<HomeHeader />}>
       <ScreenScrollView>
         <GameSwitcher />
+        {game.modules.includes("draft") && <DraftHero />}
+        <ModuleTiles game={game} />
+        <SetOverview game={game} />
       </ScreenScrollView>
     </Screen>
   );
