@@ -1,0 +1,1 @@
+export { DeckbuilderScreen as default } from "../../features/decks";

@@ -1,0 +1,1 @@
+export { DeckImportScreen as default } from "../../features/decks";

@@ -1,0 +1,75 @@
+import { applySuggestedDeck, getZoneEntries } from "@cardloft/rules/deck";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import Crown from "lucide-react-native/icons/crown";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Search from "lucide-react-native/icons/search";
+import WandSparkles from "lucide-react-native/icons/wand-sparkles";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { Banner, Button, IconButton } from "../../../components/ui";
+import { isPoolDeck } from "../deck-details";
+import type { DeckEditor } from "./deck-editor";
+import { showUndoToast } from "./entry-commands";
+import { useIsZoneDisabled } from "./entry-list";
+import { useBasicLands } from "./use-basic-lands";
+
+function SuggestButton({ editor }: { editor: DeckEditor }) {
+  const { data: basicLands = [], isPending } = useBasicLands(editor);
+  const applySuggestion = () => {
+    const { deck, editEntries, selectZone } = editor.getState();
+    editEntries((entries) => applySuggestedDeck(entries, basicLands));
+    selectZone("main");
+    if (getZoneEntries(deck.entries, "main").length > 0) {
+      showUndoToast("Rebuilt your main deck", () => editEntries(() => deck.entries));
+    }
+  };
+  return (
+    <Button
+      label="Suggest a deck"
+      icon={WandSparkles}
+      className="flex-1"
+      isLoading={isPending}
+      onPress={applySuggestion}
+    />
+  );
+}
+
+function SearchButton({ editor }: { editor: DeckEditor }) {
+  const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
+  return (
+    <Button
+      label={isCommandZone ? "Choose a commander" : "Add a card"}
+      icon={isCommandZone ? Crown : Search}
+      className="flex-1"
+      isDisabled={useIsZoneDisabled(editor)}
+      onPress={() => editor.getState().openSheet({ kind: "search" })}
+    />
+  );
+}
+
+export function BuilderFooter({ editor }: { editor: DeckEditor }) {
+  const hasPool = useStore(editor, ({ deck }) => isPoolDeck(deck));
+  const hasSaveFailed = useStore(editor, (state) => state.hasSaveFailed);
+  const { openSheet, editEntries } = editor.getState();
+  return (
+    <>
+      {hasSaveFailed && (
+        <Banner
+          icon={CloudAlert}
+          colorRole="negative"
+          message="Your latest changes aren't saved yet. Tap to try again."
+          onPress={() => editEntries((entries) => entries)}
+        />
+      )}
+      <View className="flex-row items-center gap-2">
+        {hasPool ? <SuggestButton editor={editor} /> : <SearchButton editor={editor} />}
+        <IconButton
+          icon={Ellipsis}
+          label="Deck options"
+          onPress={() => openSheet({ kind: "menu" })}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useStore } from "zustand";
+
+import { navigateBack } from "../../../components/ui";
+import { DeckMenu } from "../deck-menu";
+import { ExportSheet } from "../export/export-sheet";
+import { useDeckActions } from "../use-deck-actions";
+import { AddCardSheet } from "./add-card-sheet";
+import { BasicLandsSheet } from "./basic-lands-sheet";
+import type { DeckEditor } from "./deck-editor";
+import { EntrySheet } from "./entry-sheet";
+import { ProblemsSheet } from "./problems-sheet";
+import { SampleHandSheet } from "./sample-hand-sheet";
+
+/** Renders the editor's open sheet. */
+export function BuilderSheets({ editor }: { editor: DeckEditor }) {
+  const sheet = useStore(editor, (state) => state.sheet);
+  const { deck, closeSheet, updateDeck } = editor.getState();
+  const { duplicateDeck, deleteDeck } = useDeckActions();
+  return (
+    <>
+      {sheet?.kind === "search" && <AddCardSheet editor={editor} />}
+      {sheet?.kind === "card" && <EntrySheet editor={editor} entryKey={sheet.entryKey} />}
+      {sheet?.kind === "problems" && <ProblemsSheet editor={editor} />}
+      {sheet?.kind === "basicLands" && <BasicLandsSheet editor={editor} />}
+      {sheet?.kind === "sampleHand" && <SampleHandSheet editor={editor} />}
+      {sheet?.kind === "export" && <ExportSheet deck={deck} onClose={closeSheet} />}
+      <DeckMenu
+        deck={sheet?.kind === "menu" ? deck : null}
+        onClose={closeSheet}
+        onUpdate={updateDeck}
+        onDuplicate={duplicateDeck}
+        onDelete={(deletedDeck) => deleteDeck(deletedDeck, { onSuccess: navigateBack })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  getEntryKey,
+  getZoneEntries,
+  groupEntriesByType,
+  validateDeck,
+  type DeckEntry,
+  type DeckProblem,
+  type DeckZone,
+  type TypeGroup,
+} from "@cardloft/rules/deck";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { isPoolDeck } from "../deck-details";
+import type { Deck } from "../deck-queries";
+
+export interface DeckSection {
+  typeGroup: TypeGroup;
+  entryKeys: string[];
+}
+
+export type BuilderSheet =
+  | { kind: "search" | "problems" | "basicLands" | "sampleHand" | "export" | "menu" }
+  | { kind: "card"; entryKey: string };
+
+export interface DeckEditorState {
+  deck: Deck;
+  problems: DeckProblem[];
+  zone: DeckZone;
+  /** The layout of `zone`. Keeps its identity while only counts change. */
+  sections: DeckSection[];
+  sheet: BuilderSheet | null;
+  /** True from a failed save until the next successful one. The edits stay in `deck`. */
+  hasSaveFailed: boolean;
+  selectZone(zone: DeckZone): void;
+  openSheet(sheet: BuilderSheet): void;
+  closeSheet(): void;
+  /** Shows `deck` at once and saves it. */
+  updateDeck(deck: Deck): void;
+  editEntries(edit: (entries: DeckEntry[]) => DeckEntry[]): void;
+  /** Adopts a stored version that something else, such as sync, wrote after this editor's last. */
+  adoptStoredDeck(deck: Deck): void;
+}
+
+/** Passed as a prop, because the content of a sheet sees none of its screen's contexts. */
+export type DeckEditor = StoreApi<DeckEditorState>;
+
+export function findEntryByKey(state: DeckEditorState, entryKey: string): DeckEntry | undefined {
+  return state.deck.entries.find((entry) => getEntryKey(entry) === entryKey);
+}
+
+function deriveState(deck: Deck, requestedZone: DeckZone, previousSections: DeckSection[] = []) {
+  const zone =
+    requestedZone === "commander" && deck.format !== "commander" ? "main" : requestedZone;
+  const sections = groupEntriesByType(getZoneEntries(deck.entries, zone)).map(
+    ({ typeGroup, entries }) => ({ typeGroup, entryKeys: entries.map(getEntryKey) }),
+  );
+  return {
+    deck,
+    zone,
+    problems: validateDeck(deck.format, deck.entries),
+    sections: replaceEqualDeep(previousSections, sections),
+  };
+}
+
+/** An empty deck opens where its first step is: the draft pool or the choice of a commander. */
+function getInitialZone(deck: Deck): DeckZone {
+  if (isPoolDeck(deck) && getZoneEntries(deck.entries, "main").length === 0) {
+    return "side";
+  }
+  return deck.format === "commander" && deck.entries.length === 0 ? "commander" : "main";
+}
+
+/** `saveDeck` stores decks in call order and resolves to the stored `updatedAt`. */
+export function createDeckEditor(
+  initialDeck: Deck,
+  saveDeck: (deck: Deck) => Promise<number>,
+): DeckEditor {
+  let storedUpdatedAt = initialDeck.updatedAt;
+  let pendingSaveCount = 0;
+
+  return createStore<DeckEditorState>((set, get) => {
+    const showDeck = (deck: Deck) => set(({ zone, sections }) => deriveState(deck, zone, sections));
+    const persistDeck = async (deck: Deck) => {
+      pendingSaveCount += 1;
+      try {
+        storedUpdatedAt = await saveDeck(deck);
+        set({ hasSaveFailed: false });
+      } catch {
+        set({ hasSaveFailed: true });
+      } finally {
+        pendingSaveCount -= 1;
+      }
+    };
+    return {
+      ...deriveState(initialDeck, getInitialZone(initialDeck)),
+      sheet: null,
+      hasSaveFailed: false,
+      selectZone: (zone) => set(({ deck, sections }) => deriveState(deck, zone, sections)),
+      openSheet: (sheet) => set({ sheet }),
+      closeSheet: () => set({ sheet: null }),
+      updateDeck(deck) {
+        showDeck(deck);
+        void persistDeck(deck);
+      },
+      editEntries(edit) {
+        const { deck, updateDeck } = get();
+        updateDeck({ ...deck, entries: edit(deck.entries) });
+      },
+      adoptStoredDeck(deck) {
+        const hasUnsavedEdits = pendingSaveCount > 0 || get().hasSaveFailed;
+        if (deck.updatedAt > storedUpdatedAt && !hasUnsavedEdits) {
+          storedUpdatedAt = deck.updatedAt;
+          showDeck(deck);
+        }
+      },
+    };
+  });
+}

@@ -1,0 +1,79 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Hand from "lucide-react-native/icons/hand";
+import Share from "lucide-react-native/icons/share";
+import Swords from "lucide-react-native/icons/swords";
+import { useStore } from "zustand";
+
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+} from "../../../components/ui";
+import { FORMAT_LABELS } from "../deck-details";
+import type { Deck } from "../deck-queries";
+import { useDeck } from "../use-decks";
+import { BuilderFooter } from "./builder-footer";
+import { BuilderSheets } from "./builder-sheets";
+import type { DeckEditor } from "./deck-editor";
+import { EntryList } from "./entry-list";
+import { useDeckEditor } from "./use-deck-editor";
+import { useDeckPriceLabel } from "./use-deck-value";
+
+function BuilderHeader({ editor }: { editor: DeckEditor }) {
+  const { name, format } = useStore(editor, (state) => state.deck);
+  const priceLabel = useDeckPriceLabel(editor);
+  const { openSheet } = editor.getState();
+  return (
+    <BackHeader
+      title={name}
+      subtitle={[FORMAT_LABELS[format], priceLabel].filter(Boolean).join(" · ")}
+    >
+      <IconButton
+        icon={Hand}
+        label="Sample hand"
+        onPress={() => openSheet({ kind: "sampleHand" })}
+      />
+      <IconButton icon={Share} label="Export" onPress={() => openSheet({ kind: "export" })} />
+    </BackHeader>
+  );
+}
+
+function Deckbuilder({ storedDeck }: { storedDeck: Deck }) {
+  const editor = useDeckEditor(storedDeck);
+  return (
+    <Screen header={<BuilderHeader editor={editor} />} footer={<BuilderFooter editor={editor} />}>
+      <EntryList editor={editor} />
+      <BuilderSheets editor={editor} />
+    </Screen>
+  );
+}
+
+export function DeckbuilderScreen() {
+  const { deckId } = useLocalSearchParams<{ deckId: string }>();
+  const query = useDeck(deckId);
+  if (query.data) {
+    return <Deckbuilder key={deckId} storedDeck={query.data} />;
+  }
+  return (
+    <Screen header={<BackHeader title="Deck" />}>
+      <QueryState query={query} subject="this deck">
+        {() => (
+          <EmptyState
+            icon={Swords}
+            title="This deck is gone"
+            message="It was deleted, or the link is out of date."
+          >
+            <Button
+              label="See your decks"
+              variant="tonal"
+              onPress={() => router.dismissTo("/decks")}
+            />
+          </EmptyState>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

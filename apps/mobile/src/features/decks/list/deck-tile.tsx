@@ -1,0 +1,91 @@
+import { isLand, RARITIES, type Card } from "@cardloft/rules/cards";
+import {
+  getCommanders,
+  getDeckColors,
+  getDeckSize,
+  getDeckValidity,
+  isAvailableEntry,
+  validateDeck,
+  type DeckEntry,
+} from "@cardloft/rules/deck";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo } from "react";
+import { View } from "react-native";
+
+import { ART_PALETTES, CardArt, getCardPalette, ManaSymbolRow } from "../../../components/card";
+import { formatCount } from "../../../components/format";
+import { Badge, IconButton, Panel, Text } from "../../../components/ui";
+import { FORMAT_LABELS } from "../deck-details";
+import type { Deck } from "../deck-queries";
+
+/** The commander, or else the rarest spell of the main deck, or else of the sideboard. */
+function selectCoverCard(entries: readonly DeckEntry[]): Card | undefined {
+  const [entry] = entries
+    .filter(isAvailableEntry)
+    .sort(
+      (first, second) =>
+        Number(first.zone === "side") - Number(second.zone === "side") ||
+        Number(isLand(first.card)) - Number(isLand(second.card)) ||
+        RARITIES.indexOf(second.card.rarity) - RARITIES.indexOf(first.card.rarity),
+    );
+  return getCommanders(entries)[0] ?? entry?.card;
+}
+
+function describeValidity({ format, entries }: Deck) {
+  const problems = validateDeck(format, entries);
+  const validity = getDeckValidity(problems);
+  if (validity === "valid") {
+    return { label: "Ready to play", icon: CircleCheck, colorRole: "positive" } as const;
+  }
+  const label = formatCount(problems.length, validity === "warning" ? "warning" : "problem");
+  return { label, icon: TriangleAlert, colorRole: "warning" } as const;
+}
+
+interface DeckTileProps {
+  deck: Deck;
+  onOpen: (deck: Deck) => void;
+  onOpenMenu: (deck: Deck) => void;
+}
+
+export const DeckTile = memo(function DeckTile({ deck, onOpen, onOpenMenu }: DeckTileProps) {
+  const coverCard = selectCoverCard(deck.entries);
+  const validity = describeValidity(deck);
+  const summary = `${FORMAT_LABELS[deck.format]} · ${formatCount(getDeckSize(deck.entries), "card")}`;
+  return (
+    <View className="pb-3">
+      <Panel
+        className="overflow-hidden"
+        accessibilityLabel={`${deck.name}, ${summary}, ${validity.label}`}
+        onPress={() => onOpen(deck)}
+      >
+        <View className="h-24 flex-row items-start justify-between p-3">
+          <CardArt
+            seed={coverCard?.faces[0].name ?? deck.name}
+            palette={coverCard ? getCardPalette(coverCard) : ART_PALETTES.colorless}
+            aspectRatio={3.6}
+          />
+          <Badge {...validity} />
+          <ManaSymbolRow symbols={getDeckColors(deck.entries)} size={26} />
+        </View>
+        <View className="py-3 pl-4 pr-14">
+          <Text variant="headline" numberOfLines={1}>
+            {deck.name}
+          </Text>
+          <Text variant="caption" color="subtle" isTabular>
+            {summary}
+          </Text>
+        </View>
+      </Panel>
+      <View className="absolute bottom-6 right-2">
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${deck.name}`}
+          variant="plain"
+          onPress={() => onOpenMenu(deck)}
+        />
+      </View>
+    </View>
+  );
+});
