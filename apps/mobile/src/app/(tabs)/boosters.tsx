@@ -1,0 +1,1 @@
+export { BoostersScreen as default } from "../../features/boosters";

@@ -1,0 +1,88 @@
+import { listBoosterCards } from "@cardloft/catalog/queries";
+import type { CardSet, GameCode } from "@cardloft/rules/cards";
+import { computePackOdds } from "@cardloft/rules/pack-odds";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+
+import { useDatabase } from "../../database";
+import { useServices } from "../../services";
+import { COLLECTION_QUERY_KEY } from "../collection";
+import { getPackHistory } from "./queries/history-queries";
+import {
+  addPackToCollection,
+  discardPack,
+  getPack,
+  openPack,
+  restorePack,
+  saveRevealedCount,
+} from "./queries/pack-queries";
+
+/** Reloads whenever the screen regains focus, since a reveal can be left at any card. */
+export function usePackHistory(game: GameCode) {
+  const database = useDatabase();
+  const query = useQuery({
+    queryKey: ["boosters", "history", game],
+    queryFn: () => getPackHistory(database, game),
+  });
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  return query;
+}
+
+export function usePackOdds(set: CardSet) {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ["catalog", "packOdds", set.id],
+    queryFn: async () =>
+      computePackOdds(await listBoosterCards(database, set.id), set.boosterSlots ?? []),
+  });
+}
+
+/** Not cached between visits: a reveal resumes from the stored `revealedCount`. */
+export function usePack(packId: string) {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ["boosters", "pack", packId],
+    queryFn: () => getPack(database, packId),
+    gcTime: 0,
+  });
+}
+
+export function useOpenPack(onOpened: (packId: string) => void) {
+  const database = useDatabase();
+  const services = useServices();
+  return useMutation({
+    mutationFn: (set: CardSet) => openPack(database, set, services),
+    onSuccess: (packId) => onOpened(packId),
+  });
+}
+
+export function useSaveRevealedCount(packId: string) {
+  const database = useDatabase();
+  return useMutation({
+    mutationFn: (revealedCount: number) => saveRevealedCount(database, packId, revealedCount),
+  });
+}
+
+type PackDecision = "add" | "discard" | "restore";
+
+export function useDecidePack(packId: string) {
+  const database = useDatabase();
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const writeByDecision = {
+    add: () => addPackToCollection(database, packId, services),
+    discard: () => discardPack(database, packId),
+    restore: () => restorePack(database, packId),
+  };
+  return useMutation({
+    mutationFn: (decision: PackDecision) => writeByDecision[decision](),
+    onSuccess: async (_, decision) => {
+      await queryClient.invalidateQueries({ queryKey: ["boosters"] });
+      if (decision === "add") {
+        void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });
+      }
+    },
+  });
+}

@@ -1,0 +1,2 @@
+export { BoostersScreen } from "./boosters-screen";
+export { PackScreen } from "./pack-screen";

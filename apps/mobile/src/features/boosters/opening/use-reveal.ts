@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { useHaptics } from "../../../services";
+import { useSaveRevealedCount } from "../hooks";
+import type { OpenedPack } from "../pack";
+import { describePull } from "../pull-labels";
+import { EFFECTS_BY_RARITY } from "../rarity-effects";
+import { advanceReveal, getRevealedCount } from "./reveal-state";
+
+export type WrapperState = "sealed" | "torn" | "removed";
+
+/** Tracks the opening of `pack` from its stored `revealedCount`, and stores each further step. */
+export function useReveal(pack: OpenedPack, onFinish: () => void) {
+  const { pulls } = pack;
+  const playHaptic = useHaptics();
+  const { mutate: saveRevealedCount } = useSaveRevealedCount(pack.id);
+  const [wrapperState, setWrapperState] = useState<WrapperState>(
+    pack.revealedCount > 0 ? "removed" : "sealed",
+  );
+  const [state, setState] = useState({ topIndex: pack.revealedCount, isFaceUp: false });
+  const [lastShownIndex, setLastShownIndex] = useState(-1);
+  const shownPull = lastShownIndex === state.topIndex ? pulls[lastShownIndex] : undefined;
+
+  useEffect(() => {
+    if (shownPull) {
+      playHaptic(EFFECTS_BY_RARITY[shownPull.card.rarity].haptic);
+      AccessibilityInfo.announceForAccessibility(describePull(shownPull));
+    }
+  }, [playHaptic, shownPull]);
+
+  const revealAll = () => {
+    saveRevealedCount(pulls.length);
+    onFinish();
+  };
+  const advance = () => {
+    if (wrapperState !== "removed") {
+      setWrapperState("torn");
+      return;
+    }
+    const nextState = advanceReveal(state, pulls);
+    if (nextState.topIndex === pulls.length) {
+      onFinish();
+      return;
+    }
+    setState(nextState);
+    saveRevealedCount(getRevealedCount(nextState));
+  };
+
+  return {
+    wrapperState,
+    state,
+    /** The top card, from the moment in its flip when the face is visible. */
+    shownPull,
+    advance,
+    revealAll,
+    removeWrapper: useCallback(() => setWrapperState("removed"), []),
+    markFaceShown: useCallback(
+      (pullIndex: number) => setLastShownIndex((index) => Math.max(index, pullIndex)),
+      [],
+    ),
+  };
+}

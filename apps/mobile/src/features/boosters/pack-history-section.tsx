@@ -1,0 +1,56 @@
+import type { GameCode } from "@cardloft/rules/cards";
+import PackageOpen from "lucide-react-native/icons/package-open";
+import Trophy from "lucide-react-native/icons/trophy";
+import { View } from "react-native";
+
+import { CARD_GRID_GAP, useGridCardWidth } from "../../components/card";
+import { formatCount } from "../../components/format";
+import { Banner, IconBadge, Panel, QueryState, SectionTitle, Text } from "../../components/ui";
+import { usePackHistory } from "./hooks";
+import { PullTile } from "./pull-tile";
+
+const COLUMN_COUNT = 4;
+
+interface PackHistorySectionProps {
+  game: GameCode;
+  onResume: (packId: string) => void;
+}
+
+export function PackHistorySection({ game, onResume }: PackHistorySectionProps) {
+  const historyQuery = usePackHistory(game);
+  const cardWidth = useGridCardWidth(COLUMN_COUNT);
+  return (
+    <QueryState query={historyQuery} subject="your pulls">
+      {({ undecidedPack, packCount, bestPulls }) => (
+        <>
+          {undecidedPack && (
+            <Banner
+              icon={PackageOpen}
+              colorRole="premium"
+              message={`Finish your ${undecidedPack.setName} pack`}
+              onPress={() => onResume(undecidedPack.id)}
+            />
+          )}
+          <SectionTitle
+            title="Best recent pulls"
+            detail={packCount > 0 ? `${formatCount(packCount, "pack")} opened` : undefined}
+          />
+          {bestPulls.length === 0 ? (
+            <Panel className="flex-row items-center gap-3 p-4">
+              <IconBadge icon={Trophy} colorRole="premium" />
+              <Text variant="caption" color="subtle" className="flex-1">
+                Packs are free and virtual. Open one, and your best cards will be on show here.
+              </Text>
+            </Panel>
+          ) : (
+            <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
+              {bestPulls.map((pull) => (
+                <PullTile key={pull.card.id} pull={{ ...pull, isNew: false }} width={cardWidth} />
+              ))}
+            </View>
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

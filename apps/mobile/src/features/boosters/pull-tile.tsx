@@ -1,0 +1,38 @@
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { View } from "react-native";
+
+import { CardView, isFoilVariant } from "../../components/card";
+import { Icon, Text } from "../../components/ui";
+import type { Pull } from "./pack";
+import { describePull, formatPullPrice } from "./pull-labels";
+
+/** A card above its price, with marks for a foil and for a card that is new to the user. */
+export function PullTile({ pull, width }: { pull: Pull; width: number }) {
+  return (
+    <View className="gap-1" style={{ width }}>
+      <CardView
+        card={pull.card}
+        variant={pull.variant}
+        width={width}
+        accessibilityLabel={describePull(pull)}
+      />
+      <View aria-hidden className="flex-row items-center gap-1 px-0.5">
+        <Text
+          variant="label"
+          color={pull.priceCents === null ? "subtle" : "premium"}
+          isTabular
+          numberOfLines={1}
+          className="shrink"
+        >
+          {formatPullPrice(pull)}
+        </Text>
+        {isFoilVariant(pull.variant) && <Icon icon={Sparkles} size={12} color="decorative" />}
+        {pull.isNew && (
+          <Text variant="label" color="positive" className="ml-auto">
+            New
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { getRarityLabel } from "@cardloft/rules/games";
+import { View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+
+import { CARD_GRID_GAP, CardView, useGridCardWidth } from "../../../components/card";
+import { formatCount, formatEuro } from "../../../components/format";
+import { BackHeader, Panel, Screen, ScreenScrollView, Text } from "../../../components/ui";
+import { PullGlow } from "../opening/card-stack";
+import { sortBestFirst, summarizePulls, type OpenedPack, type Pull } from "../pack";
+import { describePull } from "../pull-labels";
+import { PullTile } from "../pull-tile";
+import { SummaryActions } from "./summary-actions";
+
+const ENTRY_STAGGER_MS = 35;
+
+export function PackSummary({ pack }: { pack: OpenedPack }) {
+  const cardWidth = useGridCardWidth();
+  const pulls = sortBestFirst(pack.pulls);
+  const { newCount } = summarizePulls(pulls);
+  return (
+    <Screen
+      colorScheme="dark"
+      header={
+        <BackHeader
+          title={`${pack.set.name} booster`}
+          subtitle={`${formatCount(pulls.length, "card")} · ${newCount} new to you`}
+        />
+      }
+      footer={<SummaryActions pack={pack} />}
+    >
+      <ScreenScrollView>
+        <ValuePanel pulls={pulls} cardWidth={cardWidth} />
+        <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
+          {pulls.map((pull, pullIndex) => (
+            <Animated.View
+              key={pull.card.id}
+              entering={FadeInDown.delay(pullIndex * ENTRY_STAGGER_MS)}
+            >
+              <PullTile pull={pull} width={cardWidth} />
+            </Animated.View>
+          ))}
+        </View>
+        <Text variant="caption" color="subtle" className="text-center">
+          Cards from virtual packs stay out of your collection’s value and set progress, unless you
+          switch them on in its filters.
+        </Text>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+/** `pulls` must be sorted best first. */
+function ValuePanel({ pulls, cardWidth }: { pulls: Pull[]; cardWidth: number }) {
+  const [bestPull] = pulls;
+  const { valueCents, unpricedCount } = summarizePulls(pulls);
+  const hasPrices = unpricedCount < pulls.length;
+  return (
+    <Panel className="flex-row items-center gap-5 overflow-hidden p-5">
+      {bestPull && (
+        <View className="items-center justify-center">
+          <PullGlow pull={bestPull} cardWidth={cardWidth * 1.2} intensity={1} />
+          <View className="-rotate-3">
+            <CardView
+              card={bestPull.card}
+              variant={bestPull.variant}
+              width={cardWidth}
+              accessibilityLabel={`Best pull: ${describePull(bestPull)}`}
+            />
+          </View>
+        </View>
+      )}
+      <View className="flex-1 gap-3">
+        <View accessible>
+          <Text variant="captionStrong" color="subtle">
+            Pack value
+          </Text>
+          <Text
+            variant={hasPrices ? "display" : "heading"}
+            color="premium"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {hasPrices ? formatEuro(valueCents) : "No prices"}
+          </Text>
+          {hasPrices && unpricedCount > 0 && (
+            <Text variant="caption" color="subtle">{`${unpricedCount} unpriced`}</Text>
+          )}
+        </View>
+        {bestPull && (
+          <View accessible>
+            <Text variant="captionStrong" color="subtle">
+              Best pull
+            </Text>
+            <Text variant="headline" numberOfLines={2}>
+              {bestPull.card.faces[0].name}
+            </Text>
+            <Text variant="caption" color="subtle">
+              {getRarityLabel(bestPull.card)}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Panel>
+  );
+}
