@@ -249,6 +249,7 @@ paths:
         - name: since
           in: query
           description: The `cursor` of an earlier response. Omit it to get every row.
+          allowEmptyValue: true
           schema: { type: string, maxLength: 100 }
       responses:
         "200":
@@ -266,7 +267,6 @@ paths:
         row whose JSON sorts last. When a pushed row loses or is capped, the next pull returns the
         stored row again. More than 2,000 rows in total, or a body over 4 MiB, fails with
         413 `payload_too_large`.
-      x-validates-own-body: true
       requestBody:
         required: true
         content:

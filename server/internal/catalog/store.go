@@ -1,0 +1,21 @@
+package catalog
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+)
+
+// FindSet returns gorm.ErrRecordNotFound for an unknown setID.
+func FindSet(ctx context.Context, db *gorm.DB, setID string) (CardSet, error) {
+	var set CardSet
+	err := db.WithContext(ctx).Take(&set, "id = ?", setID).Error
+	return set, err
+}
+
+// ListBoosterCards returns the cards that the set's boosters can hold, ordered by id.
+func ListBoosterCards(ctx context.Context, db *gorm.DB, setID string) ([]Card, error) {
+	var cards []Card
+	err := db.WithContext(ctx).Omit("image_urls").Order("id").Find(&cards, "set_id = ? AND is_booster_card", setID).Error
+	return cards, err
+}

@@ -1,0 +1,1 @@
+DROP TABLE rate_limits, receipts, mail_links, sessions, users;

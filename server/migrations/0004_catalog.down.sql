@@ -1,0 +1,1 @@
+DROP TABLE card_prices, cards, card_sets, catalog_releases;
