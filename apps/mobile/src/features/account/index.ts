@@ -1,0 +1,6 @@
+export { AccountHost } from "./account-host";
+export { AccountListItem } from "./account-list-item";
+export { AccountScreen } from "./account-screen";
+export { MagicLinkScreen } from "./magic-link-screen";
+export { SignInScreen } from "./sign-in-screen";
+export { useSessionActions } from "./use-session-actions";

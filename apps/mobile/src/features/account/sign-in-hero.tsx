@@ -1,0 +1,22 @@
+import { View } from "react-native";
+
+import { ART_PALETTES, CardArt } from "../../components/card";
+import { GradientFill, Text } from "../../components/ui";
+
+/** Darkens the sky behind the text, so that white keeps its contrast. */
+const SCRIM_COLORS = ["rgba(12, 24, 66, 0.92)", "rgba(12, 24, 66, 0.3)"] as const;
+
+export function SignInHero() {
+  return (
+    <View className="max-h-56 min-h-28 grow gap-1 overflow-hidden rounded-panel p-5">
+      <CardArt seed="Cardloft account" palette={ART_PALETTES.U} aspectRatio={2} />
+      <GradientFill colors={SCRIM_COLORS} />
+      <Text role="heading" variant="heading" color="white">
+        Your cards, everywhere
+      </Text>
+      <Text variant="bodyStrong" color="white">
+        Sync your collection and decks, and draft online with friends.
+      </Text>
+    </View>
+  );
+}

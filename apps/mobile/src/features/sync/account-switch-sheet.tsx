@@ -1,0 +1,72 @@
+import Copy from "lucide-react-native/icons/copy";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import { formatCount } from "../../components/format";
+import { Banner, Button, Sheet, Text, useConfirmation } from "../../components/ui";
+import type { ForeignData, ForeignDataChoice } from "./owner-queries";
+
+interface AccountSwitchSheetProps {
+  /** The account that has just signed in. */
+  email: string;
+  foreignData: ForeignData;
+  runningChoice: ForeignDataChoice | null;
+  onChoose: (choice: ForeignDataChoice) => void;
+  onCancel: () => void;
+}
+
+export function AccountSwitchSheet(props: AccountSwitchSheetProps) {
+  const { email, foreignData, runningChoice, onChoose, onCancel } = props;
+  const requestConfirmation = useConfirmation();
+  const cards = formatCount(foreignData.cardCount, "card");
+  const decks = formatCount(foreignData.deckCount, "deck");
+  const unsyncedChanges = formatCount(foreignData.unsyncedRowCount, "change");
+
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: "Remove from this phone?",
+      message:
+        foreignData.unsyncedRowCount > 0
+          ? `${unsyncedChanges} that never synced will be lost for good. The rest stays in ${foreignData.email}.`
+          : `Everything stays in ${foreignData.email}, and comes back when you sign in there.`,
+      confirmLabel: "Remove",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onChoose("remove");
+    }
+  }
+
+  return (
+    <Sheet isOpen title="Switch accounts" subtitle={`Signing in as ${email}`} onClose={onCancel}>
+      <Text>
+        This phone holds {cards} and {decks} from{" "}
+        <Text variant="bodyStrong">{foreignData.email}</Text>. Nothing is uploaded until you choose.
+      </Text>
+      {foreignData.unsyncedRowCount > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          colorRole="warning"
+          message={`${unsyncedChanges} never reached that account. To save them there, cancel and sign in to it first.`}
+        />
+      )}
+      <Button
+        label="Copy into this account"
+        icon={Copy}
+        isLoading={runningChoice === "copy"}
+        isDisabled={runningChoice === "remove"}
+        onPress={() => onChoose("copy")}
+      />
+      <Button
+        label="Remove from this phone"
+        icon={Trash2}
+        variant="tonal"
+        colorRole="negative"
+        isLoading={runningChoice === "remove"}
+        isDisabled={runningChoice === "copy"}
+        onPress={() => void confirmRemoval()}
+      />
+      <Button label="Cancel and sign out" variant="plain" size="small" onPress={onCancel} />
+    </Sheet>
+  );
+}

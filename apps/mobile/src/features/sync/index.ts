@@ -1,0 +1,4 @@
+export { releaseDatabase, sealOwnedRows } from "./owner-queries";
+export { SyncHost } from "./sync-host";
+export { SyncPanel } from "./sync-panel";
+export { useSyncStatus } from "./use-sync-status";

@@ -1,0 +1,64 @@
+import { useMutation } from "@tanstack/react-query";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+
+import { IconBadge, IconButton, ListItem, ListPanel } from "../../components/ui";
+import { useDatabase } from "../../database";
+import { useClockValue } from "../../services";
+import { clearRejections } from "./outbox-queries";
+import { useSyncStore } from "./sync-store";
+import { formatLastSynced } from "./sync-summary";
+import { useSyncStatus } from "./use-sync-status";
+
+const APPEARANCE_BY_STATE = {
+  synced: { icon: CloudCheck, colorRole: "positive" },
+  syncing: { icon: CloudUpload, colorRole: "informative" },
+  pending: { icon: CloudUpload, colorRole: "informative" },
+  offline: { icon: CloudOff, colorRole: "warning" },
+  failed: { icon: CloudAlert, colorRole: "negative" },
+} as const;
+
+/** The sync state, a button that syncs at once, and the rows that the server refused. */
+export function SyncPanel() {
+  const database = useDatabase();
+  const scheduler = useSyncStore((state) => state.scheduler);
+  const { state, title, lastSyncedAt, rejectedRows } = useSyncStatus();
+  const lastSynced = useClockValue((now) => formatLastSynced(lastSyncedAt, now));
+  const manualSync = useMutation({
+    mutationFn: () => clearRejections(database),
+    onSuccess: () => useSyncStore.getState().scheduler?.resume(),
+  });
+  return (
+    <ListPanel>
+      <ListItem
+        title={title}
+        subtitle={lastSynced}
+        leading={<IconBadge {...APPEARANCE_BY_STATE[state]} size={40} />}
+        trailing={
+          <IconButton
+            icon={RefreshCw}
+            label="Sync now"
+            variant="tonal"
+            isDisabled={scheduler === null || state === "syncing"}
+            onPress={() => manualSync.mutate()}
+          />
+        }
+      />
+      {rejectedRows.map(({ recordId, name, rejection }) => (
+        <ListItem
+          key={recordId}
+          title={name ?? "Ad unlock"}
+          titleColor="negative"
+          subtitle={
+            rejection === "quota_exceeded"
+              ? "Your account is full. It stays on this phone."
+              : "Your account didn't accept this. It stays on this phone; edit it to try again."
+          }
+        />
+      ))}
+    </ListPanel>
+  );
+}
