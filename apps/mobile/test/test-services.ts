@@ -30,7 +30,10 @@ export function createTestServices(catalog: CatalogContent = { cards: [] }) {
     apiUrl: null,
     ads: createFakeAds(),
     billing: createFakeBilling(secureStorage, clock.now),
-    catalogStorage: { prepareCatalogFile: () => writeCatalogFile(catalog) },
+    catalogStorage: {
+      prepareCatalogFile: () => writeCatalogFile(catalog),
+      downloadCatalog: jest.fn(),
+    },
     clipboard: { getString: jest.fn(async () => ""), setString: jest.fn() },
     clock,
     crashReporter: { reportUnhandledError: jest.fn() },

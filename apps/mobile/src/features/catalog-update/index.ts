@@ -1,0 +1,2 @@
+export { CatalogListItem } from "./catalog-list-item";
+export { useCatalogUpdateNotice } from "./use-catalog-release";
