@@ -1,12 +1,15 @@
 import "@expo/metro-runtime";
 
 import Constants from "expo-constants";
+import { createElement } from "react";
 import { Platform } from "react-native";
 
 import { registerApp } from "../src/register-app";
 import type { PhoneServices } from "../src/services/device/phone-services";
 import { createPortableServices } from "../src/services/device/portable-services";
 import catalogAssetId from "./build/catalog/catalog.db";
+import { ControlPanel } from "./control-panel/control-panel";
+import { createFlagBlockingAdapter } from "./control-panel/server-flags";
 import { createFakeAds } from "./stand-ins/ads";
 import { createFakeBilling } from "./stand-ins/billing";
 import { consoleCrashReporter } from "./stand-ins/crash-reporter";
@@ -26,12 +29,18 @@ function getApiUrl(): string {
 }
 
 const portableServices = createPortableServices();
+const ads = createFakeAds();
+const billing = createFakeBilling(phoneServices.secureStorage, portableServices.now);
 
-registerApp({
-  ...portableServices,
-  ...phoneServices,
-  apiUrl: getApiUrl(),
-  ads: createFakeAds(),
-  billing: createFakeBilling(phoneServices.secureStorage, portableServices.now),
-  crashReporter: consoleCrashReporter,
-});
+registerApp(
+  {
+    ...portableServices,
+    ...phoneServices,
+    apiUrl: getApiUrl(),
+    apiAdapter: createFlagBlockingAdapter(portableServices.keyValueStorage),
+    ads,
+    billing,
+    crashReporter: consoleCrashReporter,
+  },
+  createElement(ControlPanel, { ads, billing }),
+);

@@ -47,7 +47,7 @@ export function PurchaseActions() {
   const { billing } = useServices();
   const action = useBillingAction();
   const offer = useQuery({
-    queryKey: ["premiumOffer"],
+    queryKey: [...ACCESS_QUERY_KEY, "offer"],
     queryFn: () => billing.getOffer().catch(() => null),
     staleTime: 0,
   });

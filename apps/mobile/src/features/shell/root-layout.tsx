@@ -11,6 +11,7 @@ import { usePalette } from "../../theme";
 import { AccessHost } from "../access";
 import { ErrorBoundary } from "../recovery";
 import { AppTheme } from "./app-theme";
+import { BackgroundTasks } from "./background-tasks";
 import { createQueryClient } from "./query-client";
 import { Startup } from "./startup";
 
@@ -35,6 +36,7 @@ export function RootLayout() {
                 <BottomSheetModalProvider>
                   <RootStack />
                   <AccessHost />
+                  <BackgroundTasks />
                   {overlay}
                 </BottomSheetModalProvider>
                 <ToastHost />

@@ -1,0 +1,10 @@
+import { AccountHost } from "../account";
+import { useCatalogUpdateNotice } from "../catalog-update";
+import { useDailyPriceRefresh } from "../prices";
+
+/** The work with the server that runs whichever screen is open. */
+export function BackgroundTasks() {
+  useDailyPriceRefresh();
+  useCatalogUpdateNotice();
+  return <AccountHost />;
+}
