@@ -1,7 +1,8 @@
 import { isBasicLand, type Card } from "../cards";
 
 const NUMBER_WORDS = "zero one two three four five six seven eight nine ten".split(" ");
-const COPY_LIMIT_PATTERN = /A deck can have (?:any number of|(?:up to|only) (\w+)) cards? named/;
+const COPY_LIMIT_PATTERN =
+  /deck can have (?:any number of|(?:up to|only) (\w+)) (?:cards? named|copy of this card)/;
 
 /** Returns how many copies of `card` a deck can have in a format that allows `formatLimit`. */
 export function getCopyLimit(card: Card, formatLimit: number): number {
