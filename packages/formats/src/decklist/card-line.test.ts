@@ -35,12 +35,16 @@ test.each([
   expect(parseCardLine(line).reference).toEqual({ name: "Bolt", setCode, collectorNo });
 });
 
-test.each(["Wear // Tear", "Hazmat Suit (Used)", "+2 Mace", "1996 World Champion", "X"])(
-  "keeps the name %s intact",
-  (name) => {
-    expect(parseCardLine(`1 ${name}`).reference.name).toBe(name);
-  },
-);
+test.each([
+  "Wear // Tear",
+  "Hazmat Suit (Used)",
+  "+2 Mace",
+  "1996 World Champion",
+  "X",
+  "X, Mystery Racer",
+])("keeps the name %s intact", (name) => {
+  expect(parseCardLine(`1 ${name}`).reference.name).toBe(name);
+});
 
 test.each([
   ["SB: 2 Bolt", "side"],

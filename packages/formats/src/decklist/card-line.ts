@@ -9,7 +9,8 @@ export interface CardLine extends Pick<DecklistLine, "quantity" | "finish" | "re
 
 const BULLET = /^[-*•] /;
 const SIDEBOARD_PREFIX = /^SB: ?/i;
-const LEADING_QUANTITY = /^(?:[x×] ?)?(-?\d+(?:\.\d+)?)(?: ?[x×])?[ ,;]+(?=.)/i;
+/** A separate `x` is a multiplier only before a name, because some names are or start with "X". */
+const LEADING_QUANTITY = /^(?:[x×] ?)?(-?\d+(?:\.\d+)?)(?:[x×]| [x×](?= [^(]))?[ ,;]+(?=.)/i;
 const TRAILING_QUANTITY = / [x×] ?(\d+)$/i;
 /** Archidekt's `^Label,#rrggbb^`, Moxfield's and Deckstats' `#tag`, MTGGoldfish's `<variation>`. */
 const ANNOTATIONS = / \^[^^]*\^| # ?!?[a-z].*$| <[^<>]*>/gi;

@@ -1,10 +1,14 @@
 import type { Card } from "@cardloft/rules/cards";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { CardThumbnail, ManaCost, openCardViewer } from "../../components/card";
 import { ListItem, Text } from "../../components/ui";
 import type { ContentColor } from "../../theme";
+
+/** Below this width, in points, the art shrinks to leave room for a name beside a stepper. */
+const NARROW_SCREEN_WIDTH = 380;
+const NARROW_THUMBNAIL_WIDTH = 40;
 
 export interface CardRowProps {
   card: Card;
@@ -18,12 +22,13 @@ export interface CardRowProps {
 
 /** A card in a list: its art, name, mana cost and one note. */
 export function CardRow({ card, note, noteColor = "subtle", onPress, trailing }: CardRowProps) {
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const [frontFace] = card.faces;
   const openFullSize = () => openCardViewer(card);
   return (
     <ListItem
       title={card.name}
-      leading={<CardThumbnail card={card} />}
+      leading={<CardThumbnail card={card} width={isNarrow ? NARROW_THUMBNAIL_WIDTH : undefined} />}
       subtitle={
         <View className="flex-row items-center gap-1.5 overflow-hidden">
           <ManaCost manaCost={frontFace.manaCost} size={16} />

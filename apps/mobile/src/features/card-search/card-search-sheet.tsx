@@ -23,10 +23,11 @@ import {
 import { FilterPanel } from "./filter-panel";
 import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
 import { useCardSearch } from "./use-card-search";
+import { useHasSheetOpened } from "./use-has-sheet-opened";
 
 interface CardSearchProps {
   /** The filters that the user cannot change. */
-  scope: Pick<CardFilters, "game" | "includeAllCards" | "isCommanderCandidate">;
+  scope: Pick<CardFilters, "game" | "setId" | "includeAllCards" | "isCommanderCandidate">;
   /** Limits the results to this colour identity, with a switch that lifts the limit. */
   commanderIdentity?: ManaColor[];
   initialText?: string;
@@ -60,6 +61,7 @@ function CardSearch({
   const [isIdentityApplied, setIsIdentityApplied] = useState(true);
   const withinColorIdentity = isIdentityApplied ? commanderIdentity : undefined;
   const query = useCardSearch({ ...scope, ...filters, withinColorIdentity, text });
+  const hasSheetOpened = useHasSheetOpened();
   const filterCount = countActiveFilters(filters);
 
   const listRef = useRef<FlashListRef<Card>>(null);
@@ -85,7 +87,9 @@ function CardSearch({
             placeholder="Name, type or rules text"
             value={text}
             onChangeText={setText}
-            autoFocus
+            // Focusing a field that is still off screen would scroll the sheet's content.
+            key={String(hasSheetOpened)}
+            autoFocus={hasSheetOpened}
           />
         </View>
         <IconButton

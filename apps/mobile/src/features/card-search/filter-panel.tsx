@@ -26,7 +26,8 @@ interface FilterGroupProps<Value> {
   hasManaSymbols?: boolean;
 }
 
-function FilterGroup<Value extends string | number>(props: FilterGroupProps<Value>) {
+/** A labelled group of chips, of which any number can be selected. */
+export function FilterGroup<Value extends string | number>(props: FilterGroupProps<Value>) {
   const { label, options, values, onChange, hasManaSymbols = false } = props;
   return (
     <View role="group" aria-label={label} className="gap-1.5">

@@ -1,7 +1,5 @@
-import { getEntryKey, isWarning, type DeckEntry, type DeckProblem } from "@cardloft/rules/deck";
+import { getEntryKey, type DeckEntry, type DeckProblem } from "@cardloft/rules/deck";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Gavel from "lucide-react-native/icons/gavel";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -13,30 +11,20 @@ import { describeProblem } from "../problem-text";
 import type { DeckEditor } from "./deck-editor";
 import { EntryControl } from "./entry-control";
 import { openEntry, UnavailableRow } from "./entry-views";
-
-/** The zone in which the user fixes a problem that has no cards at fault. */
-const ZONE_BY_PROBLEM_KIND = {
-  missingCommander: "commander",
-  tooFewCards: "main",
-  tooManyCards: "main",
-} as const;
+import { getProblemAppearance } from "./validity-banner";
 
 function ProblemBanner({ editor, problem }: { editor: DeckEditor; problem: DeckProblem }) {
-  const { deck, selectZone, closeSheet } = editor.getState();
-  const zone = Object.entries(ZONE_BY_PROBLEM_KIND).find(([kind]) => kind === problem.kind)?.[1];
+  const { deck, selectZone, openSheet } = editor.getState();
+  const openCommanderSearch = () => {
+    selectZone("commander");
+    openSheet({ kind: "search" });
+  };
   return (
     <View className="pb-1 pt-2">
       <Banner
-        icon={isWarning(problem) ? Gavel : TriangleAlert}
-        colorRole={isWarning(problem) ? "informative" : "warning"}
+        {...getProblemAppearance(problem)}
         message={describeProblem(problem, deck.format)}
-        onPress={
-          zone &&
-          (() => {
-            selectZone(zone);
-            closeSheet();
-          })
-        }
+        onPress={problem.kind === "missingCommander" ? openCommanderSearch : undefined}
       />
     </View>
   );
@@ -73,7 +61,7 @@ export function ProblemsSheet({ editor }: { editor: DeckEditor }) {
       isOpen
       onClose={closeSheet}
       title="Deck check"
-      subtitle={`${FORMAT_LABELS[deck.format]} rules. Your deck is saved either way.`}
+      subtitle={`${FORMAT_LABELS[deck.format]} rules`}
       size="full"
     >
       <SheetList

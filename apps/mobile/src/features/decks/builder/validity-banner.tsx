@@ -12,47 +12,57 @@ import type { DeckEditor } from "./deck-editor";
 
 const MAX_LINE_COUNT = 3;
 
-/** Shows the deck's errors and, separately, its warnings. Pressing either opens the full list. */
+export function getProblemAppearance(problem: DeckProblem) {
+  return isWarning(problem)
+    ? ({ icon: Gavel, colorRole: "informative" } as const)
+    : ({ icon: TriangleAlert, colorRole: "warning" } as const);
+}
+
+/** One banner for `problems`. It opens the full list, unless they concern only the deck's size. */
+function ProblemGroup({ editor, problems }: { editor: DeckEditor; problems: DeckProblem[] }) {
+  const { deck, openSheet } = editor.getState();
+  const [firstProblem] = problems;
+  if (!firstProblem) {
+    return null;
+  }
+  const shownCount = problems.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : problems.length;
+  const otherLines = problems
+    .slice(1, shownCount)
+    .map((problem) => describeProblem(problem, deck.format));
+  if (problems.length > shownCount) {
+    otherLines.push(`And ${formatCount(problems.length - shownCount, "more problem")}.`);
+  }
+  const appearance = getProblemAppearance(firstProblem);
+  const isOnlySize = problems.every(
+    ({ kind }) => kind === "tooFewCards" || kind === "tooManyCards",
+  );
+  return (
+    <Banner
+      {...appearance}
+      message={describeProblem(firstProblem, deck.format)}
+      onPress={isOnlySize ? undefined : () => openSheet({ kind: "problems" })}
+    >
+      {otherLines.map((line) => (
+        <Text key={line} variant="captionStrong" color={appearance.colorRole}>
+          {line}
+        </Text>
+      ))}
+    </Banner>
+  );
+}
+
+/** Shows the deck's errors and, separately, its warnings. */
 export function ValidityBanner({ editor }: { editor: DeckEditor }) {
   const { format, entries } = useStore(editor, (state) => state.deck);
   const problems = useStore(editor, (state) => state.problems);
   if (problems.length === 0) {
-    const message = `Ready to play: a legal ${FORMAT_LABELS[format]} deck of ${getDeckSize(entries)}.`;
+    const message = `Ready to play: ${getDeckSize(entries)} cards, legal in ${FORMAT_LABELS[format]}.`;
     return <Banner icon={CircleCheck} colorRole="positive" message={message} />;
   }
-
-  const renderBanner = (group: DeckProblem[], colorRole: "warning" | "informative") => {
-    const shownCount = group.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : group.length;
-    const [message, ...otherLines] = group
-      .slice(0, shownCount)
-      .map((problem) => describeProblem(problem, format));
-    if (group.length > shownCount) {
-      otherLines.push(`And ${formatCount(group.length - shownCount, "more problem")}.`);
-    }
-    return (
-      message !== undefined && (
-        <Banner
-          icon={colorRole === "warning" ? TriangleAlert : Gavel}
-          colorRole={colorRole}
-          message={message}
-          onPress={() => editor.getState().openSheet({ kind: "problems" })}
-        >
-          {otherLines.map((line) => (
-            <Text key={line} variant="captionStrong" color={colorRole}>
-              {line}
-            </Text>
-          ))}
-        </Banner>
-      )
-    );
-  };
   return (
     <>
-      {renderBanner(
-        problems.filter((problem) => !isWarning(problem)),
-        "warning",
-      )}
-      {renderBanner(problems.filter(isWarning), "informative")}
+      <ProblemGroup editor={editor} problems={problems.filter((problem) => !isWarning(problem))} />
+      <ProblemGroup editor={editor} problems={problems.filter(isWarning)} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { CardRow, CardSearchSheet } from "../../card-search";
 import { getLineQuantity, type ResolvedLine } from "./resolve-decklist";
 
 /** A misspelt name finds nothing as a whole, but the first letters of its words usually do. */
-const WORD_PREFIX_LENGTH = 3;
+const WORD_PREFIX_LENGTH = 4;
 
 function getInitialSearchText({ card, reference }: ResolvedLine): string {
   const words = reference.name.replace(/^A-/, "").split(" ").slice(0, 3);

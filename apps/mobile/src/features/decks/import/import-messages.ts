@@ -5,7 +5,7 @@ import { formatInteger } from "../../../components/format";
 import type { LineProblem } from "./resolve-decklist";
 
 export const LINE_PROBLEM_MESSAGES: Record<LineProblem, string> = {
-  unknownCard: "No paper card has this name",
+  unknownCard: "Not in the card catalogue",
   notDeckCard: "Tokens and emblems can't go in a deck",
   invalidQuantity: `The count must be a whole number from 1 to ${MAX_CARD_COUNT}`,
 };

@@ -26,7 +26,7 @@ export function ImportNotes({ lines }: { lines: readonly ResolvedLine[] }) {
       colorRole={colorRole}
       message={
         problemCount > 0
-          ? `${formatCount(problemCount, "line")} couldn't be read. Fix below.`
+          ? `${formatCount(problemCount, "line")} couldn't be read. See below.`
           : "Every line was read."
       }
     >
