@@ -112,11 +112,3 @@ export const RARITY_COLORS: Record<Rarity, string> = {
   mythic: "#F0601E",
   special: "#9B59D0",
 };
-
-export const RARITY_LABELS: Record<Rarity, string> = {
-  common: "Common",
-  uncommon: "Uncommon",
-  rare: "Rare",
-  mythic: "Mythic rare",
-  special: "Special",
-};

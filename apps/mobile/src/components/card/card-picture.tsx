@@ -12,7 +12,7 @@ import { PokemonFace } from "./pokemon-face";
 
 const FACE_COMPONENTS = { magic: MagicFace, pokemon: PokemonFace };
 const PLAIN_VARIANTS: readonly Variant[] = ["nonfoil", "normal"];
-const FOIL_SHEEN = ["#FF7AD940", "#FFE9782E", "#FFFFFF59", "#7AFFD42E", "#8C9BFF4D"] as const;
+const FOIL_SHEEN = ["#FF3DBE2E", "#FFD00024", "#00F5B424", "#3D7BFF29", "#C83DFF2E"] as const;
 const FOIL_BORDER = ["#FF9BE0", "#FFE978", "#8DFFDA", "#9CA8FF"] as const;
 /** Wider cards load the full-size image. */
 const GRID_IMAGE_MAXIMUM_WIDTH = 160;

@@ -67,8 +67,13 @@ function OddsContent({ set }: { set: CardSet }) {
 function RarityMark({ rarity, size }: { rarity: SlotRarity; size: number }) {
   return (
     <View
-      className="rotate-45 rounded-sm"
-      style={{ width: size, height: size, backgroundColor: CHART_COLORS[rarity] }}
+      className="rounded-sm"
+      style={{
+        transform: [{ rotate: "45deg" }],
+        width: size,
+        height: size,
+        backgroundColor: CHART_COLORS[rarity],
+      }}
     />
   );
 }

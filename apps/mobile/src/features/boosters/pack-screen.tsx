@@ -1,9 +1,12 @@
+import { getGame } from "@cardloft/rules/games";
 import { router, Stack, useLocalSearchParams } from "expo-router";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import { useState } from "react";
 
 import { BackHeader, Button, EmptyState, QueryState, Screen } from "../../components/ui";
 import { PALETTES } from "../../theme";
+import { ComingSoon } from "../access";
+import { useIsGameAvailable } from "../games";
 import { usePack } from "./hooks";
 import { PackReveal } from "./opening/pack-reveal";
 import type { OpenedPack } from "./pack";
@@ -45,6 +48,15 @@ export function PackScreen() {
 
 function PackOpening({ pack }: { pack: OpenedPack }) {
   const [isRevealed, setIsRevealed] = useState(pack.revealedCount >= pack.pulls.length);
+  const isGameAvailable = useIsGameAvailable();
+  const game = getGame(pack.set.game);
+  if (!isGameAvailable(game)) {
+    return (
+      <Screen colorScheme="dark" header={<BackHeader title={pack.set.name} />}>
+        <ComingSoon featureName={game.name} />
+      </Screen>
+    );
+  }
   return isRevealed ? (
     <PackSummary pack={pack} />
   ) : (

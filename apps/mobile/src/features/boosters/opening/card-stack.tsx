@@ -17,6 +17,7 @@ interface CardStackProps {
   state: RevealState;
   /** True from the moment in the top card's flip when its face is visible. */
   isFaceShown: boolean;
+  isLocked: boolean;
   cardWidth: number;
   onAdvance: () => void;
   onFaceShown: (pullIndex: number) => void;
@@ -27,6 +28,7 @@ export function CardStack({
   pulls,
   state,
   isFaceShown,
+  isLocked,
   cardWidth,
   onAdvance,
   onFaceShown,
@@ -53,6 +55,13 @@ export function CardStack({
           intensity={getGlowIntensity(pull)}
         />
       ))}
+      {topPull && isFaceShown && (
+        <SparkleBurst
+          key={topIndex}
+          {...EFFECTS_BY_RARITY[topPull.card.rarity]}
+          cardWidth={cardWidth}
+        />
+      )}
       {mountedCards.map(({ pull, pullIndex }) => (
         <RevealCard
           key={pullIndex}
@@ -61,17 +70,11 @@ export function CardStack({
           phase={getCardPhase(state, pullIndex)}
           depth={Math.max(0, pullIndex - topIndex)}
           width={cardWidth}
+          isLocked={isLocked}
           onAdvance={onAdvance}
           onFaceShown={onFaceShown}
         />
       ))}
-      {topPull && isFaceShown && (
-        <SparkleBurst
-          key={topIndex}
-          {...EFFECTS_BY_RARITY[topPull.card.rarity]}
-          cardWidth={cardWidth}
-        />
-      )}
     </>
   );
 }

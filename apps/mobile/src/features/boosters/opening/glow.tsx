@@ -37,8 +37,8 @@ export function Glow({ color, haloOpacity, rayCount, diameter, intensity }: Glow
         <Defs>
           <RadialGradient id={gradientId} cx={0} cy={0} r={50} gradientUnits="userSpaceOnUse">
             <Stop offset="0.25" stopColor={color} stopOpacity={haloOpacity} />
-            <Stop offset="0.55" stopColor={color} stopOpacity={haloOpacity * 0.3} />
-            <Stop offset="0.8" stopColor={color} stopOpacity={haloOpacity * 0.07} />
+            <Stop offset="0.55" stopColor={color} stopOpacity={haloOpacity * 0.4} />
+            <Stop offset="0.8" stopColor={color} stopOpacity={haloOpacity * 0.09} />
             <Stop offset="1" stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -40,12 +40,12 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
     );
 
   const isWrapped = wrapperState !== "removed";
-  const isComplete = state.isFaceUp && state.topIndex === pulls.length - 1;
+  const isComplete = shownPull !== undefined && state.topIndex === pulls.length - 1;
   const cardCountText = formatCount(pulls.length, "card");
   const getActionLabel = () => {
     if (isWrapped) return "Tear it open";
     if (isComplete) return `See all ${cardCountText}`;
-    return state.isFaceUp ? "Next card" : "Flip card";
+    return state.isFaceUp && !reveal.isLocked ? "Next card" : "Flip card";
   };
   const getHint = () => {
     if (wrapperState === "sealed") return "Swipe across the pack to tear it";
@@ -57,7 +57,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
       <View className="flex-1 overflow-hidden" style={{ paddingBottom: bottomPadding }}>
         <View className="z-10">
           <BackHeader
-            title={`${set.name} booster`}
+            title={set.name}
             subtitle={isWrapped ? cardCountText : `Card ${state.topIndex + 1} of ${pulls.length}`}
           >
             {shownPull && (
@@ -85,6 +85,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
                 pulls={pulls}
                 state={state}
                 isFaceShown={shownPull !== undefined}
+                isLocked={reveal.isLocked}
                 cardWidth={cardWidth}
                 onAdvance={advance}
                 onFaceShown={reveal.markFaceShown}

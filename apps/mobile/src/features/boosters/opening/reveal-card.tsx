@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -21,6 +21,7 @@ import { useLoop } from "./use-loop";
 const SWAY_PERIOD_MS = 5000;
 const TREMBLE_PERIOD_MS = 1300;
 const LONG_PRESS_MS = 350;
+const OUTLINE_WIDTH = 1.5;
 
 interface RevealCardProps {
   pull: Pull;
@@ -28,19 +29,22 @@ interface RevealCardProps {
   phase: CardPhase;
   depth: number;
   width: number;
+  /** Disables the drag. */
+  isLocked: boolean;
   onAdvance: () => void;
   /** Must keep its identity, or a flip in progress restarts. */
   onFaceShown: (pullIndex: number) => void;
 }
 
 /** One card of the stack. A rare trembles while face down and sways once it is face up. */
-export const RevealCard = memo(function RevealCard(props: RevealCardProps) {
-  const { pull, pullIndex, phase, depth, width, onAdvance, onFaceShown } = props;
+export function RevealCard(props: RevealCardProps) {
+  const { pull, pullIndex, phase, depth, width, isLocked, onAdvance, onFaceShown } = props;
   const { card, variant } = pull;
   const { color, flipDurationMs } = EFFECTS_BY_RARITY[card.rarity];
   const isFaceUp = phase === "faceUp";
   const isOnTop = isFaceUp || phase === "faceDown";
   const isHighlighted = isOnTop && isRareOrBetter(pull);
+  const hasOutline = isHighlighted || isFaceUp || phase === "dismissed";
   const motion = useCardMotion({
     phase,
     depth,
@@ -59,7 +63,7 @@ export const RevealCard = memo(function RevealCard(props: RevealCardProps) {
     return { transform: [{ rotate: `${degrees}deg` }] };
   });
 
-  const tap = Gesture.Tap().runOnJS(true).onStart(onAdvance);
+  const tap = Gesture.Tap().maxDistance(10).runOnJS(true).onStart(onAdvance);
   const longPress = Gesture.LongPress()
     .enabled(isFaceUp)
     .minDuration(LONG_PRESS_MS)
@@ -67,7 +71,7 @@ export const RevealCard = memo(function RevealCard(props: RevealCardProps) {
     .onStart(() => openCardViewer(card, variant));
 
   return (
-    <GestureDetector gesture={Gesture.Race(motion.pan, longPress, tap)}>
+    <GestureDetector gesture={Gesture.Race(motion.pan.enabled(!isLocked), longPress, tap)}>
       <Animated.View
         accessible={isOnTop}
         aria-hidden={!isOnTop}
@@ -80,17 +84,15 @@ export const RevealCard = memo(function RevealCard(props: RevealCardProps) {
       >
         <Animated.View style={idleStyle}>
           <Animated.View style={motion.flipStyle}>
-            {isHighlighted && (
-              <View
-                style={{
-                  position: "absolute",
-                  inset: -2,
-                  borderRadius: width * CARD_RADIUS_RATIO + 2,
-                  backgroundColor: color,
-                  boxShadow: `0 0 24px ${color}`,
-                }}
-              />
-            )}
+            <View
+              style={{
+                position: "absolute",
+                inset: -OUTLINE_WIDTH,
+                borderRadius: width * CARD_RADIUS_RATIO + OUTLINE_WIDTH,
+                backgroundColor: hasOutline ? color : undefined,
+                boxShadow: isHighlighted ? `0 0 24px ${color}` : undefined,
+              }}
+            />
             <Animated.View style={motion.backStyle}>
               <CardBack width={width} />
             </Animated.View>
@@ -110,4 +112,4 @@ export const RevealCard = memo(function RevealCard(props: RevealCardProps) {
       </Animated.View>
     </GestureDetector>
   );
-});
+}

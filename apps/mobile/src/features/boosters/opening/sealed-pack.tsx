@@ -92,7 +92,7 @@ export function SealedPack({ set, cardWidth, isTorn, onTear, onOpened }: SealedP
   const tap = Gesture.Tap().runOnJS(true).onStart(onTear);
 
   const glowIntensity = useDerivedValue(() =>
-    interpolate(tear.get() + opening.get(), [0, 1.1, 1.5, 2], [0.55, 1, 1, 0]),
+    interpolate(tear.get() + opening.get(), [0, 1.1, 1.5, 2], [0.7, 1, 1, 0]),
   );
   const wrapperStyle = useAnimatedStyle(() => {
     const fall = interpolate(opening.get(), [0.15, 0.8], [0, 1], "clamp") ** 2;
@@ -105,8 +105,8 @@ export function SealedPack({ set, cardWidth, isTorn, onTear, onOpened }: SealedP
   return (
     <>
       <Glow
-        color={palette.sky[1]}
-        haloOpacity={0.8}
+        color={palette.ridges[0]}
+        haloOpacity={1}
         rayCount={14}
         diameter={cardWidth * GLOW_DIAMETER_RATIO}
         intensity={glowIntensity}

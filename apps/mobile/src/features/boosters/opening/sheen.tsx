@@ -5,13 +5,13 @@ import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated
 import { useLoop } from "./use-loop";
 
 export const FOIL_SHEEN_COLORS = [
-  "#FF7AD900",
-  "#FF7AD959",
-  "#FFE97866",
-  "#FFFFFF99",
-  "#7AFFD466",
-  "#8C9BFF59",
-  "#8C9BFF00",
+  "#FF3DBE00",
+  "#FF3DBE47",
+  "#FFD00052",
+  "#FFFFFF80",
+  "#00F5B447",
+  "#3D7BFF47",
+  "#3D7BFF00",
 ] as const;
 export const WRAPPER_SHEEN_COLORS = ["#FFFFFF00", "#FFFFFF4D", "#FFFFFF00"] as const;
 

@@ -34,9 +34,9 @@ function createSparkles({ sparkleCount, color, cardWidth }: SparkleBurstProps): 
   const random = createSeededRandom(sparkleCount);
   return Array.from({ length: sparkleCount }, (_, sparkleIndex) => {
     const angle = (2 * Math.PI * (sparkleIndex + random())) / sparkleCount;
-    const distance = cardWidth * (0.62 + 0.3 * random());
+    const distance = cardWidth * (0.68 + 0.26 * random());
     return {
-      x: Math.cos(angle) * distance * 0.9,
+      x: Math.cos(angle) * distance * 0.85,
       y: Math.sin(angle) * distance * 1.35,
       size: cardWidth * (0.04 + 0.07 * random()),
       color: sparkleIndex % 3 === 0 ? "#FFFFFF" : color,

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { useHaptics } from "../../../services";
 import { useSaveRevealedCount } from "../hooks";
-import type { OpenedPack } from "../pack";
+import { isRareOrBetter, type OpenedPack } from "../pack";
 import { describePull } from "../pull-labels";
 import { EFFECTS_BY_RARITY } from "../rarity-effects";
 import { advanceReveal, getRevealedCount } from "./reveal-state";
@@ -20,7 +20,9 @@ export function useReveal(pack: OpenedPack, onFinish: () => void) {
   );
   const [state, setState] = useState({ topIndex: pack.revealedCount, isFaceUp: false });
   const [lastShownIndex, setLastShownIndex] = useState(-1);
-  const shownPull = lastShownIndex === state.topIndex ? pulls[lastShownIndex] : undefined;
+  const topPull = pulls[state.topIndex];
+  const shownPull = lastShownIndex === state.topIndex ? topPull : undefined;
+  const isLocked = state.isFaceUp && !shownPull && topPull !== undefined && isRareOrBetter(topPull);
 
   useEffect(() => {
     if (shownPull) {
@@ -38,6 +40,9 @@ export function useReveal(pack: OpenedPack, onFinish: () => void) {
       setWrapperState("torn");
       return;
     }
+    if (isLocked) {
+      return;
+    }
     const nextState = advanceReveal(state, pulls);
     if (nextState.topIndex === pulls.length) {
       onFinish();
@@ -52,6 +57,8 @@ export function useReveal(pack: OpenedPack, onFinish: () => void) {
     state,
     /** The top card, from the moment in its flip when the face is visible. */
     shownPull,
+    /** True while a rare is turning, so that fast taps cannot skip it unseen. */
+    isLocked,
     advance,
     revealAll,
     removeWrapper: useCallback(() => setWrapperState("removed"), []),

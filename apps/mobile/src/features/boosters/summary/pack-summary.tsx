@@ -22,7 +22,7 @@ export function PackSummary({ pack }: { pack: OpenedPack }) {
       colorScheme="dark"
       header={
         <BackHeader
-          title={`${pack.set.name} booster`}
+          title={pack.set.name}
           subtitle={`${formatCount(pulls.length, "card")} · ${newCount} new to you`}
         />
       }
@@ -59,7 +59,7 @@ function ValuePanel({ pulls, cardWidth }: { pulls: Pull[]; cardWidth: number }) 
       {bestPull && (
         <View className="items-center justify-center">
           <PullGlow pull={bestPull} cardWidth={cardWidth * 1.2} intensity={1} />
-          <View className="-rotate-3">
+          <View style={{ transform: [{ rotate: "-3deg" }] }}>
             <CardView
               card={bestPull.card}
               variant={bestPull.variant}

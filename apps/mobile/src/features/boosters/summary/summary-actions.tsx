@@ -3,6 +3,7 @@ import Check from "lucide-react-native/icons/check";
 import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash-2";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Button, Icon, Text } from "../../../components/ui";
@@ -10,21 +11,30 @@ import { useHaptics } from "../../../services";
 import { useDecidePack, useOpenPack } from "../hooks";
 import type { OpenedPack } from "../pack";
 
+/** The buttons appear where "Next card" was, so they ignore the last taps of a fast reveal. */
+const ENABLE_DELAY_MS = 600;
+
 /** The status takes the position of the add button, so a double tap on it reaches no other. */
 export function SummaryActions({ pack }: { pack: OpenedPack }) {
   const playHaptic = useHaptics();
   const decision = useDecidePack(pack.id);
   const opening = useOpenPack((packId) => router.setParams({ packId }));
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (pack.outcome === null) {
     const addPack = () => decision.mutate("add", { onSuccess: () => playHaptic("success") });
     return (
       <>
-        <Button label="Add to collection" icon={Plus} onPress={addPack} />
+        <Button label="Add to collection" icon={Plus} isDisabled={!isEnabled} onPress={addPack} />
         <Button
           label="Discard"
           icon={Trash}
           variant="outlined"
+          isDisabled={!isEnabled}
           onPress={() => decision.mutate("discard")}
         />
       </>

@@ -37,7 +37,7 @@ interface BoosterWrapperProps {
 /** Returns a font size, in percent of the wrapper's width, at which `name` fits three lines. */
 function fitNameSize(name: string): number {
   const longestWordLength = Math.max(...name.split(" ").map((word) => word.length));
-  return Math.min(16, 82 / (CHARACTER_WIDTH * Math.max(longestWordLength, name.length / 2.2)));
+  return Math.min(15, 76 / (CHARACTER_WIDTH * Math.max(longestWordLength, name.length / 2.2)));
 }
 
 export const BoosterWrapper = memo(function BoosterWrapper({
@@ -64,7 +64,7 @@ export const BoosterWrapper = memo(function BoosterWrapper({
         <CardArt seed={set.name} palette={palette} aspectRatio={1 / BODY_HEIGHT_RATIO} />
         <LinearGradient
           colors={[`${nearRidgeColor}00`, nearRidgeColor]}
-          locations={[0.55, 0.95]}
+          locations={[0.48, 0.88]}
           style={StyleSheet.absoluteFill}
         />
         <View

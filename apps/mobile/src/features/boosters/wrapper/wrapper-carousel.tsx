@@ -49,7 +49,10 @@ export function WrapperCarousel({
 
   useEffect(() => {
     // A jump from the set search starts one step away, since the wrappers between are not mounted.
-    scrollPosition.set(clamp(scrollPosition.get(), position - 1, position + 1));
+    const offset = scrollPosition.get() - position;
+    if (Math.abs(offset) > Math.max(...VISIBLE_OFFSETS)) {
+      scrollPosition.set(position + Math.sign(offset));
+    }
     scrollPosition.set(withSpring(position, SPRING));
   }, [position, scrollPosition]);
 
@@ -66,6 +69,7 @@ export function WrapperCarousel({
       scheduleOnRN(onPositionChange, nextPosition);
     });
   const tap = Gesture.Tap()
+    .maxDistance(10)
     .runOnJS(true)
     .onStart(({ x }) => {
       if (Math.abs(x - centerX) < wrapperWidth / 2) {
