@@ -40,7 +40,7 @@ function VerificationBanner({ email }: { email: string }) {
       <Banner
         icon={MailWarning}
         colorRole="warning"
-        message={request.isPending ? "Sending…" : "Email not confirmed yet. Send a new link."}
+        message={request.isPending ? "Sending…" : "Send a link to confirm your email"}
         onPress={() => !request.isPending && request.mutate()}
       />
       <RequestErrorBanner error={request.error} />

@@ -8,7 +8,7 @@ const SCRIM_COLORS = ["rgba(12, 24, 66, 0.92)", "rgba(12, 24, 66, 0.3)"] as cons
 
 export function SignInHero() {
   return (
-    <View className="max-h-56 min-h-28 grow gap-1 overflow-hidden rounded-panel p-5">
+    <View className="min-h-40 justify-end gap-1 overflow-hidden rounded-panel p-5">
       <CardArt seed="Cardloft account" palette={ART_PALETTES.U} aspectRatio={2} />
       <GradientFill colors={SCRIM_COLORS} />
       <Text role="heading" variant="heading" color="white">

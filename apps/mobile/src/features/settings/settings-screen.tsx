@@ -54,7 +54,7 @@ function PreferencesPanel() {
       </View>
       <SwitchItem
         title="Haptics"
-        subtitle="Feel picks, reveals and life changes"
+        subtitle="Feel picks and reveals"
         leading={<IconBadge icon={Vibrate} colorRole="decorative" size={40} />}
         value={haptics.value}
         onChange={haptics.setValue}
