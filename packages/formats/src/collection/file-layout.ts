@@ -40,6 +40,19 @@ function assignRoles(headerKeys: string[], sourceApp: SourceApp | null): ColumnR
   return roles;
 }
 
+/** Returns `overrides` with `role` for `columnIndex`. A field is read from one column only. */
+export function overrideRole(
+  overrides: RoleOverrides,
+  columnIndex: number,
+  role: ColumnRole,
+): RoleOverrides {
+  const isShareable = role === "extra" || role === "ignored";
+  const keptEntries = Object.entries(overrides).filter(
+    ([, other]) => isShareable || other !== role,
+  );
+  return { ...Object.fromEntries(keptEntries), [columnIndex]: role };
+}
+
 /** A role that the user gives to one column is taken from the column that had it. */
 function applyOverrides(roles: ColumnRole[], overrides: RoleOverrides): ColumnRole[] {
   const chosenRoles = Object.values(overrides);

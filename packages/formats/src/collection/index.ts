@@ -4,5 +4,5 @@ export * from "./choose-variant";
 export * from "./file-layout";
 export type { ColumnRole } from "./header-names";
 export * from "./read-row";
-export { CARDLOFT_APP, type ConditionScale } from "./source-apps";
+export { CARDLOFT_APP, SOURCE_APP_NAMES, type ConditionScale } from "./source-apps";
 export * from "./write-collection-csv";

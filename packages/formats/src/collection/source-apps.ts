@@ -54,6 +54,11 @@ const SOURCE_APPS: SourceApp[] = [
   },
 ];
 
+/** The other apps whose files are recognised. */
+export const SOURCE_APP_NAMES = [
+  ...new Set(SOURCE_APPS.filter((app) => app !== CARDLOFT_APP).map((app) => app.name)),
+];
+
 export function detectSourceApp(headerKeys: string[]): SourceApp | null {
   return (
     SOURCE_APPS.find((app) => app.signatureKeys.every((key) => headerKeys.includes(key))) ?? null

@@ -1,6 +1,7 @@
 import type { Card } from "@cardloft/rules/cards";
 
 import { formatEuro } from "../../components/format";
+import type { VirtualFilter } from "./queries/filters";
 
 export function formatPrice(priceCents: number | null | undefined): string {
   return priceCents === null || priceCents === undefined ? "No price" : formatEuro(priceCents);
@@ -14,4 +15,9 @@ export function describePrinting(card: Card): string {
 /** Joins the parts that are not empty or false with middle dots. */
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+/** Says that totals count virtual cards. Empty for the default, which leaves them out. */
+export function describeVirtualFilter(virtual: VirtualFilter): string {
+  return { exclude: "", include: "with virtual cards", only: "virtual cards only" }[virtual];
 }

@@ -8,6 +8,7 @@ import {
   type CollectionEntry,
   type EntryAttributes,
   type EntryContent,
+  type EntryGroup,
 } from "@cardloft/rules/collection";
 import { sql } from "kysely";
 
@@ -152,23 +153,41 @@ export function addCopies(
   return addEntries(database, contents, context);
 }
 
-/** Gives the entry `id` new attributes and a `quantity` of at least 1. */
-export async function updateEntry(
+function getDeletions(entries: CollectionEntry[]): QuantityChange[] {
+  return entries.map(({ id, quantity }) => ({ entryId: id, delta: -quantity }));
+}
+
+/** Makes every member of `group` a tombstone and returns the changes. */
+export async function deleteEntryGroup(
   database: AppDatabase,
-  entry: EntryAttributes & Pick<CollectionEntry, "id" | "cardId" | "quantity">,
+  group: EntryGroup,
+  now: number,
+): Promise<QuantityChange[]> {
+  const changes = getDeletions(group.members);
+  await applyQuantityChanges(database, changes, now);
+  return changes;
+}
+
+/** Saves the edited `group`, whose `quantity` is at least 1, in its first member and deletes the others. */
+export function updateEntryGroup(
+  database: AppDatabase,
+  group: EntryGroup,
   now: number,
 ): Promise<void> {
-  await database
-    .updateTable("collectionEntries")
-    .set({
-      ...toAttributeColumns(entry),
-      cardId: entry.cardId,
-      quantity: entry.quantity,
-      deleted: 0,
-      updatedAt: sql`max(updatedAt + 1, ${now})`,
-    })
-    .where("id", "=", entry.id)
-    .execute();
+  return runInTransaction(database, async (transaction) => {
+    await transaction
+      .updateTable("collectionEntries")
+      .set({
+        ...toAttributeColumns(group),
+        cardId: group.cardId,
+        quantity: group.quantity,
+        deleted: 0,
+        updatedAt: sql`max(updatedAt + 1, ${now})`,
+      })
+      .where("id", "=", group.id)
+      .execute();
+    await applyQuantityChanges(transaction, getDeletions(group.members.slice(1)), now);
+  });
 }
 
 /** Deletes every virtual entry of `game` and returns the changes. */

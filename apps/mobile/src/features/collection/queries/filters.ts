@@ -33,6 +33,7 @@ export const DEFAULT_FILTERS: CollectionFilters = {
 
 export interface GameFilters extends CollectionFilters {
   game: GameCode;
+  excludesProxies?: boolean;
 }
 
 type SqlCondition = RawBuilder<unknown>;
@@ -72,6 +73,7 @@ export function matchEntries(filters: GameFilters): SqlCondition {
   const { text, conditions, binder } = filters;
   return joinConditions([
     matchVirtual(filters.virtual),
+    filters.excludesProxies === true && sql`proxy = 0`,
     conditions.length > 0 && sql`condition in (${sql.join(conditions)})`,
     binder !== null && sql`binder = ${binder}`,
     matchCards(filters, "indexedEntries"),

@@ -17,7 +17,8 @@ import { selectPricedPrintings } from "./price-queries";
 export const PAGE_SIZE = 60;
 
 export type Ownership = "owned" | "missing" | "all";
-export type SortField = "name" | "price" | "number" | "addedAt";
+export const SORT_FIELDS = ["name", "price", "number", "addedAt"] as const;
+export type SortField = (typeof SORT_FIELDS)[number];
 
 export interface CollectionSort {
   field: SortField;

@@ -5,8 +5,10 @@ import { sql } from "kysely";
 import type { AppDatabase } from "../../../database/app-database";
 import { queryEntryIndex } from "./entry-index";
 import { matchEntries, type GameFilters } from "./filters";
+import { listCollectionItems } from "./list-queries";
 
 const MAX_FRESH_PRICE_AGE_DAYS = 7;
+const TOP_ITEM_COUNT = 10;
 
 function getOldestFreshDate(now: number): string {
   return format(subDays(now, MAX_FRESH_PRICE_AGE_DAYS), "yyyy-MM-dd");
@@ -72,7 +74,7 @@ export interface SetValue extends ValueTotal {
 }
 
 /** Returns the value of each set with entries that pass `filters`, highest first. */
-export function listValuesBySet(database: AppDatabase, filters: GameFilters): Promise<SetValue[]> {
+function listValuesBySet(database: AppDatabase, filters: GameFilters): Promise<SetValue[]> {
   return queryEntryIndex(
     database,
     sql<SetValue>`
@@ -88,10 +90,7 @@ export interface RarityValue extends ValueTotal {
 }
 
 /** Returns the value of each rarity with entries that pass `filters`, highest first. */
-export function listValuesByRarity(
-  database: AppDatabase,
-  filters: GameFilters,
-): Promise<RarityValue[]> {
+function listValuesByRarity(database: AppDatabase, filters: GameFilters): Promise<RarityValue[]> {
   return queryEntryIndex(
     database,
     sql<RarityValue>`
@@ -99,4 +98,23 @@ export function listValuesByRarity(
       where ${matchEntries(filters)} and rarity is not null
       group by rarity order by valueCents desc`,
   );
+}
+
+export async function getValueOverview(database: AppDatabase, filters: GameFilters, now: number) {
+  const itemsByPrice = await listCollectionItems(
+    database,
+    {
+      ...filters,
+      excludesProxies: true,
+      ownership: "owned",
+      sort: { field: "price", isDescending: true },
+    },
+    { pageSize: TOP_ITEM_COUNT },
+  );
+  return {
+    summary: await getValueSummary(database, filters, now),
+    rarityValues: await listValuesByRarity(database, filters),
+    setValues: await listValuesBySet(database, filters),
+    topItems: itemsByPrice.filter((item) => item.priceCents !== null),
+  };
 }

@@ -1,0 +1,1 @@
+export { SetBinderScreen as default } from "../../../features/collection";

@@ -1,0 +1,1 @@
+export { SetProgressScreen as default } from "../../../features/collection";

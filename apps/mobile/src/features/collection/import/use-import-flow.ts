@@ -1,0 +1,68 @@
+import type { RoleOverrides } from "@cardloft/formats/collection";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef, useState } from "react";
+
+import { showErrorToast } from "../../../components/ui";
+import { useDatabase } from "../../../database";
+import { useServices } from "../../../services";
+import { useActiveGame } from "../../games";
+import { useCollectionMutation } from "../hooks/use-entry-mutations";
+import { saveImport } from "../queries/import-queries";
+import { openImportFile, type ImportFile } from "./import-file";
+import { prepareImport, type ImportPreview } from "./prepare-import";
+
+interface ReadRequest {
+  loadFile: () => Promise<ImportFile>;
+  roleOverrides: RoleOverrides;
+}
+
+/** The steps of an import: choose a file, read it into a preview, save the preview. */
+export function useImportFlow() {
+  const database = useDatabase();
+  const { files, now, createId } = useServices();
+  const activeGame = useActiveGame().code;
+  const [progress, setProgress] = useState(0);
+  const readController = useRef<AbortController | null>(null);
+  useEffect(() => () => readController.current?.abort(), []);
+
+  const reading = useMutation({
+    mutationFn: async ({ loadFile, roleOverrides }: ReadRequest) => {
+      readController.current = new AbortController();
+      const { signal } = readController.current;
+      setProgress(0);
+      const file = await loadFile();
+      const options = { activeGame, now: now(), roleOverrides, onProgress: setProgress, signal };
+      return { file, roleOverrides, preview: await prepareImport(database, file, options) };
+    },
+    // The screen shows the error, so the default toast is not needed.
+    onError: () => {},
+    gcTime: 0,
+  });
+  const saving = useCollectionMutation((_, preview: ImportPreview) => {
+    setProgress(0);
+    return saveImport(database, preview, { now, createId, onProgress: setProgress });
+  });
+
+  const resetFlow = () => {
+    readController.current?.abort();
+    reading.reset();
+    saving.reset();
+  };
+  const { mutate: chooseFile } = useMutation({
+    mutationFn: () => files.pickTextFile(),
+    onSuccess: (pickedFile) => {
+      if (pickedFile) {
+        resetFlow();
+        reading.mutate({ loadFile: () => openImportFile(pickedFile), roleOverrides: {} });
+      }
+    },
+    onError: () => showErrorToast("That file couldn't be opened. Please try again."),
+  });
+  const changeRoles = (roleOverrides: RoleOverrides) => {
+    const file = reading.data?.file;
+    if (file) {
+      reading.mutate({ loadFile: async () => file, roleOverrides });
+    }
+  };
+  return { reading, saving, progress, chooseFile: () => chooseFile(), changeRoles, resetFlow };
+}

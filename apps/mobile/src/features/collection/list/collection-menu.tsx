@@ -1,0 +1,74 @@
+import type { GameCode } from "@cardloft/rules/cards";
+import { router } from "expo-router";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import ChartPie from "lucide-react-native/icons/chart-pie";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FileDown from "lucide-react-native/icons/file-down";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+
+import { formatCount } from "../../../components/format";
+import { IconButton, MenuSheet, type MenuAction } from "../../../components/ui";
+import { useServices } from "../../../services";
+import { CollectionExportSheet } from "../export/collection-export-sheet";
+import { useCollectionMutation, useUndoToast } from "../hooks/use-entry-mutations";
+import { clearVirtualEntries } from "../queries/entry-queries";
+
+interface CollectionMenuProps {
+  game: GameCode;
+  virtualQuantity: number;
+}
+
+/** The header's "more" button with its sheet of actions. */
+export function CollectionMenu({ game, virtualQuantity }: CollectionMenuProps) {
+  const [openSheet, setOpenSheet] = useState<"menu" | "export" | null>(null);
+  const { now } = useServices();
+  const showUndoToast = useUndoToast();
+  const { mutate: clearVirtualCards } = useCollectionMutation(
+    (database, gameCode: GameCode) => clearVirtualEntries(database, gameCode, now()),
+    (changes) => showUndoToast("Virtual cards cleared", changes),
+  );
+  const actions: MenuAction[] = [
+    { label: "Set progress", icon: ChartPie, onPress: () => router.push("/collection/sets") },
+    { label: "Value overview", icon: ChartColumn, onPress: () => router.push("/collection/value") },
+    {
+      label: "Import",
+      description: "From ManaBox, Moxfield and other apps",
+      icon: FileDown,
+      onPress: () => router.push("/collection/import"),
+    },
+    {
+      label: "Export",
+      description: "As CSV or text",
+      icon: Share,
+      onPress: () => setOpenSheet("export"),
+    },
+  ];
+  if (virtualQuantity > 0) {
+    actions.push({
+      label: "Clear virtual cards",
+      description: `Removes ${formatCount(virtualQuantity, "card")}`,
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => clearVirtualCards(game),
+    });
+  }
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label="More collection actions"
+        onPress={() => setOpenSheet("menu")}
+      />
+      <MenuSheet
+        isOpen={openSheet === "menu"}
+        onClose={closeSheet}
+        title="Collection"
+        actions={actions}
+      />
+      {openSheet === "export" && <CollectionExportSheet game={game} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { router } from "expo-router";
+import ChartPie from "lucide-react-native/icons/chart-pie";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Badge, IconButton, Screen, SearchField, TabHeader } from "../../../components/ui";
+import { useServices, useStoredValue } from "../../../services";
+import { useActiveGame } from "../../games";
+import { usePriceRefresh } from "../../prices";
+import { useValueSummary } from "../hooks/use-collection-data";
+import { useCollectionQuery } from "../hooks/use-collection-query";
+import { countVirtualCopies } from "../queries/value-queries";
+import { ValuePanel } from "../value/value-panel";
+import { CollectionMenu } from "./collection-menu";
+import { EmptyCollection, NoMatches } from "./empty-states";
+import { FilterSheet } from "./filter-sheet";
+import { ItemList } from "./item-list";
+import { OwnershipControl } from "./list-controls";
+import { HiddenVirtualBanner, ResultBar } from "./result-bar";
+import {
+  countActiveFilters,
+  LAYOUT_PREFERENCE,
+  SORT_PREFERENCE,
+  useSearchState,
+} from "./search-store";
+import { useCollectionItems } from "./use-collection-items";
+
+export function CollectionScreen() {
+  const game = useActiveGame();
+  const { apiUrl } = useServices();
+  const { state, updateState } = useSearchState(game.code);
+  const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
+  const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  /** Each increment remounts the search field with focus. */
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+  const priceRefresh = usePriceRefresh();
+
+  const search = { ...state, game: game.code, sort };
+  const itemsQuery = useCollectionItems(search);
+  const isPageLoaded = itemsQuery.isSuccess && !itemsQuery.isFetching;
+  const summaryQuery = useValueSummary(game.code, {
+    virtual: state.virtual,
+    isEnabled: isPageLoaded,
+  });
+  const { data: virtualQuantity = 0 } = useCollectionQuery(
+    ["virtualQuantity", game.code],
+    (database) => countVirtualCopies(database, game.code),
+    { isEnabled: isPageLoaded },
+  );
+
+  const filterCount = countActiveFilters(state);
+  const isOwned = state.ownership === "owned";
+  const isNarrowed = filterCount > 0 || state.text.trim() !== "";
+  const isCollectionEmpty = isOwned && !isNarrowed && itemsQuery.data?.length === 0;
+  const searchAllCards = () => {
+    updateState({ ownership: "all" });
+    setFocusRequestCount((count) => count + 1);
+  };
+
+  const header = (
+    <View className="gap-3 pb-3">
+      {!isCollectionEmpty && (
+        <ValuePanel
+          summary={summaryQuery.data}
+          virtual={state.virtual}
+          onPress={() => router.push("/collection/value")}
+        >
+          {summaryQuery.isError ? (
+            <Badge
+              label="Try again"
+              icon={RotateCw}
+              colorRole="negative"
+              onPress={() => void summaryQuery.refetch()}
+            />
+          ) : (
+            <Badge label="Sets" icon={ChartPie} onPress={() => router.push("/collection/sets")} />
+          )}
+        </ValuePanel>
+      )}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <SearchField
+            key={focusRequestCount}
+            autoFocus={focusRequestCount > 0}
+            placeholder="Search cards"
+            value={state.text}
+            onChangeText={(text) =>
+              updateState(isCollectionEmpty ? { text, ownership: "all" } : { text })
+            }
+          />
+        </View>
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Filters"
+          badgeCount={filterCount}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </View>
+      <OwnershipControl
+        value={state.ownership}
+        onChange={(ownership) => updateState({ ownership })}
+      />
+      {isOwned && state.virtual === "exclude" && virtualQuantity > 0 && (
+        <HiddenVirtualBanner
+          quantity={virtualQuantity}
+          onPress={() => updateState({ virtual: "include" })}
+        />
+      )}
+      {Boolean(itemsQuery.data?.length) && (
+        <ResultBar
+          search={search}
+          hasTotals={isOwned && isNarrowed}
+          isPageLoaded={isPageLoaded}
+          onSortChange={setSort}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Collection">
+          <IconButton icon={ScanLine} label="Scan" onPress={() => router.push("/scan")} />
+          <CollectionMenu game={game.code} virtualQuantity={virtualQuantity} />
+        </TabHeader>
+      }
+    >
+      <ItemList
+        query={itemsQuery}
+        layout={layout}
+        hasAddButtons={!isOwned || state.text !== ""}
+        hasNumbers={sort.field === "number"}
+        header={header}
+        emptyState={
+          isCollectionEmpty ? (
+            <EmptyCollection onSearch={searchAllCards} />
+          ) : (
+            <NoMatches state={state} onChange={updateState} />
+          )
+        }
+        {...(apiUrl !== null && priceRefresh)}
+      />
+      {isFilterSheetOpen && <FilterSheet game={game} onClose={() => setIsFilterSheetOpen(false)} />}
+    </Screen>
+  );
+}

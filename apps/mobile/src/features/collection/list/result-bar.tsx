@@ -1,0 +1,67 @@
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { View } from "react-native";
+
+import { formatCount, formatEuro } from "../../../components/format";
+import { Banner, Text } from "../../../components/ui";
+import { useServices } from "../../../services";
+import { useCollectionQuery } from "../hooks/use-collection-query";
+import type { CollectionSearch, CollectionSort } from "../queries/list-queries";
+import { getValueSummary } from "../queries/value-queries";
+import { LayoutButton, SortButton } from "./list-controls";
+
+interface ResultBarProps {
+  search: CollectionSearch;
+  /** Shows the quantity and value of the owned cards that match. */
+  hasTotals: boolean;
+  /** The totals wait for the page, which shares their database connection. */
+  isPageLoaded: boolean;
+  onSortChange: (sort: CollectionSort) => void;
+}
+
+/** The row above the cards, with the sort and layout controls. */
+export function ResultBar({ search, hasTotals, isPageLoaded, onSortChange }: ResultBarProps) {
+  const { now } = useServices();
+  const { sort, ownership, ...filters } = search;
+  const { data: totals } = useCollectionQuery(
+    ["totals", filters],
+    (database) => getValueSummary(database, filters, now()),
+    {
+      isEnabled: hasTotals && isPageLoaded,
+      keepsPreviousData: true,
+    },
+  );
+  return (
+    <View className="-my-2 flex-row items-center gap-2">
+      <SortButton sort={sort} ownership={ownership} onChange={onSortChange} />
+      <Text
+        variant="caption"
+        color="subtle"
+        isTabular
+        numberOfLines={1}
+        className="flex-1 text-right"
+      >
+        {hasTotals && totals
+          ? `${formatCount(totals.quantity, "card")} · ${formatEuro(totals.valueCents)}`
+          : ""}
+      </Text>
+      <LayoutButton />
+    </View>
+  );
+}
+
+export function HiddenVirtualBanner({
+  quantity,
+  onPress,
+}: {
+  quantity: number;
+  onPress: () => void;
+}) {
+  return (
+    <Banner
+      icon={Sparkles}
+      colorRole="decorative"
+      message={`Show ${formatCount(quantity, "virtual card")}`}
+      onPress={onPress}
+    />
+  );
+}

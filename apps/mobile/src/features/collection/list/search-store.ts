@@ -1,0 +1,62 @@
+import type { GameCode } from "@cardloft/rules/cards";
+import { useCallback } from "react";
+import { z } from "zod";
+import { create } from "zustand";
+
+import type { StoredValue } from "../../../services";
+import { DEFAULT_FILTERS, type CollectionFilters } from "../queries/filters";
+import {
+  DEFAULT_SORT,
+  SORT_FIELDS,
+  type CollectionSort,
+  type Ownership,
+} from "../queries/list-queries";
+
+export interface SearchState extends CollectionFilters {
+  ownership: Ownership;
+}
+
+const INITIAL_STATE: SearchState = { ...DEFAULT_FILTERS, ownership: "owned" };
+
+const useSearchStore = create<Partial<Record<GameCode, SearchState>>>(() => ({}));
+
+/** The search text and filters of a game. They last until the app closes. */
+export function useSearchState(game: GameCode) {
+  const state = useSearchStore((stateByGame) => stateByGame[game]) ?? INITIAL_STATE;
+  const updateState = useCallback(
+    (changes: Partial<SearchState>) =>
+      useSearchStore.setState((stateByGame) => ({
+        [game]: { ...INITIAL_STATE, ...stateByGame[game], ...changes },
+      })),
+    [game],
+  );
+  return { state, updateState };
+}
+
+/** Counts the filters of the filter sheet that currently apply. */
+export function countActiveFilters(state: SearchState): number {
+  const isOwned = state.ownership === "owned";
+  return [
+    state.setId !== null,
+    state.colors.length > 0,
+    state.types.length > 0,
+    state.rarities.length > 0,
+    isOwned && state.conditions.length > 0,
+    isOwned && state.binder !== null,
+    state.virtual !== DEFAULT_FILTERS.virtual,
+  ].filter(Boolean).length;
+}
+
+export type ListLayout = "grid" | "list";
+
+export const LAYOUT_PREFERENCE: StoredValue<ListLayout> = {
+  key: "collection.layout",
+  schema: z.enum(["grid", "list"]),
+  defaultValue: "grid",
+};
+
+export const SORT_PREFERENCE: StoredValue<CollectionSort> = {
+  key: "collection.sort",
+  schema: z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }),
+  defaultValue: DEFAULT_SORT,
+};

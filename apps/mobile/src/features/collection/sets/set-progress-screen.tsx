@@ -1,0 +1,84 @@
+import { FlashList } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { useSetSearch } from "../../../components/card";
+import { formatCount, formatInteger } from "../../../components/format";
+import {
+  BackHeader,
+  Divider,
+  EmptyState,
+  QueryState,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  useListPadding,
+} from "../../../components/ui";
+import { useActiveGame } from "../../games";
+import { useSetProgress } from "../hooks/use-collection-data";
+import { describeVirtualFilter, joinDetails } from "../labels";
+import { useSearchState } from "../list/search-store";
+import type { SetProgress } from "../queries/progress-queries";
+import { sortSets, type SetOrder } from "./set-order";
+import { SetProgressItem } from "./set-progress-item";
+
+const ORDER_SEGMENTS = [
+  { value: "progress", label: "Most complete" },
+  { value: "newest", label: "Newest" },
+  { value: "name", label: "A–Z" },
+] as const;
+
+function SetList({ sets }: { sets: SetProgress[] }) {
+  const [searchText, setSearchText] = useState("");
+  const [order, setOrder] = useState<SetOrder>("progress");
+  const sortedSets = useMemo(() => sortSets(sets, order), [sets, order]);
+  const matchingSets = useSetSearch(sortedSets, searchText);
+  return (
+    <>
+      <View className="gap-2 px-4 pb-1">
+        <SearchField placeholder="Search sets" value={searchText} onChangeText={setSearchText} />
+        <SegmentedControl
+          label="Sort sets"
+          segments={ORDER_SEGMENTS}
+          value={order}
+          onChange={setOrder}
+        />
+      </View>
+      <FlashList
+        key={order}
+        data={matchingSets}
+        keyExtractor={(set) => set.id}
+        renderItem={({ item }) => <SetProgressItem set={item} />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState icon={SearchX} title="No set found" message="Try its name or its code." />
+        }
+        contentContainerStyle={useListPadding()}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
+  );
+}
+
+export function SetProgressScreen() {
+  const game = useActiveGame();
+  const { virtual } = useSearchState(game.code).state;
+  const query = useSetProgress(game.code, { virtual });
+  const startedCount = query.data?.filter((set) => set.ownedCount > 0).length ?? 0;
+  const subtitle = joinDetails([
+    query.data
+      ? `${formatInteger(startedCount)} of ${formatCount(query.data.length, "set")} started`
+      : game.name,
+    describeVirtualFilter(virtual),
+  ]);
+  return (
+    <Screen header={<BackHeader title="Set progress" subtitle={subtitle} />}>
+      <QueryState query={query} subject="your sets">
+        {(sets) => <SetList sets={sets} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import ClockAlert from "lucide-react-native/icons/clock-alert";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { formatCount, formatDate, formatEuro, formatInteger } from "../../../components/format";
+import { Badge, GradientFill, Panel, Text } from "../../../components/ui";
+import { useServices } from "../../../services";
+import { usePalette } from "../../../theme";
+import { joinDetails } from "../labels";
+import type { VirtualFilter } from "../queries/filters";
+import { isPriceStale, type ValueSummary } from "../queries/value-queries";
+
+const TITLES: Record<VirtualFilter, string> = {
+  exclude: "Total value",
+  include: "Total value with virtual cards",
+  only: "Value of virtual cards",
+};
+
+function describeSummary({ quantity, unpricedQuantity, priceDate }: ValueSummary): string {
+  return joinDetails([
+    formatCount(quantity, "card"),
+    unpricedQuantity > 0 && `${formatInteger(unpricedQuantity)} unpriced`,
+    priceDate && `prices of ${formatDate(priceDate)}`,
+  ]);
+}
+
+function StaleBadge({ summary: { priceDate, staleQuantity } }: { summary: ValueSummary }) {
+  const { now } = useServices();
+  if (priceDate === null || staleQuantity === 0) {
+    return null;
+  }
+  const label = isPriceStale(priceDate, now()) ? "Stale" : `${formatInteger(staleQuantity)} stale`;
+  return <Badge label={label} icon={ClockAlert} colorRole="negative" />;
+}
+
+interface ValuePanelProps {
+  /** Undefined while it loads. */
+  summary: ValueSummary | undefined;
+  virtual: VirtualFilter;
+  onPress?: () => void;
+  /** Right-aligned links. */
+  children?: ReactNode;
+}
+
+export function ValuePanel({ summary, virtual, onPress, children }: ValuePanelProps) {
+  const palette = usePalette();
+  return (
+    <Panel className="overflow-hidden px-4 py-3">
+      <GradientFill colors={[palette.panel, palette.premium.container]} />
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role={onPress && "button"}
+          onPress={onPress}
+          disabled={!onPress}
+          className="flex-1 active:opacity-70"
+        >
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="caption" color="subtle">
+              {TITLES[virtual]}
+            </Text>
+            {summary && <StaleBadge summary={summary} />}
+          </View>
+          <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {summary ? formatEuro(summary.valueCents) : "€ –"}
+          </Text>
+        </Pressable>
+        {children}
+      </View>
+      <Text variant="caption" color="subtle" isTabular>
+        {summary ? describeSummary(summary) : "Counting your cards…"}
+      </Text>
+    </Panel>
+  );
+}
