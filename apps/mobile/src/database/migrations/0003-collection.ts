@@ -1,9 +1,19 @@
 import { sql, type Migration } from "kysely";
 
-function createStaleCardTrigger(table: string, event: string, cardIdRows: string) {
-  return sql.raw(`create trigger ${table}_${event}_markStale after ${event} on ${table} begin
-    insert into staleCards values ${cardIdRows} on conflict do nothing;
-  end`);
+const INDEXED_ENTRY_COLUMNS =
+  "game, cardId, variant, condition, binder, quantity, proxy, virtual, addedAt, deleted";
+
+/** Creates the triggers that mark a card stale when a row of `table` changes in `columns`. */
+function createStaleCardTriggers(table: string, columns: string) {
+  return [
+    { name: "insert", event: "insert", cardIds: "(new.cardId)" },
+    { name: "update", event: `update of ${columns}`, cardIds: "(old.cardId), (new.cardId)" },
+    { name: "delete", event: "delete", cardIds: "(old.cardId)" },
+  ].map(({ name, event, cardIds }) =>
+    sql.raw(`create trigger ${table}_${name}_stale after ${event} on ${table} begin
+      insert into staleCards values ${cardIds} on conflict do nothing;
+    end`),
+  );
 }
 
 const STATEMENTS = [
@@ -81,11 +91,8 @@ const STATEMENTS = [
   sql`create table indexedCatalog (contentVersion text not null)`,
   sql`insert into indexedCatalog values ('')`,
   sql`create table staleCards (cardId text primary key not null) without rowid`,
-  ...["collectionEntries", "cardPrices"].flatMap((table) => [
-    createStaleCardTrigger(table, "insert", "(new.cardId)"),
-    createStaleCardTrigger(table, "update", "(old.cardId), (new.cardId)"),
-    createStaleCardTrigger(table, "delete", "(old.cardId)"),
-  ]),
+  ...createStaleCardTriggers("collectionEntries", INDEXED_ENTRY_COLUMNS),
+  ...createStaleCardTriggers("cardPrices", "priceCents, priceDate"),
 ];
 
 export const collectionMigration: Migration = {

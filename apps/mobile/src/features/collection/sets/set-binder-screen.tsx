@@ -1,4 +1,5 @@
 import type { CardSet } from "@cardloft/rules/cards";
+import { getGame } from "@cardloft/rules/games";
 import { useLocalSearchParams } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -19,6 +20,8 @@ import {
 } from "../../../components/ui";
 import { useCardSet } from "../../../database";
 import { useStoredValue } from "../../../services";
+import { ComingSoon } from "../../access";
+import { useIsGameAvailable } from "../../games";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import { describeVirtualFilter, joinDetails } from "../labels";
 import { ItemList } from "../list/item-list";
@@ -82,6 +85,8 @@ function CompletionPanel({ set, virtual }: { set: CardSet; virtual: VirtualFilte
 }
 
 function Binder({ set }: { set: CardSet }) {
+  const game = getGame(set.game);
+  const isGameAvailable = useIsGameAvailable();
   const [ownership, setOwnership] = useState<Ownership>("all");
   const { virtual } = useSearchState(set.game).state;
   const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
@@ -93,6 +98,9 @@ function Binder({ set }: { set: CardSet }) {
     ownership,
     sort: { field: "number", isDescending: false },
   });
+  if (!isGameAvailable(game)) {
+    return <ComingSoon featureName={game.name} />;
+  }
   return (
     <ItemList
       query={query}
