@@ -21,3 +21,4 @@ export { CollectionScreen } from "./list/collection-screen";
 export { SetBinderScreen } from "./sets/set-binder-screen";
 export { SetProgressScreen } from "./sets/set-progress-screen";
 export { ValueScreen } from "./value/value-screen";
+export { describeCopies, describePrinting, formatPrice, joinDetails } from "./labels";

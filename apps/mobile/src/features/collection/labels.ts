@@ -21,3 +21,7 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
 export function describeVirtualFilter(virtual: VirtualFilter): string {
   return { exclude: "", include: "with virtual cards", only: "virtual cards only" }[virtual];
 }
+
+export function describeCopies(quantity: number, card: Card): string {
+  return quantity === 1 ? card.name : `${quantity} × ${card.name}`;
+}

@@ -1,9 +1,9 @@
-import type { Card } from "@cardloft/rules/cards";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { showToast } from "../../../components/ui";
 import { useDatabase, type AppDatabase } from "../../../database";
 import { useHaptics, useServices } from "../../../services";
+import { describeCopies } from "../labels";
 import {
   addCopies,
   applyQuantityChanges,
@@ -49,10 +49,6 @@ export function useAddCopies(onSuccess?: (changes: QuantityChange[], copies: New
     (database, copies: NewCopies) => addCopies(database, [copies], services),
     onSuccess,
   );
-}
-
-function describeCopies(quantity: number, card: Card): string {
-  return quantity === 1 ? card.name : `${quantity} × ${card.name}`;
 }
 
 /** `useAddCopies` with haptic feedback and an Undo toast. */
