@@ -118,11 +118,10 @@ function readAttributes(cells: RowCells, layout: FileLayout) {
   const finish = cells.parseValue("finish", parseFinish);
   const isReverseHolo = cells.parseValue("reverseHolo", parseBoolean);
   const binderType = cells.getText("binderType").toLowerCase();
+  const statesFinish = cells.getIndex("finish") >= 0 || cells.getIndex("foilQuantity") >= 0;
   const attributes = {
     game: cells.parseValue("game", parseGame),
-    finish: isReverseHolo
-      ? "reverse"
-      : (finish?.finish ?? (cells.getIndex("finish") >= 0 ? "regular" : null)),
+    finish: isReverseHolo ? "reverse" : (finish?.finish ?? (statesFinish ? "regular" : null)),
     condition: cells.parseValue("condition", (cell) => parseCondition(cell, layout.conditionScale)),
     language: cells.parseValue("language", parseLanguage) ?? DEFAULT_ENTRY_ATTRIBUTES.language,
     binder: cells.getText("binder"),

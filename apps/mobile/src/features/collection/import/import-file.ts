@@ -5,7 +5,7 @@ import { hashText } from "@cardloft/rules/random";
 import type { PickedFile } from "../../../services/files";
 import { ImportError, MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from "./import-error";
 
-const READ_CHUNK_SIZE = 2_000;
+const READ_CHUNK_SIZE = 1_000;
 
 export interface ImportFile {
   name: string;
