@@ -29,7 +29,7 @@ const FORMAT_DESCRIPTIONS: Record<ExportFormat, { label: string; hint: string }>
   text: { label: "Text", hint: "For Moxfield, Archidekt and messages. Keeps your printings." },
   arena: { label: "Arena", hint: "Copy it, then choose Import on Arena's Decks screen." },
   mtgo: { label: "MTGO", hint: "Card names only. A commander goes in the sideboard." },
-  csv: { label: "CSV", hint: "For spreadsheets and backups. Keeps everything." },
+  csv: { label: "CSV", hint: "For spreadsheets and backups. Keeps your printings." },
 };
 const SEGMENTS = EXPORT_FORMATS.map((value) => ({
   value,
