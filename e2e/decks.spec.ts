@@ -1,0 +1,153 @@
+import { readFile } from "node:fs/promises";
+
+import type { Page } from "@playwright/test";
+
+import { openTab } from "./support/navigation";
+import { expect, test } from "./support/test";
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+async function openImport(page: Page): Promise<void> {
+  await page.goto("/");
+  await openTab(page, "Decks");
+  await getButton(page, "Import").click();
+}
+
+async function previewList(page: Page, text: string): Promise<void> {
+  await openImport(page);
+  await page.getByLabel("Or type your list").fill(text);
+  await getButton(page, "Preview").click();
+}
+
+async function importList(page: Page, text: string): Promise<void> {
+  await previewList(page, text);
+  await getButton(page, /^Import \d+ cards$/).click();
+  await expect(getButton(page, "Deck options")).toBeVisible();
+}
+
+async function chooseFile(page: Page, name: string, text: string): Promise<void> {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, /^Choose a file/).click();
+  await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
+}
+
+async function downloadExport(page: Page, formatLabel: string): Promise<string> {
+  await getButton(page, "Export").click();
+  await page.getByRole("tab", { name: formatLabel }).click();
+  const download = page.waitForEvent("download");
+  await getButton(page, "Share").click();
+  const text = await readFile(await (await download).path(), "utf8");
+  await getButton(page, "Close").click();
+  return text;
+}
+
+test('Acceptance check 7: Commander deck with 99 cards → the validity banner reports "99/100"; adding 1 card clears it', async ({
+  page,
+}) => {
+  await importList(page, "Commander\n1 Élodie, Hedge Knight Errant\n\nDeck\n98 Plains");
+  await expect(page.getByText("99/100 cards. Add 1 more.")).toBeVisible();
+
+  await getButton(page, "Add a card").click();
+  await page.getByRole("searchbox").fill("dune sent");
+  await getButton(page, "Add Dune Sentinel").click();
+  await getButton(page, "Close").click();
+
+  await expect(page.getByText("Ready to play: 100 cards, legal in Commander.")).toBeVisible();
+  await expect(page.getByText("99/100")).toBeHidden();
+});
+
+test("a list is imported, edited and exported, and the export imports back unchanged", async ({
+  page,
+}) => {
+  await previewList(page, "4 Dune Sentinel\n2 Gravebolom\n20 Plains\n\nMaybeboard\n1 Swamp");
+  await expect(page.getByText("Line 2 · Not in the card catalogue")).toBeVisible();
+  await getButton(page, "Fix line 2").click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Gravebloom/ })
+    .click();
+  await page.getByLabel("Deck name").fill("Dunes");
+  await getButton(page, "Import 26 cards").click();
+
+  await getButton(page, "Increase Gravebloom").click();
+  await getButton(page, /^Dune Sentinel/).click();
+  await getButton(page, "Move one to sideboard").click();
+  await expect(page.getByRole("tab", { name: "Sideboard 1" })).toBeVisible();
+  expect(await downloadExport(page, "MTGO")).toMatch(
+    /^3 Gravebloom$[^]*^20 Plains\n\n1 Dune Sentinel$/m,
+  );
+  const csv = await downloadExport(page, "CSV");
+
+  await getButton(page, "Back").click();
+  await getButton(page, "Import").click();
+  await chooseFile(page, "dunes.csv", csv);
+  await getButton(page, "Import 27 cards").click();
+  expect(await downloadExport(page, "CSV")).toBe(csv);
+});
+
+test("an unmarked commander is offered for confirmation", async ({ page }) => {
+  await previewList(page, "1 Pip, Acorn Thief\n1 Bramble, Old Guardian\n50 Forest\n48 Plains");
+
+  await expect(page.getByText("Are these your commanders?")).toBeVisible();
+  await getButton(page, "Yes").click();
+  await getButton(page, "Import 100 cards").click();
+
+  await expect(page.getByRole("tab", { name: "Commander 2" })).toBeVisible();
+});
+
+test("a new Commander deck offers only commanders, then cards in their colours", async ({
+  page,
+}) => {
+  await page.goto("/decks");
+  await getButton(page, "New deck").click();
+  await page.getByLabel("Deck name").fill("Knights");
+  await getButton(page, "Create deck").click();
+
+  await getButton(page, "Choose a commander").click();
+  await page.getByRole("searchbox").fill("dune sentinel");
+  await expect(page.getByText("No cards found")).toBeVisible();
+  await page.getByRole("searchbox").fill("elodie");
+  await getButton(page, "Choose Élodie, Hedge Knight Errant").click();
+
+  await page.getByRole("tab", { name: "Main 0" }).click();
+  await getButton(page, "Add a card").click();
+  await page.getByRole("searchbox").fill("gravebloom");
+  await getButton(page, "Search without filters").click();
+  await getButton(page, "Add Gravebloom").click();
+  await getButton(page, "Close").click();
+  await expect(page.getByText("Gravebloom is outside your commander's colours.")).toBeVisible();
+});
+
+test("the banner leads to the card at fault, and the fix survives a restart", async ({ page }) => {
+  await importList(page, "5 Dune Sentinel\n56 Plains");
+
+  await getButton(page, "5 copies of Dune Sentinel. The limit is 4.").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Decrease Dune Sentinel" }).click();
+  await getButton(page, "Close").click();
+  await getButton(page, "Back").click();
+  await expect(getButton(page, /60 cards, Ready to play$/)).toBeVisible();
+  await page.reload();
+
+  await expect(getButton(page, /60 cards, Ready to play$/)).toBeVisible();
+});
+
+test("a deleted deck returns with Undo", async ({ page }) => {
+  await importList(page, "// Name: Dunes\n4 Dune Sentinel");
+
+  await getButton(page, "Deck options").click();
+  await getButton(page, "Delete").click();
+  await expect(page.getByText("No decks yet")).toBeVisible();
+  await getButton(page, "Undo").click();
+
+  await expect(getButton(page, /^Dunes, Standard · 4 cards/)).toBeVisible();
+});
+
+test("a file over 1 MB is refused", async ({ page }) => {
+  await openImport(page);
+
+  await chooseFile(page, "collection.txt", "1 Plains\n".repeat(120_000));
+
+  await expect(page.getByText(/over 1 MB/)).toBeVisible();
+});
