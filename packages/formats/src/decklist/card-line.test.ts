@@ -41,6 +41,7 @@ test.each([
   "+2 Mace",
   "1996 World Champion",
   "X",
+  "Summon: Titan",
   "X, Mystery Racer",
 ])("keeps the name %s intact", (name) => {
   expect(parseCardLine(`1 ${name}`).reference.name).toBe(name);
@@ -48,6 +49,7 @@ test.each([
 
 test.each([
   ["SB: 2 Bolt", "side"],
+  ["Commander: Bolt", "commander"],
   ["1x Bolt (emb) 1 [Sideboard]", "side"],
   ["1x Bolt (emb) 1 [Commander{top}]", "commander"],
   ["1x Bolt *CMDR*", "commander"],

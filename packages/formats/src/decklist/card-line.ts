@@ -1,5 +1,5 @@
 import type { DecklistLine, DecklistReference, DecklistZone } from "./decklist";
-import { parseCategoryZone, parseQuantity } from "./labels";
+import { parseCategoryZone, parseQuantity, parseZoneLabel } from "./labels";
 import { toScryfallSetCode } from "./set-codes";
 
 export interface CardLine extends Pick<DecklistLine, "quantity" | "finish" | "reference"> {
@@ -8,7 +8,8 @@ export interface CardLine extends Pick<DecklistLine, "quantity" | "finish" | "re
 }
 
 const BULLET = /^[-*•] /;
-const SIDEBOARD_PREFIX = /^SB: ?/i;
+/** A zone label before the card, such as `SB:` or `Commander:`. */
+const LABEL_PREFIX = /^([a-z]+): ?/i;
 /** A separate `x` is a multiplier only before a name, because some names are or start with "X". */
 const LEADING_QUANTITY = /^(?:[x×] ?)?(-?\d+(?:\.\d+)?)(?:[x×]| [x×](?= [^(]))?[ ,;]+(?=.)/i;
 const TRAILING_QUANTITY = / [x×] ?(\d+)$/i;
@@ -56,7 +57,10 @@ export function parseCardLine(line: string): CardLine {
   };
 
   consumeMatch(BULLET);
-  const sideboardZone = consumeMatch(SIDEBOARD_PREFIX) && "side";
+  const prefixZone = parseZoneLabel(LABEL_PREFIX.exec(remainder)?.[1] ?? "");
+  if (prefixZone !== null) {
+    consumeMatch(LABEL_PREFIX);
+  }
   const commanderZone = consumeMatch(COMMANDER_MARKER) && "commander";
   remainder = remainder.replace(ANNOTATIONS, "");
   const quantityMatch = consumeMatch(LEADING_QUANTITY) ?? consumeMatch(TRAILING_QUANTITY);
@@ -67,7 +71,7 @@ export function parseCardLine(line: string): CardLine {
 
   return {
     quantity: parseQuantity(quantityMatch?.[1] ?? ""),
-    zone: commanderZone ?? sideboardZone ?? parseCategoryZone(categories ?? ""),
+    zone: commanderZone ?? prefixZone ?? parseCategoryZone(categories ?? ""),
     finish: etchedFinish ?? foilFinish ?? "nonfoil",
     reference: parseReference(remainder),
   };

@@ -28,6 +28,8 @@ export interface DecklistLine {
   zone: DecklistZone;
   finish: "nonfoil" | "foil" | "etched";
   reference: DecklistReference;
+  /** True for a line that looks like a title or a category, even if a card has that name. */
+  isPossibleHeading?: boolean;
 }
 
 export interface Decklist {

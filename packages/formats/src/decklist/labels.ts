@@ -39,6 +39,9 @@ export function parseCategoryZone(categories: string): DecklistZone | null {
 
 /** Returns null for blank `text` and NaN for text that is not a quantity such as `4` or `4x`. */
 export function parseQuantity(text: string): number | null {
-  const digits = text.trim().replace(/\s?[x×]$/i, "");
+  const digits = text
+    .normalize("NFKC")
+    .trim()
+    .replace(/\s?[x×]$/i, "");
   return digits === "" ? null : Number(digits.replace(",", "."));
 }

@@ -34,26 +34,46 @@ function advanceSection(section: Section, token: TextToken): Section {
   }
 }
 
-/** A line without a quantity that opens a block of lines with quantities, such as `Ramp (10)`. */
-function isCustomHeading(tokens: readonly TextToken[], index: number): boolean {
-  const [token, nextToken] = [tokens[index], tokens[index + 1]];
-  return (
-    tokens[index - 1]?.kind === "blank" &&
-    token?.kind === "card" &&
-    token.cardLine.quantity === null &&
-    nextToken?.kind === "card" &&
-    nextToken.cardLine.quantity !== null
+function hasQuantity(token: TextToken | undefined): boolean {
+  return token?.kind === "card" && token.cardLine.quantity !== null;
+}
+
+/**
+ * Returns the lines such as `Ramp (10)` or a deck's title: in a list that mostly has quantities,
+ * a line without one that follows a blank line or starts the list.
+ */
+function findPossibleHeadings(tokens: readonly TextToken[]): Set<TextToken> {
+  const cardTokens = tokens.filter((token) => token.kind === "card");
+  if (cardTokens.filter(hasQuantity).length <= cardTokens.length / 2) {
+    return new Set();
+  }
+  return new Set(
+    tokens.filter(
+      (token, index) =>
+        token.kind === "card" &&
+        token.cardLine.zone === null &&
+        !hasQuantity(token) &&
+        (tokens[index - 1]?.kind ?? "blank") === "blank",
+    ),
   );
 }
 
 function readCardLines(tokens: readonly TextToken[]): DecklistLine[] {
+  const possibleHeadings = findPossibleHeadings(tokens);
   const lines: DecklistLine[] = [];
   let section = startSection("main");
   tokens.forEach((token, index) => {
-    section = advanceSection(section, isCustomHeading(tokens, index) ? { kind: "heading" } : token);
+    const isPossibleHeading = possibleHeadings.has(token);
+    section = advanceSection(section, isPossibleHeading ? { kind: "heading" } : token);
     if (token.kind === "card") {
       const zone = token.cardLine.zone ?? section.zone;
-      lines.push({ ...token.cardLine, zone, text: token.text, lineNumber: index + 1 });
+      lines.push({
+        ...token.cardLine,
+        zone,
+        isPossibleHeading,
+        text: token.text,
+        lineNumber: index + 1,
+      });
     }
   });
   return lines;
@@ -98,13 +118,12 @@ function findMetadata(tokens: readonly TextToken[], ...keys: string[]): string {
 export function parseTextDecklist(rawLines: readonly string[]): Decklist {
   const tokens = tokenizeLines(rawLines);
   const lines = readCardLines(tokens);
-  const isGrouped = tokens.some(
-    (token, index) =>
-      token.kind === "heading" ||
-      (token.kind === "zoneHeading" && token.zone === "side") ||
-      isCustomHeading(tokens, index),
-  );
-  const hasSideboard = lines.some((line) => line.zone === "side");
+  const isGrouped =
+    tokens.some((token) => token.kind === "heading") ||
+    lines.slice(1).some((line) => line.isPossibleHeading);
+  const hasSideboard =
+    tokens.some((token) => token.kind === "zoneHeading" && token.zone === "side") ||
+    lines.some((line) => line.zone === "side");
   return {
     name: findMetadata(tokens, "name", "deck name") || null,
     format: parseFormatLabel(findMetadata(tokens, "format")),

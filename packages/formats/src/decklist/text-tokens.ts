@@ -11,7 +11,7 @@ export type TextToken =
 /** Far above the longest real line. It bounds the work of the patterns below. */
 const MAX_LINE_LENGTH = 500;
 
-const COMMENT_PREFIX = /^(\/\/|#)/;
+const COMMENT_PREFIX = /^(\/\/|#|```)/;
 const SEPARATOR = /^[-=*~]*$/;
 const METADATA = /^(?:\/\/ ?|# ?)?(name|deck name|format|creator|author) ?[:=] ?(.*)$/i;
 const ARENA_NAME = /^Name (.+)$/i;

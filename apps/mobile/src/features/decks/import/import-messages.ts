@@ -6,6 +6,7 @@ import type { LineProblem } from "./resolve-decklist";
 
 export const LINE_PROBLEM_MESSAGES: Record<LineProblem, string> = {
   unknownCard: "Not in the card catalogue",
+  possibleHeading: "Has no count, so it may be a heading",
   notDeckCard: "Tokens and emblems can't go in a deck",
   invalidQuantity: `The count must be a whole number from 1 to ${MAX_CARD_COUNT}`,
 };

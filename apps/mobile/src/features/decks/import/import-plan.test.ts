@@ -47,6 +47,12 @@ test.each([
   expect((await resolveLines(text)).map(getLineProblem)).toEqual([expectedProblem]);
 });
 
+test("does not import a title that is also a card's name", async () => {
+  const lines = await resolveLines("Bear\n4 Elder\n20 Forest");
+
+  expect(lines.map(getLineProblem)).toEqual(["possibleHeading", null, null]);
+});
+
 test("flags a printing that the catalog lacks", async () => {
   const lines = await resolveLines("1 Bear (TST) 1\n1 Bear (ZZZ) 9\n1 Bear");
 

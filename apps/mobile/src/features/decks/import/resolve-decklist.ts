@@ -22,7 +22,7 @@ export interface ResolvedDecklist extends Decklist {
   lines: ResolvedLine[];
 }
 
-export type LineProblem = "invalidQuantity" | "unknownCard" | "notDeckCard";
+export type LineProblem = "invalidQuantity" | "possibleHeading" | "unknownCard" | "notDeckCard";
 
 /** Parses `text` and matches its lines to the catalog. Throws `DecklistError` for unusable input. */
 export async function resolveDecklist(
@@ -50,12 +50,16 @@ export async function resolveDecklist(
   return { ...decklist, lines };
 }
 
-export function isValidQuantity(quantity: number): boolean {
+function isValidQuantity(quantity: number): boolean {
   return Number.isInteger(quantity) && quantity >= 1 && quantity <= MAX_CARD_COUNT;
 }
 
 /** Returns why `line` cannot be imported, or null when it can. */
-export function getLineProblem({ quantity, card }: ResolvedLine): LineProblem | null {
+export function getLineProblem(line: ResolvedLine): LineProblem | null {
+  const { quantity, card, isPossibleHeading } = line;
+  if (quantity === null && isPossibleHeading) {
+    return "possibleHeading";
+  }
   if (quantity !== null && !isValidQuantity(quantity)) {
     return "invalidQuantity";
   }
@@ -65,10 +69,10 @@ export function getLineProblem({ quantity, card }: ResolvedLine): LineProblem | 
   return card.isDeckCard && card.game === "mtg" ? null : "notDeckCard";
 }
 
-/** A line without a quantity is one copy when it names a card, and otherwise presumably a title. */
-export function getLineQuantity({ quantity, card }: ResolvedLine): number {
+/** A line without a quantity is one copy, unless it names no card or may be a heading. */
+export function getLineQuantity({ quantity, card, isPossibleHeading }: ResolvedLine): number {
   if (quantity === null) {
-    return card === null ? 0 : 1;
+    return card === null || isPossibleHeading ? 0 : 1;
   }
   return isValidQuantity(quantity) ? quantity : 0;
 }
