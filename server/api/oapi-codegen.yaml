@@ -9,4 +9,3 @@ output-options:
   name-normalizer: ToCamelCaseWithInitialisms
   # No operation references the WebSocket messages.
   skip-prune: true
-  exclude-tags: [drafts]

@@ -18,7 +18,7 @@ CREATE TABLE cards (
     set_id          text COLLATE "C" NOT NULL,
     name            text NOT NULL,
     rarity          text NOT NULL,
-    colors          jsonb,
+    color_identity  jsonb,
     mana_cost       text NOT NULL,
     variants        jsonb NOT NULL,
     draft_rating    double precision NOT NULL,

@@ -9,7 +9,6 @@ import (
 	"cardloft/server/api"
 	"cardloft/server/internal/contract"
 	"cardloft/server/internal/httpapi"
-	"cardloft/server/internal/ratelimit"
 )
 
 type identityKey struct{}
@@ -44,14 +43,14 @@ func GetIdentity(c *gin.Context) Identity {
 
 func (h *Handler) SignUp(c *gin.Context) {
 	if credentials, ok := httpapi.BindJSON[api.Credentials](c); ok {
-		session, err := h.service.SignUp(c.Request.Context(), credentials, getClientAddress(c))
+		session, err := h.service.SignUp(c.Request.Context(), credentials, httpapi.GetClientAddress(c))
 		httpapi.SendJSON(c, http.StatusCreated, session, err)
 	}
 }
 
 func (h *Handler) LogIn(c *gin.Context) {
 	if credentials, ok := httpapi.BindJSON[api.Credentials](c); ok {
-		session, err := h.service.LogIn(c.Request.Context(), credentials, getClientAddress(c))
+		session, err := h.service.LogIn(c.Request.Context(), credentials, httpapi.GetClientAddress(c))
 		httpapi.SendJSON(c, http.StatusOK, session, err)
 	}
 }
@@ -62,7 +61,7 @@ func (h *Handler) LogOut(c *gin.Context) {
 
 func (h *Handler) SendMagicLink(c *gin.Context) {
 	if request, ok := httpapi.BindJSON[api.MagicLinkRequest](c); ok {
-		httpapi.SendNoContent(c, h.service.SendSignInLink(c.Request.Context(), request.Email, getClientAddress(c)))
+		httpapi.SendNoContent(c, h.service.SendSignInLink(c.Request.Context(), request.Email, httpapi.GetClientAddress(c)))
 	}
 }
 
@@ -90,7 +89,7 @@ func (h *Handler) DeleteAccount(c *gin.Context) {
 
 func (h *Handler) SetPassword(c *gin.Context) {
 	if update, ok := httpapi.BindJSON[api.PasswordUpdate](c); ok {
-		user, err := h.service.SetPassword(c.Request.Context(), GetIdentity(c), update.Password, getClientAddress(c))
+		user, err := h.service.SetPassword(c.Request.Context(), GetIdentity(c), update.Password, httpapi.GetClientAddress(c))
 		httpapi.SendJSON(c, http.StatusOK, user, err)
 	}
 }
@@ -108,8 +107,4 @@ func getBearerToken(c *gin.Context) string {
 		return ""
 	}
 	return token
-}
-
-func getClientAddress(c *gin.Context) string {
-	return ratelimit.GetAddressSubject(c.ClientIP())
 }

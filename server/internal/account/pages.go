@@ -20,8 +20,8 @@ const (
 	subscriptionNotice = "It does not cancel a subscription. Cancel that in the App Store or Google Play."
 )
 
-// RegisterPages adds the web pages. No GET uses up a link, because mail scanners follow links.
-func (h *Handler) RegisterPages(router gin.IRouter) {
+// RegisterRoutes adds the web pages. No GET uses up a link, because mail scanners follow links.
+func (h *Handler) RegisterRoutes(router gin.IRouter) {
 	router.GET(signInPagePath, showSignInPage)
 	router.GET(deletionPagePath, showDeletionPage)
 	router.POST(deletionPagePath, h.requestDeletion)
@@ -53,7 +53,7 @@ func showDeletionPage(c *gin.Context) {
 func (h *Handler) requestDeletion(c *gin.Context) {
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, httpapi.MaxBodyByteCount)
 	email := c.PostForm("email")
-	if err := h.service.SendDeletionLink(c.Request.Context(), email, getClientAddress(c)); err != nil {
+	if err := h.service.SendDeletionLink(c.Request.Context(), email, httpapi.GetClientAddress(c)); err != nil {
 		apiError := httpapi.PrepareError(c, err)
 		webpage.Render(c, apiError.Status, newDeletionPage(email, apiError.Message))
 		return

@@ -17,6 +17,7 @@ import (
 	"cardloft/server/internal/account"
 	"cardloft/server/internal/config"
 	"cardloft/server/internal/datasync"
+	"cardloft/server/internal/draft"
 	"cardloft/server/internal/mail"
 	"cardloft/server/internal/ratelimit"
 )
@@ -32,6 +33,7 @@ type Options struct {
 	ReceiptVerifier account.ReceiptVerifier
 	RateLimits      ratelimit.Rules
 	BcryptCost      int
+	PingInterval    time.Duration
 	// Middleware runs before every route.
 	Middleware []gin.HandlerFunc
 }
@@ -46,6 +48,7 @@ func NewOptions(serverConfig config.Config, db *gorm.DB, logger *slog.Logger) Op
 		ReceiptVerifier: account.UnavailableReceiptVerifier{},
 		RateLimits:      ratelimit.GetDefaultRules(),
 		BcryptCost:      defaultBcryptCost,
+		PingInterval:    draft.DefaultPingInterval,
 	}
 }
 
@@ -59,6 +62,7 @@ type App struct {
 	registry     *prometheus.Registry
 	limiter      *ratelimit.Limiter
 	dataSync     *datasync.Service
+	drafts       *draft.Service
 	priceRefresh cron.Schedule
 }
 
@@ -99,7 +103,22 @@ func New(options Options) (*App, error) {
 		PublicURL:       options.Config.PublicURL,
 		SigningSecret:   []byte(options.Config.SigningSecret),
 		BcryptCost:      options.BcryptCost,
-		BeforeDelete:    func(context.Context, uuid.UUID) error { return nil },
+		BeforeDelete: func(ctx context.Context, userID uuid.UUID) error {
+			return app.drafts.LeaveAllDrafts(ctx, userID)
+		},
+	})
+	app.drafts = draft.NewService(draft.Options{
+		DB:            options.DB,
+		DatabaseURL:   options.Config.DatabaseURL,
+		Logger:        options.Logger,
+		Now:           options.Now,
+		Registry:      app.registry,
+		Limiter:       app.limiter,
+		Rules:         options.RateLimits,
+		Authenticator: app.Accounts,
+		Unlocks:       app.dataSync,
+		PublicURL:     options.Config.PublicURL,
+		PingInterval:  options.PingInterval,
 	})
 	app.Router, err = app.newRouter()
 	return app, err

@@ -52,7 +52,7 @@ func (a *App) runJobs(ctx context.Context) {
 
 // DeleteExpiredRows is the cleanup job.
 func (a *App) DeleteExpiredRows(ctx context.Context) error {
-	return errors.Join(a.Accounts.DeleteExpiredRows(ctx), a.limiter.DeleteExpiredRows(ctx))
+	return errors.Join(a.Accounts.DeleteExpiredRows(ctx), a.drafts.DeleteExpiredRows(ctx), a.limiter.DeleteExpiredRows(ctx))
 }
 
 func (a *App) refreshPrices(ctx context.Context) error {

@@ -16,6 +16,7 @@ import (
 	"cardloft/server/internal/apierror"
 	"cardloft/server/internal/catalog"
 	"cardloft/server/internal/datasync"
+	"cardloft/server/internal/draft"
 	"cardloft/server/internal/flags"
 	"cardloft/server/internal/httpapi"
 	"cardloft/server/internal/media"
@@ -31,6 +32,7 @@ const (
 type (
 	accountHandler = account.Handler
 	catalogHandler = catalog.Handler
+	draftHandler   = draft.Handler
 	flagsHandler   = flags.Handler
 	priceHandler   = price.Handler
 	syncHandler    = datasync.Handler
@@ -40,6 +42,7 @@ type (
 type handlers struct {
 	*accountHandler
 	*catalogHandler
+	*draftHandler
 	*flagsHandler
 	*priceHandler
 	*syncHandler
@@ -55,6 +58,7 @@ func (a *App) newRouter() (*gin.Engine, error) {
 	allHandlers := handlers{
 		accountHandler: account.NewHandler(a.Accounts),
 		catalogHandler: catalog.NewHandler(db),
+		draftHandler:   draft.NewHandler(a.drafts),
 		flagsHandler:   flags.NewHandler(db),
 		priceHandler:   price.NewHandler(db),
 		syncHandler:    datasync.NewHandler(a.dataSync),
@@ -80,7 +84,8 @@ func (a *App) newRouter() (*gin.Engine, error) {
 			httpapi.SendError(c, apierror.NewInvalidRequest(err.Error()))
 		},
 	})
-	allHandlers.RegisterPages(router)
+	allHandlers.accountHandler.RegisterRoutes(router)
+	allHandlers.draftHandler.RegisterRoutes(router)
 	media.RegisterRoutes(router, a.options.Config.MediaDirectory)
 	return router, nil
 }

@@ -40,8 +40,15 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		a.runJobs(ctx)
 		return nil
 	})
+	// Running requests need the drafts, so those stop after the HTTP server.
+	draftCtx, stopDrafts := context.WithCancel(context.WithoutCancel(ctx))
+	group.Go(func() error {
+		a.drafts.Run(draftCtx)
+		return nil
+	})
 	group.Go(func() error {
 		defer a.Accounts.WaitForMail()
+		defer stopDrafts()
 		return a.serveHTTP(ctx, listener, a.Router)
 	})
 	a.options.Logger.Info("server is listening", "address", listener.Addr().String())

@@ -23,7 +23,7 @@ type Card struct {
 	SetID         string      `json:"setId"`
 	Name          string      `json:"name"`
 	Rarity        string      `json:"rarity"`
-	Colors        []string    `json:"colors" gorm:"serializer:json"`
+	ColorIdentity []string    `json:"colorIdentity" gorm:"serializer:json"`
 	ManaCost      string      `json:"manaCost"`
 	Variants      []string    `json:"variants" gorm:"serializer:json"`
 	DraftRating   float64     `json:"draftRating"`

@@ -1,21 +1,17 @@
 package catalog
 
-import (
-	"context"
-
-	"gorm.io/gorm"
-)
+import "gorm.io/gorm"
 
 // FindSet returns gorm.ErrRecordNotFound for an unknown setID.
-func FindSet(ctx context.Context, db *gorm.DB, setID string) (CardSet, error) {
+func FindSet(db *gorm.DB, setID string) (CardSet, error) {
 	var set CardSet
-	err := db.WithContext(ctx).Take(&set, "id = ?", setID).Error
+	err := db.Take(&set, "id = ?", setID).Error
 	return set, err
 }
 
 // ListBoosterCards returns the cards that the set's boosters can hold, ordered by id.
-func ListBoosterCards(ctx context.Context, db *gorm.DB, setID string) ([]Card, error) {
+func ListBoosterCards(db *gorm.DB, setID string) ([]Card, error) {
 	var cards []Card
-	err := db.WithContext(ctx).Omit("image_urls").Order("id").Find(&cards, "set_id = ? AND is_booster_card", setID).Error
+	err := db.Omit("image_urls").Order("id").Find(&cards, "set_id = ? AND is_booster_card", setID).Error
 	return cards, err
 }

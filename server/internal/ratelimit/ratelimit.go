@@ -6,7 +6,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"net/http"
-	"net/netip"
 	"time"
 
 	"gorm.io/gorm"
@@ -95,16 +94,6 @@ func (l *Limiter) RefundAttempt(ctx context.Context, rule Rule, subject string) 
 // DeleteExpiredRows removes the windows that have closed.
 func (l *Limiter) DeleteExpiredRows(ctx context.Context) error {
 	return l.db.WithContext(ctx).Exec("DELETE FROM rate_limits WHERE expires_at <= ?", l.now()).Error
-}
-
-// GetAddressSubject returns the subject for a client's IP address. An IPv6 subscriber controls a
-// whole /64 network, so that network is one subject.
-func GetAddressSubject(clientIP string) string {
-	address, err := netip.ParseAddr(clientIP)
-	if err != nil || address.Unmap().Is4() {
-		return clientIP
-	}
-	return netip.PrefixFrom(address, 64).Masked().String()
 }
 
 func hashKey(rule Rule, subject string) string {

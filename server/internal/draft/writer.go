@@ -1,0 +1,113 @@
+package draft
+
+import (
+	"context"
+	"errors"
+	"slices"
+	"time"
+
+	"cardloft/server/api"
+	"cardloft/server/internal/apierror"
+)
+
+const (
+	waitingEventDelay = 500 * time.Millisecond
+	// pingsPerTokenCheck sets how soon a sign-out closes the sockets of that session.
+	pingsPerTokenCheck = 4
+)
+
+// eventWriter keeps a session's client up to date.
+type eventWriter struct {
+	*session
+	seatIndex int
+	// sent is the state that the client knows.
+	sent *state
+	// sentWaitingSeatNos is what the client knows of the seats that have yet to pick.
+	sentWaitingSeatNos []int
+	// waitingEventDue is nil unless a WaitingEvent is scheduled.
+	waitingEventDue <-chan time.Time
+}
+
+// run sends the join event and then every change. It returns the error that ends the session.
+func (w *eventWriter) run(ctx context.Context, joined *state, changes <-chan struct{}, readErrors <-chan error) error {
+	pings := time.NewTicker(w.service.PingInterval)
+	defer pings.Stop()
+	tokenChecks := time.NewTicker(pingsPerTokenCheck * w.service.PingInterval)
+	defer tokenChecks.Stop()
+
+	err := w.writeJoinEvent(joined)
+	for err == nil {
+		select {
+		case <-changes:
+			err = w.writeChanges()
+		case reply := <-w.replies:
+			// A refusal follows the automatic pick that caused it.
+			if err = w.writeChanges(); err == nil {
+				err = w.socket.writeEvents(reply)
+			}
+		case <-w.waitingEventDue:
+			err = w.writeWaitingEvent()
+		case <-pings.C:
+			err = w.socket.writePing()
+		case <-tokenChecks.C:
+			err = w.checkToken(ctx)
+		case err = <-readErrors:
+		case <-w.service.closing:
+			err = apierror.ErrUnavailable
+		}
+	}
+	return err
+}
+
+func (w *eventWriter) writeJoinEvent(joined *state) (err error) {
+	if w.seatIndex, err = joined.findSeat(w.user.ID); err != nil {
+		return err
+	}
+	event := joined.newJoinEvent(w.seatIndex, w.service.PublicURL, w.service.Now())
+	w.sent, w.sentWaitingSeatNos = joined, event.WaitingSeatNos
+	return w.socket.writeEvents(event)
+}
+
+func (w *eventWriter) writeChanges() error {
+	latest := w.service.engine.hub.getLatest(w.draftID)
+	seat := latest.seats[w.seatIndex]
+	switch {
+	case seat.UserID.UUID != w.user.ID:
+		return apierror.ErrNotFound
+	case latest.Status == api.DraftStatusAbandoned:
+		return errAbandoned
+	case !seat.ConnectionID.Valid:
+		// The user's newer socket closed, or this process's lease expired during an outage.
+		_, err := w.connectSeat()
+		return err
+	}
+	events := latest.listEventsSince(w.sent, w.seatIndex, w.service.Now())
+	if latest.RoundIndex != w.sent.RoundIndex || latest.Status != w.sent.Status {
+		// A PackEvent implies that no seat has picked.
+		roundStart := state{draft: latest.draft, seats: latest.seats}
+		w.sentWaitingSeatNos = roundStart.getWaitingSeatNos()
+	}
+	if w.waitingEventDue == nil && latest.Status == api.DraftStatusDrafting {
+		w.waitingEventDue = time.After(waitingEventDelay)
+	}
+	w.sent = latest
+	return w.socket.writeEvents(events...)
+}
+
+func (w *eventWriter) writeWaitingEvent() error {
+	w.waitingEventDue = nil
+	seatNos := w.sent.getWaitingSeatNos()
+	if slices.Equal(seatNos, w.sentWaitingSeatNos) {
+		return nil
+	}
+	w.sentWaitingSeatNos = seatNos
+	return w.socket.writeEvents(api.WaitingEvent{Type: api.WaitingEventTypeWaiting, SeatNos: seatNos})
+}
+
+// checkToken ignores a database failure, which is no reason to drop a player.
+func (w *eventWriter) checkToken(ctx context.Context) error {
+	if _, err := w.service.Authenticator.Authenticate(ctx, w.token); errors.Is(err, apierror.ErrUnauthorized) {
+		return err
+	}
+	return nil
+}
