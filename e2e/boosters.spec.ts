@@ -67,6 +67,13 @@ test("an interrupted pack resumes at its next card after a restart", async ({ pa
   await expect(page.getByText("Card 2 of 14")).toBeVisible();
 });
 
+test("a double tap opens one pack", async ({ page }) => {
+  await page.goto("/boosters");
+  await getButton(page, "Open a pack").dblclick();
+  await getButton(page, "Back").click();
+  await expect(page.getByText("1 pack opened")).toBeVisible();
+});
+
 test("a discard can be undone", async ({ page }) => {
   await page.goto("/boosters");
   await openPackToSummary(page);

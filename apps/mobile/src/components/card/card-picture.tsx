@@ -50,6 +50,7 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
   const Face = FACE_COMPONENTS[getGame(card.game).cardFace];
   const imageUrl = useImageUrl(props);
   const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
+  const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
   const isFoil = isFoilVariant(variant);
   const borderRadius = width * CARD_RADIUS_RATIO;
   const imageInset = isFoil ? Math.max(2, width * 0.015) : 0;
@@ -65,7 +66,7 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
         />
       )}
       {faceOverlay}
-      {imageUrl !== null && (
+      {imageUrl !== null && imageUrl !== failedImageUrl && (
         <Image
           source={imageUrl}
           alt=""
@@ -73,6 +74,7 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
           contentFit="contain"
           cachePolicy="memory-disk"
           transition={150}
+          onError={() => setFailedImageUrl(imageUrl)}
           onLoad={() => setLoadedImageUrl(imageUrl)}
           style={[StyleSheet.absoluteFill, { margin: imageInset, borderRadius }]}
         />

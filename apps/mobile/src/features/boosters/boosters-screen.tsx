@@ -1,6 +1,6 @@
 import { getBoosterSize } from "@cardloft/rules/booster";
 import type { CardSet, GameCode } from "@cardloft/rules/cards";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import Percent from "lucide-react-native/icons/percent";
 import Search from "lucide-react-native/icons/search";
@@ -22,6 +22,7 @@ import {
   ScreenScrollView,
   TabHeader,
   Text,
+  TEXT_STYLES,
 } from "../../components/ui";
 import { useCardSets } from "../../database";
 import { useActiveGame } from "../games";
@@ -34,6 +35,8 @@ import { WrapperCarousel } from "./wrapper/wrapper-carousel";
 /** Limits of the wrapper's width, which keep "Open a pack" above the tab bar on a small phone. */
 const MAXIMUM_WINDOW_WIDTH_SHARE = 0.48;
 const MAXIMUM_WINDOW_HEIGHT_SHARE = 0.24;
+/** A longer name is set in smaller type, on a line of the same height. */
+const LONG_SET_NAME_LENGTH = 20;
 
 export function BoostersScreen() {
   const { code: game } = useActiveGame();
@@ -52,8 +55,7 @@ function GameBoosters({ game }: { game: GameCode }) {
   );
   const { isLoaded, position, selectedSet, changePosition } = useSetSelection(game, sets);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const opening = useOpenPack(showPack);
-  const isFocused = useIsFocused();
+  const openPack = useOpenPack(showPack);
   const window = useWindowDimensions();
   const wrapperWidth = Math.round(
     Math.min(
@@ -78,12 +80,7 @@ function GameBoosters({ game }: { game: GameCode }) {
         </EmptyState>
       );
     }
-    const openSelectedPack = () => {
-      // The second tap of a double tap arrives during the write or the transition.
-      if (isFocused && !opening.isPending) {
-        opening.mutate(selectedSet);
-      }
-    };
+    const openSelectedPack = () => openPack(selectedSet);
     return (
       <>
         <WrapperCarousel
@@ -135,7 +132,12 @@ function SetPanel({ set, onOpenPack }: { set: CardSet; onOpenPack: () => void })
     <Panel>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={set.name.length > LONG_SET_NAME_LENGTH ? "headline" : "heading"}
+            numberOfLines={1}
+            style={{ lineHeight: TEXT_STYLES.heading.lineHeight }}
+          >
             {set.name}
           </Text>
           <Text variant="caption" color="subtle">

@@ -3,7 +3,7 @@ import type { CardSet, GameCode } from "@cardloft/rules/cards";
 import { computePackOdds } from "@cardloft/rules/pack-odds";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 
 import { useDatabase } from "../../database";
 import { useServices } from "../../services";
@@ -49,13 +49,28 @@ export function usePack(packId: string) {
   });
 }
 
-export function useOpenPack(onOpened: (packId: string) => void) {
+/**
+ * Returns a function that opens a pack of a set. After a success it does nothing until the screen
+ * regains focus, since the second tap of a double tap can arrive during the write or the transition.
+ */
+export function useOpenPack(onOpened: (packId: string) => void): (set: CardSet) => void {
   const database = useDatabase();
   const services = useServices();
-  return useMutation({
+  const isLockedRef = useRef(false);
+  const { mutate } = useMutation({
     mutationFn: (set: CardSet) => openPack(database, set, services),
     onSuccess: (packId) => onOpened(packId),
   });
+  const unlock = useCallback(() => {
+    isLockedRef.current = false;
+  }, []);
+  useFocusEffect(unlock);
+  return (set) => {
+    if (!isLockedRef.current) {
+      isLockedRef.current = true;
+      mutate(set, { onError: unlock });
+    }
+  };
 }
 
 export function useSaveRevealedCount(packId: string) {

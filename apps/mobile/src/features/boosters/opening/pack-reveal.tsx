@@ -92,7 +92,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
               />
             ))}
         </View>
-        <View className="h-14 justify-center px-4 pb-2">
+        <View className="h-16 justify-center px-4">
           {shownPull ? (
             <PullBadges key={state.topIndex} pull={shownPull} />
           ) : (

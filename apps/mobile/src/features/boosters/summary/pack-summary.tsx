@@ -58,7 +58,7 @@ function ValuePanel({ pulls, cardWidth }: { pulls: Pull[]; cardWidth: number }) 
     <Panel className="flex-row items-center gap-5 overflow-hidden p-5">
       {bestPull && (
         <View className="items-center justify-center">
-          <PullGlow pull={bestPull} cardWidth={cardWidth * 1.2} intensity={1} />
+          <PullGlow pull={bestPull} cardWidth={cardWidth} intensity={1} />
           <View style={{ transform: [{ rotate: "-3deg" }] }}>
             <CardView
               card={bestPull.card}

@@ -18,7 +18,7 @@ const ENABLE_DELAY_MS = 600;
 export function SummaryActions({ pack }: { pack: OpenedPack }) {
   const playHaptic = useHaptics();
   const decision = useDecidePack(pack.id);
-  const opening = useOpenPack((packId) => router.setParams({ packId }));
+  const openPack = useOpenPack((packId) => router.setParams({ packId }));
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
@@ -64,8 +64,8 @@ export function SummaryActions({ pack }: { pack: OpenedPack }) {
       <Button
         label="Open another"
         icon={Sparkles}
-        isLoading={opening.isPending}
-        onPress={() => opening.mutate(pack.set)}
+
+        onPress={() => openPack(pack.set)}
       />
     </>
   );
