@@ -39,7 +39,11 @@ async function clearOwner(transaction: AppDatabase): Promise<void> {
   await transaction.deleteFrom("syncOwner").execute();
   await transaction.deleteFrom("syncOutbox").execute();
   for (const tableName of SYNCED_TABLE_NAMES) {
-    await transaction.updateTable(tableName).set({ userId: null }).execute();
+    await transaction
+      .updateTable(tableName)
+      .set({ userId: null })
+      .where("userId", "is not", null)
+      .execute();
   }
 }
 

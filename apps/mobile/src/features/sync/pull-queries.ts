@@ -35,10 +35,13 @@ async function upsertRows(transaction: AppDatabase, tableName: SyncedTableName, 
   const assignments = [...columns.filter((column) => column !== "id"), "userId"].map(
     (column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`,
   );
+  // Each row is parsed once, into JSONB, instead of once per column.
   // `where true` resolves SQLite's parsing ambiguity between a join's ON and an upsert's.
-  await sql`insert into ${sql.table(tableName)} (${sql.join(columns.map(sql.ref))}, userId)
+  await sql`with pulled as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
+    insert into ${sql.table(tableName)} (${sql.join(columns.map(sql.ref))}, userId)
     select ${sql.join(values)}, (select userId from syncOwner)
-    from json_each(${JSON.stringify(rows)}) where true
+    from pulled where true
     on conflict (id) do update set ${sql.join(assignments)}`.execute(transaction);
   // The triggers have just recorded these rows as local changes.
   await sql`delete from syncOutbox
