@@ -99,3 +99,15 @@ export function hasPartnerCounters(session: TableSession, seat: number): boolean
       getCounterValue(player, { kind: "commanderTax", commander }) > 0,
   );
 }
+
+/** Returns the counters of `player` other than life and commander damage, in display order. */
+export function listPlayerCounters(player: TablePlayer, mode: TableMode): Counter[] {
+  const commanders = mode === "commander" ? listPlayerCommanders(player) : [];
+  return [
+    { kind: "poison" },
+    { kind: "energy" },
+    { kind: "experience" },
+    ...commanders.map((commander): Counter => ({ kind: "commanderTax", commander })),
+    ...player.customCounterNames.map((name): Counter => ({ kind: "custom", name })),
+  ];
+}

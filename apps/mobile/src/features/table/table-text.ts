@@ -78,3 +78,9 @@ export function getCounterLabel(session: TableSession, counter: Counter): string
       return COUNTER_LABELS[counter.kind];
   }
 }
+
+/** Returns the first character of each of the first two words of `name`. */
+export function getInitials(name: string): string {
+  const words = name.split(/\s+/).slice(0, 2);
+  return words.map((word) => [...word][0]?.toUpperCase()).join("");
+}

@@ -2,7 +2,7 @@ import { rollDie } from "@cardloft/rules/dice";
 import type { RandomSource } from "@cardloft/rules/random";
 import type { TableSetup } from "@cardloft/rules/table";
 
-import type { AppDatabase } from "../../database";
+import type { AppDatabase } from "../../../database";
 import { createGameStore, type GameStore } from "./game-store";
 import { endSession, findLastSession, replaceSession } from "./table-queries";
 
@@ -33,7 +33,10 @@ export async function loadTable(dependencies: TableDependencies): Promise<Table>
 }
 
 /** Starts a game in place of any running one. */
-export async function startGame(dependencies: TableDependencies, setup: TableSetup): Promise<Table & { gameStore: GameStore }> {
+export async function startGame(
+  dependencies: TableDependencies,
+  setup: TableSetup,
+): Promise<Table & { gameStore: GameStore }> {
   const { database, now, createId, random } = dependencies;
   const record = {
     id: createId(),

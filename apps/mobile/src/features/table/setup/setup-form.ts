@@ -12,8 +12,12 @@ export const MAX_PLAYER_NAME_LENGTH = 20;
 
 const STARTING_LIFE_MESSAGE = `Enter a whole number from 1 to ${MAX_COUNTER_VALUE}.`;
 
-export function getDefaultPlayerName(position: number): string {
+function getDefaultPlayerName(position: number): string {
   return `Player ${position + 1}`;
+}
+
+export function getPlayerName(typedName: string, position: number): string {
+  return typedName.trim() || getDefaultPlayerName(position);
 }
 
 export const setupSchema = z.object({
@@ -25,10 +29,10 @@ export const setupSchema = z.object({
     .transform(Number)
     .refine((life) => life >= 1 && life <= MAX_COUNTER_VALUE, STARTING_LIFE_MESSAGE),
   players: z
-    .array(z.object({ name: z.string().trim(), color: z.enum(PLAYER_COLORS) }))
+    .array(z.object({ name: z.string(), color: z.enum(PLAYER_COLORS) }))
     .transform((players) =>
       players.map(({ name, color }, position) => ({
-        name: name || getDefaultPlayerName(position),
+        name: getPlayerName(name, position),
         color,
       })),
     ),
@@ -37,7 +41,7 @@ export const setupSchema = z.object({
 }) satisfies z.ZodType<TableSetup>;
 
 export type SetupFormValues = z.input<typeof setupSchema>;
-type FormPlayers = SetupFormValues["players"];
+export type FormPlayers = SetupFormValues["players"];
 
 /** Returns `playerCount` players. Added players get a blank name and an unused colour. */
 export function resizePlayers(players: FormPlayers, playerCount: number): FormPlayers {

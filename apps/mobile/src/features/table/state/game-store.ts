@@ -10,7 +10,7 @@ import {
 } from "@cardloft/rules/table";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { AppDatabase } from "../../database";
+import type { AppDatabase } from "../../../database";
 import { createEventWriter } from "./event-writer";
 import type { SessionRecord } from "./table-queries";
 

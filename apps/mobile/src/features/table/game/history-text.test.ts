@@ -1,5 +1,9 @@
 import { buildHistory, createSession, LIFE } from "@cardloft/rules/table";
-import { buildAdjustment, buildDamageCounter, buildTableSetup } from "@cardloft/rules/table-testing";
+import {
+  buildAdjustment,
+  buildDamageCounter,
+  buildTableSetup,
+} from "@cardloft/rules/table-testing";
 
 import { describeHistoryEntry } from "./history-text";
 

@@ -1,21 +1,21 @@
-import { openNodeConnection } from "@cardloft/catalog/node-sqlite";
-import { createQueryBuilder } from "@cardloft/catalog/sqlite";
 import { createSeededRandom } from "@cardloft/rules/random";
 import { getCounterValue, getPlayer, LIFE, POISON } from "@cardloft/rules/table";
-import { buildAdjustment, buildDamageCounter, buildTableSetup } from "@cardloft/rules/table-testing";
+import {
+  buildAdjustment,
+  buildDamageCounter,
+  buildTableSetup,
+} from "@cardloft/rules/table-testing";
 import fc from "fast-check";
 import { sql } from "kysely";
 
-import { tableMigration } from "../../database/migrations/0005-table";
+import { createTestDatabase } from "../../../../test/test-database";
 import { endGame, loadTable, startGame } from "./table-lifecycle";
 
 let dependencies;
 
 beforeEach(async () => {
-  const database = createQueryBuilder(openNodeConnection());
-  await tableMigration.up(database);
   dependencies = {
-    database,
+    database: await createTestDatabase(),
     now: () => 1_800_000_000_000,
     createId: () => crypto.randomUUID(),
     random: createSeededRandom(1),
@@ -61,7 +61,11 @@ test("a restart restores the game after any sequence of actions and undos", asyn
   const stepArbitrary = fc.oneof(
     fc.constantFrom("undo", { type: "nextPhase" }, { type: "previousPhase" }, { type: "passTurn" }),
     fc.record({ type: fc.constant("adjustCounter"), seat, counter, delta: fc.constantFrom(-1, 5) }),
-    fc.record({ type: fc.constant("addCustomCounter"), seat, name: fc.string({ unit: "grapheme" }) }),
+    fc.record({
+      type: fc.constant("addCustomCounter"),
+      seat,
+      name: fc.string({ unit: "grapheme" }),
+    }),
   );
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { size: "medium" }), async (steps) => {

@@ -1,7 +1,7 @@
 import type { TableAction, TableEvent, TableSetup } from "@cardloft/rules/table";
 import { sql } from "kysely";
 
-import type { AppDatabase } from "../../database";
+import type { AppDatabase } from "../../../database";
 
 export interface SessionRecord {
   id: string;
@@ -54,7 +54,11 @@ export async function endSession(
   sessionId: string,
   endedAt: number,
 ): Promise<void> {
-  await database.updateTable("tableSessions").set({ endedAt }).where("id", "=", sessionId).execute();
+  await database
+    .updateTable("tableSessions")
+    .set({ endedAt })
+    .where("id", "=", sessionId)
+    .execute();
 }
 
 /** Replaces the events of a session from `startIndex` onwards with `events`. */

@@ -5,7 +5,7 @@ import {
   type HistoryEntry,
 } from "@cardloft/rules/table";
 
-import { formatCounterValue, getCounterLabel, PHASE_TEXTS } from "./table-text";
+import { formatCounterValue, getCounterLabel, PHASE_TEXTS } from "../table-text";
 
 export interface HistoryLine {
   /** The player whom the entry concerns. */
@@ -25,7 +25,11 @@ function describeAdjustment(
     before === after
       ? `back at ${formatCounterValue(after)}`
       : `${formatCounterValue(before)} to ${formatCounterValue(after)}`;
-  return { seat, text: `${getCounterLabel(sessionAfter, counter)}: ${change}`, delta: after - before };
+  return {
+    seat,
+    text: `${getCounterLabel(sessionAfter, counter)}: ${change}`,
+    delta: after - before,
+  };
 }
 
 export function describeHistoryEntry(entry: HistoryEntry): HistoryLine {

@@ -1,6 +1,6 @@
 import type { TableEvent } from "@cardloft/rules/table";
 
-import type { AppDatabase } from "../../database";
+import type { AppDatabase } from "../../../database";
 import { replaceEventsFrom } from "./table-queries";
 
 /** Makes the stored log equal to `events`. Rejects when the write fails. */

@@ -1,0 +1,82 @@
+import { ROLL_KINDS } from "@cardloft/rules/dice";
+import Dices from "lucide-react-native/icons/dices";
+import { Pressable, useWindowDimensions, View } from "react-native";
+
+import { Button, SectionTitle, Text } from "../../components/ui";
+import { usePalette } from "../../theme";
+import { COLOR_ROLE_BY_KIND, DieShape } from "./die-shape";
+import { RecentRolls } from "./recent-rolls";
+import { formatRollResult, getKindLabel, ROLL_LOG_LENGTH } from "./roll-log";
+import { RollingDie } from "./rolling-die";
+import type { Dice } from "./use-dice";
+
+const DIE_SHARE_OF_WINDOW_HEIGHT = 0.23;
+
+function describeCurrentRoll({ kind, currentRoll }: Dice): string {
+  if (!currentRoll) {
+    return kind === "coin" ? "Tap the coin to flip it" : "Tap the die to roll it";
+  }
+  const result = formatRollResult(currentRoll);
+  return kind === "coin" ? `It’s ${result.toLowerCase()}` : `You rolled ${result} on the ${kind}`;
+}
+
+function KindPicker({ dice }: { dice: Dice }) {
+  return (
+    <View role="radiogroup" aria-label="Die or coin" className="flex-row">
+      {ROLL_KINDS.map((kind) => (
+        <Pressable
+          key={kind}
+          role="radio"
+          aria-checked={kind === dice.kind}
+          onPress={() => dice.selectKind(kind)}
+          className={`flex-1 items-center gap-0.5 rounded-field border py-1.5 active:opacity-70 ${kind === dice.kind ? "border-brand bg-panel" : "border-transparent"}`}
+        >
+          <DieShape kind={kind} size={32} />
+          <Text variant="label" color={kind === dice.kind ? "brand" : "subtle"} numberOfLines={1}>
+            {getKindLabel(kind)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+/** The die, the choice of kind and the log, as siblings for a scrolling container with gaps. */
+export function DiceBoard({ dice }: { dice: Dice }) {
+  const colorRole = COLOR_ROLE_BY_KIND[dice.kind];
+  const backgroundColor = usePalette()[colorRole].container;
+  const dieSize = useWindowDimensions().height * DIE_SHARE_OF_WINDOW_HEIGHT;
+  return (
+    <>
+      <Pressable
+        role="button"
+        disabled={!dice.isReady}
+        onPress={dice.rollSelectedKind}
+        className="grow items-center justify-center gap-2 rounded-panel p-3 active:opacity-90"
+        style={{ backgroundColor }}
+      >
+        <RollingDie kind={dice.kind} roll={dice.currentRoll} size={dieSize} />
+        <Text aria-live="polite" variant="bodyStrong" color={colorRole}>
+          {describeCurrentRoll(dice)}
+        </Text>
+      </Pressable>
+      <KindPicker dice={dice} />
+      <SectionTitle
+        title={`Last ${ROLL_LOG_LENGTH} results`}
+        detail={dice.rolls.length > 0 ? "Newest first" : "Nothing rolled yet"}
+      />
+      <RecentRolls rolls={dice.rolls} />
+    </>
+  );
+}
+
+export function RollButton({ dice }: { dice: Dice }) {
+  return (
+    <Button
+      label={dice.kind === "coin" ? "Flip coin" : `Roll ${dice.kind}`}
+      icon={Dices}
+      isDisabled={!dice.isReady}
+      onPress={dice.rollSelectedKind}
+    />
+  );
+}

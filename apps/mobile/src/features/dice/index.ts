@@ -1,0 +1,2 @@
+export { DiceScreen } from "./dice-screen";
+export { DiceSheet } from "./dice-sheet";

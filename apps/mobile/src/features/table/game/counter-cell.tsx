@@ -1,0 +1,70 @@
+import {
+  COMMANDER_TAX_PER_CAST,
+  getCounterValue,
+  getPlayer,
+  LETHAL_COMMANDER_DAMAGE,
+  LETHAL_POISON,
+  type Counter,
+  type TableAction,
+  type TableSession,
+} from "@cardloft/rules/table";
+import { View } from "react-native";
+
+import { Icon, Text } from "../../../components/ui";
+import { PlayerArt } from "../player-art";
+import { getCommanderLabel, getCounterLabel } from "../table-text";
+import { AdjustButton } from "./adjust-button";
+import { COUNTER_ICONS } from "./counter-icons";
+
+const LETHAL_VALUE_BY_KIND: Partial<Record<Counter["kind"], number>> = {
+  poison: LETHAL_POISON,
+  commanderDamage: LETHAL_COMMANDER_DAMAGE,
+};
+
+interface CounterCellProps {
+  session: TableSession;
+  seat: number;
+  counter: Counter;
+  dispatch: (action: TableAction) => void;
+}
+
+/** A small tile for one counter, with minus and plus halves like a life tile. */
+export function CounterCell({ session, seat, counter, dispatch }: CounterCellProps) {
+  const value = getCounterValue(getPlayer(session, seat), counter);
+  const label = getCounterLabel(session, counter);
+  const source = counter.kind === "commanderDamage" ? counter.commander : null;
+  const lethalValue = LETHAL_VALUE_BY_KIND[counter.kind];
+  const isLethal = lethalValue !== undefined && value >= lethalValue;
+  const stepSize = counter.kind === "commanderTax" ? COMMANDER_TAX_PER_CAST : 1;
+  const buttonProps = {
+    label,
+    iconSize: 20,
+    onAdjust: (stepCount: number) =>
+      dispatch({ type: "adjustCounter", seat, counter, delta: stepCount * stepSize }),
+  };
+  return (
+    <View
+      className={`overflow-hidden rounded-field border-2 bg-panel ${isLethal ? "border-negative" : "border-border"}`}
+    >
+      {source && <PlayerArt color={getPlayer(session, source.seat).color} aspectRatio={2} />}
+      <View className="absolute inset-0 flex-row">
+        <AdjustButton {...buttonProps} direction={-1} className="flex-1 items-start pl-2 pt-5" />
+        <AdjustButton {...buttonProps} direction={1} className="flex-1 items-end pr-2 pt-5" />
+      </View>
+      <View className="items-center px-2 py-2" style={{ pointerEvents: "none" }}>
+        <View aria-hidden className="max-w-full flex-row items-center gap-1">
+          <Icon icon={COUNTER_ICONS[counter.kind]} size={14} color={source ? "white" : "brand"} />
+          <Text variant="label" color="white" numberOfLines={1} className="shrink">
+            {source ? getCommanderLabel(session, source) : label}
+          </Text>
+        </View>
+        <Text aria-label={`${label}: ${value}`} variant="title" color="white" isTabular>
+          {value}
+          {lethalValue !== undefined && (
+            <Text variant="label" color="white">{`/${lethalValue}`}</Text>
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  getCounterValue,
+  getPlayer,
+  isInitialTurnState,
+  LIFE,
+  type TableSession,
+} from "@cardloft/rules/table";
+import Crown from "lucide-react-native/icons/crown";
+import Play from "lucide-react-native/icons/play";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { Icon, Text } from "../../../components/ui";
+import { PlayerArt } from "../player-art";
+import type { Rotation, Size } from "../seat-layouts";
+import type { GameStore } from "../state/game-store";
+import { useDispatch } from "../state/use-table";
+import { formatCounterValue } from "../table-text";
+import { AdjustButton } from "./adjust-button";
+import { RotatedView } from "./rotated-view";
+import { RunningChange } from "./running-change";
+import { MAX_TILE_FONT_SCALE, TileStatus } from "./tile-status";
+
+/** Width of one digit of the life total, and its height, as shares of the font size. */
+const DIGIT_WIDTH_RATIO = 0.62;
+const DIGIT_HEIGHT_RATIO = 0.72;
+const RUNNING_CHANGE_CLEARANCE = 36;
+
+function selectTileState(session: TableSession, seat: number) {
+  return {
+    player: getPlayer(session, seat),
+    mode: session.setup.mode,
+    isActive: session.turnState.activeSeat === seat,
+    isGoingFirst: seat === 1 && isInitialTurnState(session.turnState),
+    isMonarch: session.monarchSeat === seat,
+  };
+}
+
+function TileHeading({
+  player,
+  isActive,
+  isGoingFirst,
+  isMonarch,
+}: ReturnType<typeof selectTileState>) {
+  const qualifiers = [isActive && "active player", isMonarch && "monarch"].filter(Boolean);
+  return (
+    <View className="absolute inset-x-3 top-2.5 flex-row items-center justify-center gap-1">
+      {isActive && <Icon icon={Play} size={13} color="premium" />}
+      <Text
+        aria-label={[player.name, ...qualifiers].join(", ")}
+        variant="bodyStrong"
+        color="white"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        className="shrink"
+      >
+        {player.name}
+        {isGoingFirst && " starts"}
+      </Text>
+      {isMonarch && <Icon icon={Crown} size={18} color="premium" />}
+    </View>
+  );
+}
+
+/** The life total at the largest size that clears the minus and plus signs. */
+function LifeTotal({ name, life, tileSize }: { name: string; life: number; tileSize: Size }) {
+  const text = formatCounterValue(life);
+  const widthPerDigit = (tileSize.width * 0.58) / Math.max(2, text.length);
+  const fontSize = Math.min(tileSize.height * 0.52, widthPerDigit / DIGIT_WIDTH_RATIO);
+  const digitsTop = (tileSize.height - fontSize * DIGIT_HEIGHT_RATIO) / 2;
+  return (
+    <>
+      <Text
+        aria-label={`${name}: ${text} life`}
+        aria-live="polite"
+        variant="display"
+        color="white"
+        isTabular
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.4 }}
+      >
+        {text}
+      </Text>
+      <View className="absolute" style={{ top: Math.max(4, digitsTop - RUNNING_CHANGE_CLEARANCE) }}>
+        <RunningChange value={life} />
+      </View>
+    </>
+  );
+}
+
+interface LifeTileProps {
+  gameStore: GameStore;
+  seat: number;
+  rotation: Rotation;
+  onOpenCounters: () => void;
+}
+
+/** One player's tile. It subscribes to that player alone, so other players' taps skip it. */
+export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTileProps) {
+  const dispatch = useDispatch(gameStore);
+  const tileState = useStore(
+    gameStore,
+    useShallow((state) => selectTileState(state.session, seat)),
+  );
+  const { player, mode, isActive } = tileState;
+  const buttonProps = {
+    label: `life of ${player.name}`,
+    onAdjust: (delta: number) => dispatch({ type: "adjustCounter", seat, counter: LIFE, delta }),
+  };
+
+  return (
+    <RotatedView rotation={rotation}>
+      {(size) => {
+        const isCompact = size.width < 220;
+        const iconSize = isCompact ? 22 : 30;
+        const halfClasses = isCompact ? "flex-1 px-2" : "flex-1 px-4";
+        return (
+          <View className="flex-1 overflow-hidden rounded-panel">
+            <PlayerArt color={player.color} aspectRatio={size.width / size.height} />
+            <View className="flex-1 flex-row">
+              <AdjustButton
+                {...buttonProps}
+                direction={-1}
+                iconSize={iconSize}
+                className={`${halfClasses} items-start`}
+              />
+              <AdjustButton
+                {...buttonProps}
+                direction={1}
+                iconSize={iconSize}
+                className={`${halfClasses} items-end`}
+              />
+            </View>
+            <View
+              className="absolute inset-0 items-center justify-center"
+              style={{ pointerEvents: "none" }}
+            >
+              {isActive && (
+                <View className="absolute inset-0 rounded-panel border-[3px] border-premium" />
+              )}
+              <TileHeading {...tileState} />
+              <LifeTotal name={player.name} life={getCounterValue(player, LIFE)} tileSize={size} />
+            </View>
+            <TileStatus
+              player={player}
+              mode={mode}
+              tileWidth={size.width}
+              onPress={onOpenCounters}
+            />
+          </View>
+        );
+      }}
+    </RotatedView>
+  );
+}

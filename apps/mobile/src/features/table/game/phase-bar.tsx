@@ -1,0 +1,98 @@
+import { isInitialTurnState, PHASES } from "@cardloft/rules/table";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import Dices from "lucide-react-native/icons/dices";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Button, IconButton, Panel, StepProgress, Text } from "../../../components/ui";
+import type { GameStore } from "../state/game-store";
+import { useDispatch } from "../state/use-table";
+import { describeTurn, PHASE_TEXTS } from "../table-text";
+import type { GameSheetName } from "./sheet-props";
+import { undoLastChange } from "./undo-last-change";
+
+function UndoButton({ gameStore }: { gameStore: GameStore }) {
+  const canUndo = useStore(gameStore, (state) => state.events.length > 0);
+  return (
+    <IconButton
+      icon={Undo2}
+      label="Undo"
+      variant="plain"
+      isDisabled={!canUndo}
+      onPress={() => undoLastChange(gameStore)}
+    />
+  );
+}
+
+interface PhaseBarProps {
+  gameStore: GameStore;
+  onOpenSheet: (sheetName: GameSheetName) => void;
+}
+
+export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
+  const dispatch = useDispatch(gameStore);
+  const turnState = useStore(gameStore, (state) => state.session.turnState);
+  const turnText = useStore(gameStore, (state) => describeTurn(state.session));
+  const { label, guide } = PHASE_TEXTS[turnState.phase];
+  return (
+    <Panel className="px-1.5 pt-1.5">
+      <View className="flex-row items-center gap-1.5">
+        <IconButton
+          icon={ChevronLeft}
+          label="Back one phase"
+          isDisabled={isInitialTurnState(turnState)}
+          onPress={() => dispatch({ type: "previousPhase" })}
+        />
+        <Pressable
+          role="button"
+          aria-label={`${label}. ${turnText}. Show all phases`}
+          aria-live="polite"
+          onPress={() => onOpenSheet("phases")}
+          className="min-h-11 flex-1 justify-center active:opacity-70"
+        >
+          <Text variant="headline" numberOfLines={1}>
+            {label}
+          </Text>
+          <Text variant="label" color="subtle" numberOfLines={1}>
+            {turnText}
+          </Text>
+        </Pressable>
+        <Button
+          label="Next"
+          accessibilityLabel="Next phase"
+          size="small"
+          onPress={() => dispatch({ type: "nextPhase" })}
+        />
+        <Button
+          label="Pass turn"
+          variant="tonal"
+          size="small"
+          onPress={() => dispatch({ type: "passTurn" })}
+        />
+      </View>
+      <View className="flex-row items-center">
+        <View className="flex-1 gap-1 px-2.5">
+          <StepProgress stepCount={PHASES.length} currentIndex={PHASES.indexOf(turnState.phase)} />
+          <Text variant="label" color="subtle" numberOfLines={1} adjustsFontSizeToFit>
+            {guide}
+          </Text>
+        </View>
+        <UndoButton gameStore={gameStore} />
+        <IconButton
+          icon={Dices}
+          label="Dice and coin"
+          variant="plain"
+          onPress={() => onOpenSheet("dice")}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label="Game menu"
+          variant="plain"
+          onPress={() => onOpenSheet("menu")}
+        />
+      </View>
+    </Panel>
+  );
+}

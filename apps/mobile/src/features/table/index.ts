@@ -1,0 +1,2 @@
+export { GameScreen } from "./game/game-screen";
+export { TableScreen } from "./table-screen";

@@ -1,0 +1,70 @@
+import { findLoss, getCounterValue, LIFE, type TablePlayer } from "@cardloft/rules/table";
+import { router, useIsFocused } from "expo-router";
+import Play from "lucide-react-native/icons/play";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { Badge, Button, Panel, Screen, ScreenScrollView, Text } from "../../components/ui";
+import { PreviewTile } from "./preview-tile";
+import { SeatGrid } from "./seat-grid";
+import type { GameStore } from "./state/game-store";
+import { useEndGame } from "./state/use-table";
+import { TableHeader } from "./table-header";
+import { describeTurn, formatCounterValue, MODE_LABELS, PHASE_TEXTS } from "./table-text";
+
+function PlayerSummary({ player }: { player: TablePlayer }) {
+  return (
+    <PreviewTile name={player.name} color={player.color} aspectRatio={1.2}>
+      <Text variant="display" color="white" isTabular>
+        {formatCounterValue(getCounterValue(player, LIFE))}
+      </Text>
+      {findLoss(player) && <Badge label="Lost" colorRole="negative" />}
+    </PreviewTile>
+  );
+}
+
+export function ResumeScreen({ gameStore }: { gameStore: GameStore }) {
+  const requestEndGame = useEndGame(gameStore);
+  const isFocused = useIsFocused();
+  // This screen stays mounted beneath the game, where it must not render on every tap.
+  const session =
+    useStore(gameStore, (state) => (isFocused ? state.session : null)) ??
+    gameStore.getState().session;
+  return (
+    <Screen
+      header={<TableHeader />}
+      footer={<Button label="Resume game" icon={Play} onPress={() => router.push("/table/game")} />}
+    >
+      <ScreenScrollView>
+        <Panel className="grow gap-3 p-3">
+          <View className="flex-row items-center gap-2 pl-1">
+            <View className="flex-1">
+              <Text role="heading" variant="headline">
+                {MODE_LABELS[session.setup.mode]} game
+              </Text>
+              <Text variant="caption" color="subtle">
+                {describeTurn(session)} · {PHASE_TEXTS[session.turnState.phase].label}
+              </Text>
+            </View>
+            <Button
+              label="End game"
+              variant="tonal"
+              colorRole="negative"
+              size="small"
+              onPress={() => void requestEndGame()}
+            />
+          </View>
+          <View className="min-h-[300px] grow">
+            <SeatGrid
+              playerCount={session.players.length}
+              renderTile={({ position }) => {
+                const player = session.players[position];
+                return player && <PlayerSummary player={player} />;
+              }}
+            />
+          </View>
+        </Panel>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { Pressable, View } from "react-native";
+
+import { TextField } from "../../../components/ui";
+import { PlayerArt } from "../player-art";
+import { COLOR_LABELS } from "../table-text";
+import { ColorSheet } from "./color-sheet";
+import { assignColor, getPlayerName, MAX_PLAYER_NAME_LENGTH, type FormPlayers } from "./setup-form";
+
+interface PlayerFieldsProps {
+  players: FormPlayers;
+  onChange: (players: FormPlayers) => void;
+}
+
+/** A colour button and a name field for each player. */
+export function PlayerFields({ players, onChange }: PlayerFieldsProps) {
+  const [colorSheetPosition, setColorSheetPosition] = useState<number | null>(null);
+  const renamePlayer = (position: number, name: string) =>
+    onChange(players.map((player, index) => (index === position ? { ...player, name } : player)));
+
+  return players.map(({ name, color }, position) => (
+    <View key={position} className="flex-row items-end gap-3">
+      <Pressable
+        role="button"
+        aria-label={`Colour for ${getPlayerName(name, position)}: ${COLOR_LABELS[color]}`}
+        onPress={() => setColorSheetPosition(position)}
+        className="h-12 w-16 overflow-hidden rounded-field active:opacity-70"
+      >
+        <PlayerArt color={color} hasScrim={false} />
+      </Pressable>
+      <View className="flex-1">
+        <TextField
+          label={`Player ${position + 1}`}
+          placeholder="Name (optional)"
+          value={name}
+          onChangeText={(newName) => renamePlayer(position, newName)}
+          maxLength={MAX_PLAYER_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </View>
+      {colorSheetPosition === position && (
+        <ColorSheet
+          playerName={getPlayerName(name, position)}
+          selectedColor={color}
+          onSelect={(newColor) => {
+            onChange(assignColor(players, position, newColor));
+            setColorSheetPosition(null);
+          }}
+          onClose={() => setColorSheetPosition(null)}
+        />
+      )}
+    </View>
+  ));
+}

@@ -1,0 +1,138 @@
+import {
+  DEFAULT_STARTING_LIFE,
+  PLAYER_COUNTS,
+  TABLE_MODES,
+  type TableMode,
+  type TableSetup,
+} from "@cardloft/rules/table";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import Play from "lucide-react-native/icons/play";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+
+import {
+  Button,
+  ListPanel,
+  Screen,
+  ScreenScrollView,
+  SectionTitle,
+  SegmentedControl,
+  showErrorToast,
+  SwitchItem,
+} from "../../../components/ui";
+import { PreviewTile } from "../preview-tile";
+import { SeatGrid } from "../seat-grid";
+import { useStartGame } from "../state/use-table";
+import { TableHeader } from "../table-header";
+import { MODE_LABELS } from "../table-text";
+import { PlayerFields } from "./player-fields";
+import {
+  createSetupFormValues,
+  getPlayerName,
+  resizePlayers,
+  setupSchema,
+  type FormPlayers,
+} from "./setup-form";
+import { StartingLifeField } from "./starting-life-field";
+
+const MODE_SEGMENTS = TABLE_MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
+const PLAYER_COUNT_SEGMENTS = PLAYER_COUNTS.map((count) => ({
+  value: count,
+  label: String(count),
+  accessibilityLabel: `${count} players`,
+}));
+
+function SeatingPreview({ players }: { players: FormPlayers }) {
+  return (
+    <View aria-hidden className="h-40">
+      <SeatGrid
+        playerCount={players.length}
+        renderTile={({ position }) => {
+          const player = players[position];
+          return (
+            player && (
+              <PreviewTile
+                name={getPlayerName(player.name, position)}
+                color={player.color}
+                aspectRatio={2.6}
+              />
+            )
+          );
+        }}
+      />
+    </View>
+  );
+}
+
+export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
+  const startGame = useStartGame(() => router.push("/table/game"));
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(setupSchema),
+    defaultValues: createSetupFormValues(lastSetup),
+  });
+  const { field: mode } = useController({ control, name: "mode" });
+  const { field: players } = useController({ control, name: "players" });
+  const { field: randomFirstPlayer } = useController({ control, name: "hasRandomFirstPlayer" });
+  const { field: damageLowersLife } = useController({ control, name: "commanderDamageLowersLife" });
+
+  function selectMode(newMode: TableMode) {
+    mode.onChange(newMode);
+    setValue("startingLife", String(DEFAULT_STARTING_LIFE[newMode]), { shouldValidate: true });
+  }
+
+  const submitSetup = handleSubmit(
+    (setup) => startGame.mutate(setup),
+    () => showErrorToast("Check the starting life."),
+  );
+
+  return (
+    <Screen
+      header={<TableHeader />}
+      footer={
+        <Button
+          label="Start game"
+          icon={Play}
+          isLoading={startGame.isPending}
+          onPress={() => void submitSetup()}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <SeatingPreview players={players.value} />
+        <SegmentedControl
+          label="Mode"
+          segments={MODE_SEGMENTS}
+          value={mode.value}
+          onChange={selectMode}
+        />
+        <StartingLifeField control={control} />
+        <SectionTitle title="Players" detail="Clockwise around the phone" />
+        <SegmentedControl<number>
+          label="Number of players"
+          segments={PLAYER_COUNT_SEGMENTS}
+          value={players.value.length}
+          onChange={(count) => players.onChange(resizePlayers(players.value, count))}
+        />
+        <PlayerFields players={players.value} onChange={players.onChange} />
+        <SectionTitle title="Table options" />
+        <ListPanel>
+          <SwitchItem
+            title="Random first player"
+            subtitle="Otherwise Player 1 goes first."
+            value={randomFirstPlayer.value}
+            onChange={randomFirstPlayer.onChange}
+          />
+          {mode.value === "commander" && (
+            <SwitchItem
+              title="Commander damage lowers life"
+              subtitle="Enter a hit once instead of twice."
+              value={damageLowersLife.value}
+              onChange={damageLowersLife.onChange}
+            />
+          )}
+        </ListPanel>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
