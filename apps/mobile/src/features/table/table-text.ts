@@ -71,7 +71,7 @@ export function getCounterLabel(session: TableSession, counter: Counter): string
     case "custom":
       return counter.name;
     case "commanderDamage":
-      return `Commander damage from ${getCommanderLabel(session, counter.commander)}`;
+      return `Damage from ${getCommanderLabel(session, counter.commander)}`;
     case "commanderTax":
       return counter.commander.commanderIndex === 0 ? "Commander tax" : "Partner tax";
     default:

@@ -4,6 +4,7 @@ import {
   getPlayer,
   LETHAL_COMMANDER_DAMAGE,
   LETHAL_POISON,
+  type CommanderId,
   type Counter,
   type TableAction,
   type TableSession,
@@ -20,6 +21,13 @@ const LETHAL_VALUE_BY_KIND: Partial<Record<Counter["kind"], number>> = {
   poison: LETHAL_POISON,
   commanderDamage: LETHAL_COMMANDER_DAMAGE,
 };
+
+function getSourceLabel(session: TableSession, seat: number, source: CommanderId): string {
+  if (source.seat !== seat) {
+    return getCommanderLabel(session, source);
+  }
+  return source.commanderIndex === 0 ? "Own commander" : "Own partner";
+}
 
 interface CounterCellProps {
   session: TableSession;
@@ -55,7 +63,7 @@ export function CounterCell({ session, seat, counter, dispatch }: CounterCellPro
         <View aria-hidden className="max-w-full flex-row items-center gap-1">
           <Icon icon={COUNTER_ICONS[counter.kind]} size={14} color={source ? "white" : "brand"} />
           <Text variant="label" color="white" numberOfLines={1} className="shrink">
-            {source ? getCommanderLabel(session, source) : label}
+            {source ? getSourceLabel(session, seat, source) : label}
           </Text>
         </View>
         <Text aria-label={`${label}: ${value}`} variant="title" color="white" isTabular>

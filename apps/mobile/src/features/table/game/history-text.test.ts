@@ -13,7 +13,7 @@ test.each([
   [
     [buildAdjustment(1, buildDamageCounter(3, 1), 6)],
     1,
-    "Commander damage from Player 3’s partner: 0 to 6",
+    "Damage from Player 3’s partner: 0 to 6",
     6,
   ],
   [[{ type: "nextPhase" }], 1, "Moved to Upkeep", null],

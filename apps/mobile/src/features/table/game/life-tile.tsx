@@ -22,10 +22,8 @@ import { RotatedView } from "./rotated-view";
 import { RunningChange } from "./running-change";
 import { MAX_TILE_FONT_SCALE, TileStatus } from "./tile-status";
 
-/** Width of one digit of the life total, and its height, as shares of the font size. */
+/** Width of one digit of the life total, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
-const DIGIT_HEIGHT_RATIO = 0.72;
-const RUNNING_CHANGE_CLEARANCE = 36;
 
 function selectTileState(session: TableSession, seat: number) {
   return {
@@ -45,7 +43,7 @@ function TileHeading({
 }: ReturnType<typeof selectTileState>) {
   const qualifiers = [isActive && "active player", isMonarch && "monarch"].filter(Boolean);
   return (
-    <View className="absolute inset-x-3 top-2.5 flex-row items-center justify-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       {isActive && <Icon icon={Play} size={13} color="premium" />}
       <Text
         aria-label={[player.name, ...qualifiers].join(", ")}
@@ -56,8 +54,12 @@ function TileHeading({
         className="shrink"
       >
         {player.name}
-        {isGoingFirst && " starts"}
       </Text>
+      {isGoingFirst && (
+        <Text variant="bodyStrong" color="white" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+          starts
+        </Text>
+      )}
       {isMonarch && <Icon icon={Crown} size={18} color="premium" />}
     </View>
   );
@@ -68,24 +70,18 @@ function LifeTotal({ name, life, tileSize }: { name: string; life: number; tileS
   const text = formatCounterValue(life);
   const widthPerDigit = (tileSize.width * 0.58) / Math.max(2, text.length);
   const fontSize = Math.min(tileSize.height * 0.52, widthPerDigit / DIGIT_WIDTH_RATIO);
-  const digitsTop = (tileSize.height - fontSize * DIGIT_HEIGHT_RATIO) / 2;
   return (
-    <>
-      <Text
-        aria-label={`${name}: ${text} life`}
-        aria-live="polite"
-        variant="display"
-        color="white"
-        isTabular
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.4 }}
-      >
-        {text}
-      </Text>
-      <View className="absolute" style={{ top: Math.max(4, digitsTop - RUNNING_CHANGE_CLEARANCE) }}>
-        <RunningChange value={life} />
-      </View>
-    </>
+    <Text
+      aria-label={`${name}: ${text} life`}
+      aria-live="polite"
+      variant="display"
+      color="white"
+      isTabular
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.4 }}
+    >
+      {text}
+    </Text>
   );
 }
 
@@ -104,6 +100,7 @@ export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTile
     useShallow((state) => selectTileState(state.session, seat)),
   );
   const { player, mode, isActive } = tileState;
+  const life = getCounterValue(player, LIFE);
   const buttonProps = {
     label: `life of ${player.name}`,
     onAdjust: (delta: number) => dispatch({ type: "adjustCounter", seat, counter: LIFE, delta }),
@@ -139,8 +136,12 @@ export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTile
               {isActive && (
                 <View className="absolute inset-0 rounded-panel border-[3px] border-premium" />
               )}
-              <TileHeading {...tileState} />
-              <LifeTotal name={player.name} life={getCounterValue(player, LIFE)} tileSize={size} />
+              <View className="absolute inset-x-3 top-2 h-7 items-center justify-center">
+                <RunningChange value={life}>
+                  <TileHeading {...tileState} />
+                </RunningChange>
+              </View>
+              <LifeTotal name={player.name} life={life} tileSize={size} />
             </View>
             <TileStatus
               player={player}

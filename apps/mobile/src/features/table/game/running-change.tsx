@@ -1,5 +1,5 @@
 import { ADJUSTMENT_WINDOW_MS } from "@cardloft/rules/table";
-import { useEffect, useState } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Animated, {
   ReduceMotion,
@@ -15,8 +15,8 @@ import { formatDelta } from "../table-text";
 
 const FADE_DURATION_MS = 400;
 
-/** Shows the net change of `value` during a run of taps, and fades when the run ends. */
-export function RunningChange({ value }: { value: number }) {
+/** Shows the net change of `value` in place of `children` during a run of taps, and then fades. */
+export function RunningChange({ value, children }: { value: number; children: ReactNode }) {
   const [settledValue, setSettledValue] = useState(value);
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -35,15 +35,16 @@ export function RunningChange({ value }: { value: number }) {
     return () => clearTimeout(timeout);
   }, [value, delta, opacity]);
 
+  if (delta === 0) {
+    return children;
+  }
   return (
     <Animated.View aria-hidden style={animatedStyle}>
-      {delta !== 0 && (
-        <View className="min-w-16 items-center rounded-full bg-foreground px-3">
-          <Text variant="heading" isTabular allowFontScaling={false} style={{ color }}>
-            {formatDelta(delta)}
-          </Text>
-        </View>
-      )}
+      <View className="min-w-16 items-center rounded-full bg-foreground px-3">
+        <Text variant="heading" isTabular allowFontScaling={false} style={{ color }}>
+          {formatDelta(delta)}
+        </Text>
+      </View>
     </Animated.View>
   );
 }

@@ -30,7 +30,7 @@ export function ColorSheet({ playerName, selectedColor, onSelect, onClose }: Col
             className={`w-1/4 gap-1 rounded-field border-2 p-1 active:opacity-70 ${color === selectedColor ? "border-brand" : "border-transparent"}`}
           >
             <View className="aspect-square overflow-hidden rounded-thumbnail">
-              <PlayerArt color={color} aspectRatio={1} hasScrim={false} />
+              <PlayerArt color={color} aspectRatio={1} />
             </View>
             <Text variant="captionStrong" className="text-center">
               {COLOR_LABELS[color]}

@@ -26,7 +26,7 @@ export function PlayerFields({ players, onChange }: PlayerFieldsProps) {
         onPress={() => setColorSheetPosition(position)}
         className="h-12 w-16 overflow-hidden rounded-field active:opacity-70"
       >
-        <PlayerArt color={color} hasScrim={false} />
+        <PlayerArt color={color} />
       </Pressable>
       <View className="flex-1">
         <TextField

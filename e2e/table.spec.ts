@@ -1,0 +1,139 @@
+import { openTab } from "./support/navigation";
+import { expect, test } from "./support/test";
+
+function getButton(scope, name) {
+  return scope.getByRole("button", { name, exact: true });
+}
+
+/** Starts the default four-player Commander game, with Player 1 in seat 1. */
+async function startGame(page) {
+  await page.goto("/table");
+  await page.getByRole("switch", { name: "Random first player" }).click();
+  await getButton(page, "Start game").click();
+  await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
+  // A trial click waits until the tiles are measured and rotated.
+  await getButton(page, "Decrease life of Player 1").click({ trial: true });
+}
+
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function chooseMenuAction(page, name) {
+  await getButton(page, "Game menu").click();
+  await getButton(page.getByRole("dialog", { name: "Commander game" }), name).click();
+}
+
+test("Acceptance check 10: 21 damage from seat 2 to seat 1 marks seat 1 lost; its life is unchanged", async ({
+  page,
+}) => {
+  await startGame(page);
+
+  await getButton(page, "Counters of Player 1").click();
+  await getButton(page, "Increase Damage from Player 2").click({ clickCount: 21 });
+  await getButton(page, "Close").click();
+
+  await expect(getButton(page, "Counters of Player 1. Lost · 21 commander damage")).toBeVisible();
+  await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
+});
+
+test("200 rapid taps lose none, also after a restart", async ({ page }) => {
+  await startGame(page);
+  const { x, y } = await getCenter(getButton(page, "Decrease life of Player 2"));
+
+  await page.mouse.click(x, y, { clickCount: 200 });
+  await expect(page.getByLabel("Player 2: −160 life")).toBeVisible();
+  await chooseMenuAction(page, "History");
+  await expect(page.getByText(/^Life: .* to −160$/)).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByLabel("Player 2: −160 life")).toBeVisible();
+});
+
+test("two players can press at the same moment", async ({ page }) => {
+  await startGame(page);
+  const touchPoints = [
+    { id: 1, ...(await getCenter(getButton(page, "Decrease life of Player 1"))) },
+    { id: 2, ...(await getCenter(getButton(page, "Increase life of Player 3"))) },
+  ];
+  const devTools = await page.context().newCDPSession(page);
+
+  await Promise.all([
+    devTools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints }),
+    devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+  ]);
+
+  await expect(page.getByLabel("Player 1: 39 life")).toBeVisible();
+  await expect(page.getByLabel("Player 3: 41 life")).toBeVisible();
+});
+
+test("a held button changes life in repeated steps of 5", async ({ page }) => {
+  await startGame(page);
+
+  await getButton(page, "Increase life of Player 4").hover();
+  await page.mouse.down();
+  await expect(page.getByLabel(/Player 4: [5-9][05] life/)).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByLabel(/Player 4: \d+[05] life/)).toBeVisible();
+});
+
+test("a custom counter can be added and counted", async ({ page }) => {
+  await startGame(page);
+
+  await getButton(page, "Counters of Player 3").click();
+  await getButton(page, "Custom counters").click();
+  await page.getByRole("textbox", { name: "Counter name" }).fill("Rad");
+  await getButton(page, "Add counter").click();
+  await getButton(page, "Increase Rad").click();
+
+  await expect(page.getByLabel("Rad: 1")).toBeVisible();
+});
+
+test("Undo reverts a passed turn", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Pass turn").click();
+  await expect(page.getByLabel("Player 2, active player")).toBeVisible();
+
+  await getButton(page, "Undo").click();
+
+  await expect(page.getByLabel("Player 1, active player")).toBeVisible();
+});
+
+test("a rematch restores the starting life", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Decrease life of Player 1").click();
+  await expect(page.getByLabel("Player 1: 39 life")).toBeVisible();
+
+  await chooseMenuAction(page, "Rematch");
+  await getButton(page.getByRole("dialog", { name: "Start a rematch?" }), "Rematch").click();
+
+  await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
+});
+
+test("the setup of an ended game is remembered after a restart", async ({ page }) => {
+  await page.goto("/");
+  await openTab(page, "Table");
+  await page.getByRole("textbox", { name: "Player 2" }).fill("Mia");
+  await getButton(page, "Start game").click();
+
+  await chooseMenuAction(page, "End game");
+  await getButton(page.getByRole("dialog", { name: "End this game?" }), "End game").click();
+  await expect(getButton(page, "Start game")).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByRole("textbox", { name: "Player 2" })).toHaveValue("Mia");
+});
+
+test("a coin flipped over a game is in the log of the dice screen", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Dice and coin").click();
+  await page.getByRole("radio", { name: "Coin" }).click();
+  await getButton(page, "Flip coin").click();
+  await expect(page.getByRole("listitem")).toHaveCount(1);
+
+  await page.goto("/dice");
+
+  await expect(page.getByRole("listitem")).toHaveText(/Coin(Heads|Tails)/);
+});
