@@ -9,7 +9,7 @@ import { createTestServices } from "../../../../test/test-services";
 const mockRenderedNames = new Set();
 
 function mockCreateProfiledComponent(Component, getName) {
-  const { Profiler } = require("react");
+  const { Profiler } = jest.requireActual("react");
   return function ProfiledComponent(props) {
     return (
       <Profiler id={getName(props)} onRender={(name) => mockRenderedNames.add(name)}>

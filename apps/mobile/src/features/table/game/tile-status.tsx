@@ -7,7 +7,8 @@ import {
   type TableMode,
   type TablePlayer,
 } from "@cardloft/rules/table";
-import { Pressable, View } from "react-native";
+import { View, type ViewStyle } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
 
 import { GradientFill, Icon, Text, type IconComponent } from "../../../components/ui";
 import { usePalette } from "../../../theme";
@@ -18,6 +19,21 @@ import { COUNTER_ICONS } from "./counter-icons";
 const CHIP_WIDTH = 52;
 /** Text on a tile scales less than elsewhere, because the tile cannot grow. */
 export const MAX_TILE_FONT_SCALE = 1.15;
+
+const BUTTON_STYLE: ViewStyle = {
+  position: "absolute",
+  bottom: 0,
+  alignSelf: "center",
+  minWidth: 64,
+  maxWidth: "100%",
+  minHeight: 44,
+  flexDirection: "row",
+  alignItems: "center",
+  justifyContent: "center",
+  gap: 4,
+  paddingHorizontal: 8,
+  paddingVertical: 6,
+};
 
 interface StatusChip {
   key: string;
@@ -56,7 +72,11 @@ interface TileStatusProps {
   onPress: () => void;
 }
 
-/** The button at the foot of a life tile. It shows the player's loss, or else their counters. */
+/**
+ * The button at the foot of a life tile. It shows the player's loss, or else their counters. It is
+ * gesture-handler's `Pressable`: on Android, a touch on React Native's would also reach the gesture
+ * of the life button beneath it.
+ */
 export function TileStatus({ player, mode, tileWidth, onPress }: TileStatusProps) {
   const { negative } = usePalette();
   const loss = findLoss(player);
@@ -65,7 +85,7 @@ export function TileStatus({ player, mode, tileWidth, onPress }: TileStatusProps
       role="button"
       aria-label={`Counters of ${player.name}${loss ? `. ${describeLoss(loss)}` : ""}`}
       onPress={onPress}
-      className="absolute bottom-0 min-h-11 min-w-16 max-w-full flex-row items-center justify-center gap-1 self-center px-2 py-1.5 active:opacity-70"
+      style={({ pressed }) => [BUTTON_STYLE, { opacity: pressed ? 0.7 : 1 }]}
     >
       {loss ? (
         <View className="min-h-7 shrink justify-center px-2.5 py-0.5">
