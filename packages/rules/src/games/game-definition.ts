@@ -13,6 +13,8 @@ export interface GameDefinition {
   name: string;
   status: "full" | "beta" | "planned";
   modules: GameModule[];
+  /** False when different cards can share a name, so that a name alone does not identify a card. */
+  hasUniqueCardNames: boolean;
   variants: LabelledValue<Variant>[];
   /** Filter on `Card.colors`. */
   colorFilter: { label: string; options: LabelledValue[] };

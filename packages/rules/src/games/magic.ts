@@ -6,6 +6,7 @@ export const MAGIC: GameDefinition = {
   name: "Magic",
   status: "full",
   modules: ["draft", "boosters", "collection", "decks", "table"],
+  hasUniqueCardNames: true,
   variants: [
     { value: "nonfoil", label: "Regular" },
     { value: "foil", label: "Foil" },

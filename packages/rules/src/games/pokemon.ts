@@ -46,6 +46,7 @@ export const POKEMON: GameDefinition = {
   name: "Pokémon",
   status: "beta",
   modules: ["boosters", "collection"],
+  hasUniqueCardNames: false,
   variants: [
     { value: "normal", label: "Normal" },
     { value: "holo", label: "Holo" },

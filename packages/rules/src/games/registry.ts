@@ -9,6 +9,7 @@ function definePlannedGame(code: GameCode, name: string): GameDefinition {
     name,
     status: "planned",
     modules: [],
+    hasUniqueCardNames: true,
     variants: [],
     colorFilter: { label: "Colour", options: [] },
     typeFilter: { label: "Type", options: [] },

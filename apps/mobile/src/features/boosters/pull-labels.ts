@@ -5,7 +5,7 @@ import { formatEuro } from "../../components/format";
 import type { Pull } from "./pack";
 
 export function formatPullPrice({ priceCents }: Pull): string {
-  return priceCents === null ? "Unpriced" : formatEuro(priceCents);
+  return priceCents === null ? "No price" : formatEuro(priceCents);
 }
 
 /** The accessible name of a face-up card. */
