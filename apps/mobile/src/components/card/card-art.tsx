@@ -11,10 +11,17 @@ interface CardArtProps {
   palette: ArtPalette;
   /** Approximate width divided by height of the parent. The art is cropped to cover it. */
   aspectRatio?: number;
+  /** Turn off behind numbers, where a star reads as a decimal point. */
+  hasStars?: boolean;
 }
 
 /** A drawn landscape that covers its parent. The parent clips it with `overflow: "hidden"`. */
-export const CardArt = memo(function CardArt({ seed, palette, aspectRatio = 1.4 }: CardArtProps) {
+export const CardArt = memo(function CardArt({
+  seed,
+  palette,
+  aspectRatio = 1.4,
+  hasStars = true,
+}: CardArtProps) {
   const skyId = `sky${useId().replace(/\W/g, "")}`;
   const height = ART_WIDTH / aspectRatio;
   const { starsPath, disc, ridgePaths } = createArtGeometry(seed, palette.ridgeShape, height);
@@ -33,7 +40,7 @@ export const CardArt = memo(function CardArt({ seed, palette, aspectRatio = 1.4 
           </LinearGradient>
         </Defs>
         <Rect width={ART_WIDTH} height={height} fill={`url(#${skyId})`} />
-        <Path d={starsPath} fill="#FFFFFF" opacity={0.85} />
+        {hasStars && <Path d={starsPath} fill="#FFFFFF" opacity={0.85} />}
         <Circle cx={disc.x} cy={disc.y} r={disc.radius * 1.9} fill={palette.disc} opacity={0.2} />
         <Circle cx={disc.x} cy={disc.y} r={disc.radius} fill={palette.disc} />
         {ridgePaths.map((path, index) => (

@@ -22,3 +22,4 @@ export * from "./stepper";
 export * from "./text-field";
 export * from "./text";
 export * from "./toast";
+export * from "./use-back-button";

@@ -7,13 +7,14 @@ import {
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef, type ReactNode } from "react";
-import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, ThemeScope, usePalette, useScopedColorScheme } from "../../theme";
 import { IconButton } from "./icon-button";
 import { BottomInsetContext } from "./screen";
 import { Text } from "./text";
+import { useBackButton } from "./use-back-button";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -57,13 +58,7 @@ function OpenSheet(props: SheetProps) {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const bottomPadding = { paddingBottom: safeAreaInsets.bottom + GAP };
   return (

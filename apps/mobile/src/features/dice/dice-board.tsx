@@ -10,7 +10,10 @@ import { formatRollResult, getKindLabel, ROLL_LOG_LENGTH } from "./roll-log";
 import { RollingDie } from "./rolling-die";
 import type { Dice } from "./use-dice";
 
-const DIE_SHARE_OF_WINDOW_HEIGHT = 0.23;
+/** Returns a die size that leaves room for the controls and the log without scrolling. */
+function getDieSize(windowHeight: number): number {
+  return Math.min(260, Math.max(120, windowHeight * 0.4 - 110));
+}
 
 function describeCurrentRoll({ kind, currentRoll }: Dice): string {
   if (!currentRoll) {
@@ -45,7 +48,7 @@ function KindPicker({ dice }: { dice: Dice }) {
 export function DiceBoard({ dice }: { dice: Dice }) {
   const colorRole = COLOR_ROLE_BY_KIND[dice.kind];
   const backgroundColor = usePalette()[colorRole].container;
-  const dieSize = useWindowDimensions().height * DIE_SHARE_OF_WINDOW_HEIGHT;
+  const dieSize = getDieSize(useWindowDimensions().height);
   return (
     <>
       <Pressable

@@ -53,7 +53,14 @@ const ART_PALETTE_BY_COLOR: Record<PlayerColor, ArtPalette> = {
 
 /** Covers its parent with the landscape of a player colour. The parent clips it. */
 export function PlayerArt({ color, aspectRatio }: { color: PlayerColor; aspectRatio?: number }) {
-  return <CardArt seed={color} palette={ART_PALETTE_BY_COLOR[color]} aspectRatio={aspectRatio} />;
+  return (
+    <CardArt
+      seed={color}
+      palette={ART_PALETTE_BY_COLOR[color]}
+      aspectRatio={aspectRatio}
+      hasStars={false}
+    />
+  );
 }
 
 /** A disc in a player's colour with their initials. Decorative: show or label the name as well. */

@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -39,7 +39,6 @@ export function GameBoard({ gameStore }: { gameStore: GameStore }) {
   const marginBottom = useSafeAreaInsets().bottom;
   const [sheetName, setSheetName] = useState<GameSheetName | null>(null);
   const [overlay, setOverlay] = useState<{ seat: number; rotation: Rotation } | null>(null);
-  const closeOverlay = useCallback(() => setOverlay(null), []);
   const sheetProps = { gameStore, onClose: () => setSheetName(null) };
   const { players } = gameStore.getState().initialSession;
 
@@ -72,7 +71,9 @@ export function GameBoard({ gameStore }: { gameStore: GameStore }) {
             phaseBar={<PhaseBar gameStore={gameStore} onOpenSheet={setSheetName} />}
           />
         </View>
-        {overlay && <PlayerOverlay gameStore={gameStore} {...overlay} onClose={closeOverlay} />}
+        {overlay && (
+          <PlayerOverlay gameStore={gameStore} {...overlay} onClose={() => setOverlay(null)} />
+        )}
       </View>
       <GameMenu {...sheetProps} isOpen={sheetName === "menu"} onOpenSheet={setSheetName} />
       {sheetName === "history" && <HistorySheet {...sheetProps} />}

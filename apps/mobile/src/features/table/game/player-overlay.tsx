@@ -1,6 +1,6 @@
-import { useEffect } from "react";
-import { BackHandler, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 
+import { useBackButton } from "../../../components/ui";
 import type { Rotation } from "../seat-layouts";
 import type { GameStore } from "../state/game-store";
 import { PlayerPanel } from "./player-panel";
@@ -15,13 +15,7 @@ interface PlayerOverlayProps {
 
 /** Covers the tiles with a player's panel, turned to face that player. */
 export function PlayerOverlay({ gameStore, seat, rotation, onClose }: PlayerOverlayProps) {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <View className="absolute inset-0">

@@ -77,6 +77,9 @@ export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
   const { field: damageLowersLife } = useController({ control, name: "commanderDamageLowersLife" });
 
   function selectMode(newMode: TableMode) {
+    if (newMode === mode.value) {
+      return;
+    }
     mode.onChange(newMode);
     setValue("startingLife", String(DEFAULT_STARTING_LIFE[newMode]), { shouldValidate: true });
   }
