@@ -76,7 +76,7 @@ export function Legalities({ card }: { card: Card }) {
       <SectionTitle title="Legality" />
       <Panel className="flex-row flex-wrap justify-between gap-y-2 p-4">
         {LEGALITY_FORMATS.map((format) => (
-          <View key={format} className="w-[48%] flex-row flex-wrap items-center justify-between">
+          <View key={format} className="w-[47%] flex-row flex-wrap items-center justify-between">
             <Text variant="caption" className="capitalize">
               {format}
             </Text>

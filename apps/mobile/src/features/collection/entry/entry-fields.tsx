@@ -5,6 +5,8 @@ import {
   MAX_ENTRY_QUANTITY,
   type Language,
 } from "@cardloft/rules/collection";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { Controller, useController, type Control } from "react-hook-form";
 import { View } from "react-native";
@@ -12,10 +14,10 @@ import { View } from "react-native";
 import {
   Chip,
   FormTextField,
+  IconButton,
   ListItem,
   ListPanel,
   Sheet,
-  Stepper,
   SwitchItem,
 } from "../../../components/ui";
 import { useBinders } from "../hooks/use-collection-data";
@@ -34,27 +36,33 @@ interface FieldProps {
 function QuantityField({ control, minimum }: FieldProps & { minimum: number }) {
   const { field } = useController({ control, name: "quantity" });
   const quantity = Number.parseInt(field.value, 10) || 0;
+  const setQuantity = (value: number) => field.onChange(String(value));
   return (
-    <View className="flex-row items-start gap-3">
-      <View className="flex-1">
-        <FormTextField
-          control={control}
-          name="quantity"
-          label="Quantity"
-          keyboardType="number-pad"
-          selectTextOnFocus
-        />
-      </View>
-      <View className="pt-[26px]">
-        <Stepper
-          label="quantity"
-          value={quantity}
-          minimum={minimum}
-          maximum={MAX_ENTRY_QUANTITY}
-          onStep={(difference) => field.onChange(String(quantity + difference))}
-        />
-      </View>
-    </View>
+    <FormTextField
+      control={control}
+      name="quantity"
+      label="Quantity"
+      keyboardType="number-pad"
+      selectTextOnFocus
+      trailing={
+        <>
+          <IconButton
+            icon={Minus}
+            label="Decrease quantity"
+            variant="plain"
+            isDisabled={quantity <= minimum}
+            onPress={() => setQuantity(quantity - 1)}
+          />
+          <IconButton
+            icon={Plus}
+            label="Increase quantity"
+            variant="plain"
+            isDisabled={quantity >= MAX_ENTRY_QUANTITY}
+            onPress={() => setQuantity(quantity + 1)}
+          />
+        </>
+      }
+    />
   );
 }
 

@@ -3,10 +3,12 @@ import ChartPie from "lucide-react-native/icons/chart-pie";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Badge, IconButton, Screen, SearchField, TabHeader } from "../../../components/ui";
+import { formatCount, formatInteger } from "../../../components/format";
+import { Badge, Banner, IconButton, Screen, SearchField, TabHeader } from "../../../components/ui";
 import { useServices, useStoredValue } from "../../../services";
 import { useActiveGame } from "../../games";
 import { usePriceRefresh } from "../../prices";
@@ -19,7 +21,7 @@ import { EmptyCollection, NoMatches } from "./empty-states";
 import { FilterSheet } from "./filter-sheet";
 import { ItemList } from "./item-list";
 import { OwnershipControl } from "./list-controls";
-import { HiddenVirtualBanner, ResultBar } from "./result-bar";
+import { ResultBar } from "./result-bar";
 import {
   countActiveFilters,
   LAYOUT_PREFERENCE,
@@ -55,7 +57,10 @@ export function CollectionScreen() {
   const filterCount = countActiveFilters(state);
   const isOwned = state.ownership === "owned";
   const isNarrowed = filterCount > 0 || state.text.trim() !== "";
-  const isCollectionEmpty = isOwned && !isNarrowed && itemsQuery.data?.length === 0;
+  const isCollectionEmpty =
+    isOwned && !isNarrowed && itemsQuery.data?.length === 0 && !itemsQuery.isPlaceholderData;
+  const hasHiddenVirtualCards = isOwned && state.virtual === "exclude" && virtualQuantity > 0;
+  const includeVirtualCards = () => updateState({ virtual: "include" });
   const searchAllCards = () => {
     updateState({ ownership: "all" });
     setFocusRequestCount((count) => count + 1);
@@ -63,24 +68,22 @@ export function CollectionScreen() {
 
   const header = (
     <View className="gap-3 pb-3">
-      {!isCollectionEmpty && (
-        <ValuePanel
-          summary={summaryQuery.data}
-          virtual={state.virtual}
-          onPress={() => router.push("/collection/value")}
-        >
-          {summaryQuery.isError ? (
-            <Badge
-              label="Try again"
-              icon={RotateCw}
-              colorRole="negative"
-              onPress={() => void summaryQuery.refetch()}
-            />
-          ) : (
-            <Badge label="Sets" icon={ChartPie} onPress={() => router.push("/collection/sets")} />
-          )}
-        </ValuePanel>
-      )}
+      <ValuePanel
+        summary={summaryQuery.data}
+        virtual={state.virtual}
+        onPress={() => router.push("/collection/value")}
+      >
+        {summaryQuery.isError ? (
+          <Badge
+            label="Try again"
+            icon={RotateCw}
+            colorRole="negative"
+            onPress={() => void summaryQuery.refetch()}
+          />
+        ) : (
+          <Badge label="Sets" icon={ChartPie} onPress={() => router.push("/collection/sets")} />
+        )}
+      </ValuePanel>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <SearchField
@@ -100,23 +103,37 @@ export function CollectionScreen() {
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </View>
-      <OwnershipControl
-        value={state.ownership}
-        onChange={(ownership) => updateState({ ownership })}
-      />
-      {isOwned && state.virtual === "exclude" && virtualQuantity > 0 && (
-        <HiddenVirtualBanner
-          quantity={virtualQuantity}
-          onPress={() => updateState({ virtual: "include" })}
+      {!isCollectionEmpty && (
+        <OwnershipControl
+          value={state.ownership}
+          onChange={(ownership) => updateState({ ownership })}
         />
       )}
-      {Boolean(itemsQuery.data?.length) && (
+      {itemsQuery.data?.length ? (
         <ResultBar
           search={search}
           hasTotals={isOwned && isNarrowed}
           isPageLoaded={isPageLoaded}
           onSortChange={setSort}
-        />
+        >
+          {hasHiddenVirtualCards && !isNarrowed && (
+            <Badge
+              label={`Show ${formatInteger(virtualQuantity)} virtual`}
+              icon={Sparkles}
+              colorRole="decorative"
+              onPress={includeVirtualCards}
+            />
+          )}
+        </ResultBar>
+      ) : (
+        hasHiddenVirtualCards && (
+          <Banner
+            icon={Sparkles}
+            colorRole="decorative"
+            message={`Show ${formatCount(virtualQuantity, "virtual card")}`}
+            onPress={includeVirtualCards}
+          />
+        )
       )}
     </View>
   );

@@ -57,12 +57,13 @@ export function ItemList(props: ItemListProps) {
         data={query.data}
         numColumns={isGrid ? COLUMN_ALIGNMENTS.length : 1}
         keyExtractor={(item) => `${item.cardId} ${item.variant}`}
+        getItemType={() => layout}
         renderItem={renderItem}
         ItemSeparatorComponent={isGrid ? undefined : Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryState query={query} subject="your cards">
-            {() => emptyState}
+            {() => (query.isPlaceholderData ? null : emptyState)}
           </QueryState>
         }
         ListFooterComponent={

@@ -1,8 +1,8 @@
-import Sparkles from "lucide-react-native/icons/sparkles";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { formatCount, formatEuro } from "../../../components/format";
-import { Banner, Text } from "../../../components/ui";
+import { Text } from "../../../components/ui";
 import { useServices } from "../../../services";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import type { CollectionSearch, CollectionSort } from "../queries/list-queries";
@@ -16,10 +16,17 @@ interface ResultBarProps {
   /** The totals wait for the page, which shares their database connection. */
   isPageLoaded: boolean;
   onSortChange: (sort: CollectionSort) => void;
+  children?: ReactNode;
 }
 
 /** The row above the cards, with the sort and layout controls. */
-export function ResultBar({ search, hasTotals, isPageLoaded, onSortChange }: ResultBarProps) {
+export function ResultBar({
+  search,
+  hasTotals,
+  isPageLoaded,
+  onSortChange,
+  children,
+}: ResultBarProps) {
   const { now } = useServices();
   const { sort, ownership, ...filters } = search;
   const { data: totals } = useCollectionQuery(
@@ -33,6 +40,7 @@ export function ResultBar({ search, hasTotals, isPageLoaded, onSortChange }: Res
   return (
     <View className="-my-2 flex-row items-center gap-2">
       <SortButton sort={sort} ownership={ownership} onChange={onSortChange} />
+      {children}
       <Text
         variant="caption"
         color="subtle"
@@ -46,22 +54,5 @@ export function ResultBar({ search, hasTotals, isPageLoaded, onSortChange }: Res
       </Text>
       <LayoutButton />
     </View>
-  );
-}
-
-export function HiddenVirtualBanner({
-  quantity,
-  onPress,
-}: {
-  quantity: number;
-  onPress: () => void;
-}) {
-  return (
-    <Banner
-      icon={Sparkles}
-      colorRole="decorative"
-      message={`Show ${formatCount(quantity, "virtual card")}`}
-      onPress={onPress}
-    />
   );
 }

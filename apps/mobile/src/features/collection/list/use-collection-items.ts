@@ -10,9 +10,6 @@ import {
   type CollectionSearch,
 } from "../queries/list-queries";
 
-/** Every keystroke makes a cache entry, so unused ones are dropped soon. */
-const CACHE_TIME_MS = 30_000;
-
 function flattenPages({ pages }: { pages: CollectionItem[][] }): CollectionItem[] {
   return pages.flat();
 }
@@ -28,7 +25,8 @@ export function useCollectionItems(search: CollectionSearch) {
       lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    gcTime: CACHE_TIME_MS,
+    // A cached result can predate an edit, and reading the first page again is fast.
+    gcTime: 0,
     enabled: useIsFocused(),
   });
 }
