@@ -1,14 +1,14 @@
 import fc from "fast-check";
 
-import { detectFileLayout, overrideRole, readCardList, readCollectionCsv, readRow } from ".";
+import { detectFileLayout, overrideRole, readCardList, readCollectionCsv, readRows } from ".";
 
-function readRows(text, overrides?) {
+function readText(text, overrides?) {
   const table = readCollectionCsv(text) ?? readCardList(text);
   const layout = detectFileLayout(table, overrides);
-  return [...table.rows].map((row) => readRow(row, layout));
+  return readRows(table.rows, layout);
 }
 
-const readRecord = (text, overrides?) => readRows(text, overrides)[0].records[0];
+const readRecord = (text, overrides?) => readText(text, overrides)[0].records[0];
 const readCell = (header, cell) => readRecord(`Name,Set code,${header}\nBear,TST,"${cell}"`);
 const listRoles = (header) =>
   detectFileLayout(readCollectionCsv(header)).columns.map(({ role }) => role);
@@ -59,11 +59,11 @@ describe("quantities", () => {
   });
 
   test.each(["1,000", "1.000", "2.5", "-1", "three"])("rejects %j and names it", (cell) => {
-    expect(readRows(`Name,Count\nBear,"${cell}"`)[0].rejectionMessage).toContain(`“${cell}”`);
+    expect(readText(`Name,Count\nBear,"${cell}"`)[0].rejectionMessage).toContain(`“${cell}”`);
   });
 
   test.each(["", "0", "10000"])("rejects the out-of-range quantity %j", (cell) => {
-    expect(readRows(`Name,Count\nBear,${cell}`)[0].records).toEqual([]);
+    expect(readText(`Name,Count\nBear,${cell}`)[0].records).toEqual([]);
   });
 
   test("counts a row as one copy without a quantity column", () => {
@@ -71,7 +71,7 @@ describe("quantities", () => {
   });
 
   test("splits regular and foil quantity columns into two records", () => {
-    expect(readRows("Name,Reg Qty,Foil Qty\nBear,2,1")[0].records).toMatchObject([
+    expect(readText("Name,Reg Qty,Foil Qty\nBear,2,1")[0].records).toMatchObject([
       { quantity: 2, finish: "regular" },
       { quantity: 1, finish: "foil" },
     ]);
@@ -164,11 +164,11 @@ describe("other cells", () => {
 
 describe("malformed rows", () => {
   test("rejects a row whose cells are shifted by an unquoted comma", () => {
-    expect(readRows("Count,Name\n1,Ajani, Caller")[0].rejectionMessage).toMatch(/more columns/);
+    expect(readText("Count,Name\n1,Ajani, Caller")[0].rejectionMessage).toMatch(/more columns/);
   });
 
   test("rejects a row with an unclosed quote", () => {
-    expect(readRows('Count,Name\n1,"Bear\n2,Elk')[0].rejectionMessage).toMatch(/quotation mark/);
+    expect(readText('Count,Name\n1,"Bear\n2,Elk')[0].rejectionMessage).toMatch(/quotation mark/);
   });
 
   test("gives every row either records or a reason", () => {
@@ -177,8 +177,8 @@ describe("malformed rows", () => {
     );
     fc.assert(
       fc.property(fc.array(fc.oneof(fc.string(), fc.constant("2")), { maxLength: 9 }), (cells) => {
-        const { records, rejectionMessage } = readRow(
-          { lineNumber: 2, cells, hasQuoteError: false },
+        const [{ records, rejectionMessage }] = readRows(
+          [{ lineNumber: 2, cells, hasQuoteError: false }],
           layout,
         );
         expect(records.length > 0).toBe(rejectionMessage === null);
@@ -188,7 +188,7 @@ describe("malformed rows", () => {
 });
 
 test("reads a text list with its printing and finish", () => {
-  expect(readRows("\n3 Fire // Ice (MH2) 290 *F*\n")).toMatchObject([
+  expect(readText("\n3 Fire // Ice (MH2) 290 *F*\n")).toMatchObject([
     {
       identifiers: { name: "Fire // Ice", setCode: "mh2", collectorNo: "290" },
       records: [{ quantity: 3, finish: "foil" }],

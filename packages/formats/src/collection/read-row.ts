@@ -20,7 +20,7 @@ import {
   type Finish,
 } from "./cell-values";
 import type { FileLayout } from "./file-layout";
-import type { ColumnRole } from "./header-names";
+import { ColumnLookup, RowCells } from "./row-cells";
 
 /** How a row identifies its card. A field that the file lacks is empty. */
 export type CardIdentifiers = Record<
@@ -41,65 +41,10 @@ export interface ImportRecord extends Omit<EntryAttributes, "variant" | "conditi
 
 /** A rejected row has no records. `rejectionMessage` is shown to the user. */
 export interface RowResult {
+  source: CsvRow;
   identifiers: CardIdentifiers;
   records: ImportRecord[];
   rejectionMessage: string | null;
-}
-
-/** Matches what apps write for "no value": blank, false, or zero with or without a currency. */
-const EMPTY_VALUE = /^(false|no|[$€£]?\s?(0+([.,]0+)?)?\s?[$€£]?)$/i;
-
-/** Reads the cells of one row by role, and collects what belongs in the entry's notes. */
-class RowCells {
-  readonly unreadCells: string[] = [];
-
-  constructor(
-    private readonly cells: string[],
-    private readonly layout: FileLayout,
-  ) {}
-
-  getIndex(role: ColumnRole): number {
-    return this.layout.columns.findIndex((column) => column.role === role);
-  }
-
-  getRawText(role: ColumnRole): string {
-    return this.cells[this.getIndex(role)] ?? "";
-  }
-
-  getText(role: ColumnRole): string {
-    return this.getRawText(role).trim();
-  }
-
-  describeCell(index: number): string {
-    return `${this.layout.columns[index]?.header}: ${this.cells[index]?.trim()}`;
-  }
-
-  /** Returns null for a blank cell, and for one that `parseCell` rejects, which is recorded. */
-  parseValue<Value>(
-    role: ColumnRole,
-    parseCell: (cell: string) => Value | undefined,
-  ): Value | null {
-    const text = this.getText(role);
-    const value = text === "" ? null : parseCell(text);
-    if (value === undefined) {
-      this.unreadCells.push(this.describeCell(this.getIndex(role)));
-    }
-    return value ?? null;
-  }
-
-  /** Returns `Header: value` for each cell of the user's own data that has no field. */
-  describeExtraCells(): string[] {
-    return this.layout.columns.flatMap(({ role }, index) => {
-      if (
-        (role !== "extra" && role !== "purchasePrice") ||
-        EMPTY_VALUE.test(this.cells[index]?.trim() ?? "")
-      ) {
-        return [];
-      }
-      const currency = role === "purchasePrice" ? this.getText("currency") : "";
-      return [`${this.describeCell(index)} ${currency}`.trim()];
-    });
-  }
 }
 
 function readIdentifiers(cells: RowCells): CardIdentifiers {
@@ -161,11 +106,16 @@ function readQuantities(cells: RowCells): { quantity: number; foilQuantity: numb
   return quantity + foilQuantity === 0 ? "The quantity is empty or 0." : { quantity, foilQuantity };
 }
 
-/** Reads one data row. A row with a foil quantity column can yield a second, foil record. */
-export function readRow(row: CsvRow, layout: FileLayout): RowResult {
-  const cells = new RowCells(row.cells, layout);
+function readRow(row: CsvRow, lookup: ColumnLookup): RowResult {
+  const { layout } = lookup;
+  const cells = new RowCells(row.cells, lookup);
   const identifiers = readIdentifiers(cells);
-  const rejectRow = (rejectionMessage: string) => ({ identifiers, records: [], rejectionMessage });
+  const rejectRow = (rejectionMessage: string) => ({
+    source: row,
+    identifiers,
+    records: [],
+    rejectionMessage,
+  });
 
   if (row.hasQuoteError) {
     return rejectRow("A quotation mark is not closed, so this row may include the rows after it.");
@@ -189,8 +139,15 @@ export function readRow(row: CsvRow, layout: FileLayout): RowResult {
     { ...attributes, quantity: quantities.foilQuantity, finish: "foil" },
   ];
   return {
+    source: row,
     identifiers,
     records: records.filter((record) => record.quantity > 0),
     rejectionMessage: null,
   };
+}
+
+/** Reads data rows. With a foil quantity column, a row can yield a second, foil record. */
+export function readRows(rows: Iterable<CsvRow>, layout: FileLayout): RowResult[] {
+  const lookup = new ColumnLookup(layout);
+  return Array.from(rows, (row) => readRow(row, lookup));
 }

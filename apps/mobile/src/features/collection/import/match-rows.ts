@@ -4,7 +4,7 @@ import {
   type ResolvedReference,
 } from "@cardloft/catalog/queries";
 import {
-  readRow,
+  readRows,
   type CardIdentifiers,
   type FileLayout,
   type RowResult,
@@ -19,7 +19,6 @@ import type { AppDatabase } from "../../../database/app-database";
 const GAME_DETECTION_ROW_COUNT = 200;
 
 export interface MatchedRow extends RowResult {
-  source: CsvRow;
   game: GameCode;
   match: ResolvedReference | null;
 }
@@ -44,10 +43,11 @@ export async function matchRows(
   rows: CsvRow[],
   { layout, defaultGame }: { layout: FileLayout; defaultGame: GameCode },
 ): Promise<MatchedRow[]> {
-  const matchedRows = rows.map((source): MatchedRow => {
-    const result = readRow(source, layout);
-    return { ...result, source, game: result.records[0]?.game ?? defaultGame, match: null };
-  });
+  const matchedRows = readRows(rows, layout).map((result): MatchedRow => ({
+    ...result,
+    game: result.records[0]?.game ?? defaultGame,
+    match: null,
+  }));
   for (const [game, gameRows] of groupBy(matchedRows, (row) => row.game)) {
     const references = gameRows.map((row) => toCardReference(row.identifiers));
     const matches = await resolveCardReferences(database, references, game);

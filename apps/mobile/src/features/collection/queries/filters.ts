@@ -1,6 +1,7 @@
 import { matchAnyColor, matchAnyType, selectOracleKeysByName } from "@cardloft/catalog/queries";
 import type { GameCode, Rarity } from "@cardloft/rules/cards";
 import type { Condition } from "@cardloft/rules/collection";
+import { getNameKey } from "@cardloft/rules/text";
 import { sql, type RawBuilder } from "kysely";
 
 import { UNAVAILABLE_ORACLE_KEY } from "./entry-index";
@@ -60,10 +61,18 @@ export function matchCards(filters: GameFilters, table: string): SqlCondition {
   ]);
 }
 
+/** A single letter selects the names that start with it, since nearly every name contains it. */
+export function selectMatchingOracleKeys(text: string): RawBuilder<number> {
+  const nameKey = getNameKey(text);
+  return /^[a-z]$/.test(nameKey)
+    ? sql`(select oracleKey from cardNames where nameKey glob ${`${nameKey}*`})`
+    : selectOracleKeysByName(text);
+}
+
 /** An unavailable card is not among the catalog's names, so its stored name is searched. */
 function matchEntryName(text: string): SqlCondition {
   return sql`oracleKey in (
-      select oracleKey from ${selectOracleKeysByName(text)} union all select ${UNAVAILABLE_ORACLE_KEY})
+      select oracleKey from ${selectMatchingOracleKeys(text)} union all select ${UNAVAILABLE_ORACLE_KEY})
     and (oracleKey <> ${UNAVAILABLE_ORACLE_KEY} or exists (
       select 1 from collectionEntries where id = entryId and instr(lower(cardName), lower(${text.trim()}))))`;
 }

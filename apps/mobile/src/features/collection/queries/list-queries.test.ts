@@ -32,6 +32,7 @@ describe("owned cards", () => {
   test.each([
     [{ text: "AETHER" }, [BOLT]],
     [{ text: "ea" }, [BEAR]],
+    [{ text: "b" }, [BEAR]],
     [{ text: "%" }, []],
     [{ setId: "mtg:two" }, []],
     [{ colors: ["R", "G"] }, [BOLT, BEAR]],

@@ -1,4 +1,4 @@
-import { getCardsByIds, selectOracleKeysByName } from "@cardloft/catalog/queries";
+import { getCardsByIds } from "@cardloft/catalog/queries";
 import type { Card, GameCode, Variant } from "@cardloft/rules/cards";
 import { sql } from "kysely";
 
@@ -10,6 +10,7 @@ import {
   matchEntries,
   matchCards,
   matchVirtual,
+  selectMatchingOracleKeys,
   type GameFilters,
 } from "./filters";
 import { selectPricedPrintings } from "./price-queries";
@@ -95,7 +96,7 @@ function selectCatalogRows(search: CollectionSearch, { offset, pageSize }: Page)
   ])}`;
   const condition = joinConditions([
     matchCards(search, "card"),
-    text.trim() !== "" && sql`oracleKey in ${selectOracleKeysByName(text)}`,
+    text.trim() !== "" && sql`oracleKey in ${selectMatchingOracleKeys(text)}`,
     search.ownership === "missing" && sql`not exists (select 1 from ${ownedCopies})`,
   ]);
   const order = buildOrder(
