@@ -30,7 +30,7 @@ export function computeDraftRatings(setStatistics: readonly PickStatistics[]): n
   });
 }
 
-// The points below follow a least-squares fit to the ratings of 30 sets.
+// A least-squares fit to the ratings of 30 sets; creature and multicolour points follow human picks.
 const POINTS_BY_RARITY: Record<Rarity, number> = {
   common: 3,
   uncommon: 5.1,
@@ -38,15 +38,15 @@ const POINTS_BY_RARITY: Record<Rarity, number> = {
   mythic: 10.2,
   special: 8.6,
 };
-const CREATURE_POINTS = 1.6;
+const CREATURE_POINTS = 0.8;
 const PLANESWALKER_POINTS = 2.6;
 const SECOND_FACE_POINTS = 1;
 const POINTS_PER_EXTRA_STAT = 0.15;
 const MAX_EXTRA_STATS = 3;
-const MULTICOLOR_POINTS = 1;
+const MULTICOLOR_POINTS = 2;
 /** Pulling an uncertain estimate towards the mean lets colour fit decide more picks. */
 const MEAN_RATING = 7;
-const ESTIMATE_SHRINKAGE = 0.6;
+const ESTIMATE_SHRINKAGE = 0.5;
 
 interface TextFeature {
   pattern: RegExp;

@@ -14,12 +14,12 @@ import { useDraftSetChoice } from "./lobby/lobby-preferences";
 import { openOfflineDraft, useUnfinishedDraft } from "./offline/offline-hooks";
 
 const HERO_GRADIENT = ["#6234D6", "#5A2DC9", "#A23AB0"] as const;
-const CARD_WIDTH = 88;
+const CARD_WIDTH = 84;
 /** By rank of the card, so that the best one is in the middle and on top. */
 const FAN_STYLES = [
   { zIndex: 1, transform: [{ translateY: -4 }] },
-  { transform: [{ translateX: -34 }, { translateY: 8 }, { rotate: "-14deg" }] },
-  { transform: [{ translateX: 34 }, { translateY: 8 }, { rotate: "14deg" }] },
+  { transform: [{ translateX: -26 }, { translateY: 8 }, { rotate: "-12deg" }] },
+  { transform: [{ translateX: 26 }, { translateY: 8 }, { rotate: "12deg" }] },
 ];
 
 /** Returns the best rated cards of `setId`, each in different colours. */
@@ -39,11 +39,11 @@ function CardFan({ setId }: { setId: string | undefined }) {
     queryFn: setId === undefined ? skipToken : () => listShowcaseCards(database, setId),
   });
   return (
-    <View aria-hidden className="w-[136px] items-center justify-center pl-4">
+    <View aria-hidden className="w-[140px] items-center justify-center">
       {cards.map((card, index) => (
         <View
           key={card.id}
-          className="absolute right-2 rounded"
+          className="absolute rounded"
           style={{ ...FAN_STYLES[index], boxShadow: "0 4px 12px rgba(20, 8, 56, 0.45)" }}
         >
           <CardPicture card={card} width={CARD_WIDTH} />
@@ -60,18 +60,18 @@ export function DraftHero() {
   const content = summary
     ? {
         title: "Pick up where you left off",
-        caption: `${summary.setName} · ${formatPickPosition(getPickPosition(summary.pickCount))}`,
+        caption: `${summary.setName}\n${formatPickPosition(getPickPosition(summary.pickCount))}`,
         label: "Resume",
         onPress: () => openOfflineDraft(summary.id),
       }
     : {
         title: "Take a seat at the table",
-        caption: `${selectedSet?.name ?? "Three packs"} against seven bots`,
+        caption: `${selectedSet?.name ?? "Three packs"}\nYou and seven bots`,
         label: "New draft",
         onPress: () => router.navigate("/draft"),
       };
   return (
-    <View className="min-h-44 flex-row overflow-hidden rounded-panel pr-4">
+    <View className="min-h-44 flex-row overflow-hidden rounded-panel pr-5">
       <GradientFill colors={HERO_GRADIENT} />
       <View className="flex-1 items-start justify-center gap-1 py-4 pl-5">
         <Text variant="label" color="white" className="uppercase tracking-widest">
@@ -80,7 +80,7 @@ export function DraftHero() {
         <Text role="heading" variant="heading" color="white" maxFontSizeMultiplier={1.2}>
           {content.title}
         </Text>
-        <Text variant="caption" color="white" numberOfLines={3} className="pb-2">
+        <Text variant="caption" color="white" className="pb-2">
           {content.caption}
         </Text>
         <Button

@@ -22,9 +22,9 @@ import { SeatTable } from "./seat-table";
 import type { DifficultyChoice } from "./use-difficulty-choice";
 
 const DIFFICULTY_DESCRIPTIONS: Record<BotDifficulty, string> = {
-  easy: "Easy bots take any decent card, so good ones come round.",
-  medium: "Medium bots draft well, but misjudge a card now and then.",
-  hard: "Hard bots always take the best card for their deck.",
+  easy: "They take any decent card, so good ones come round.",
+  medium: "They draft well, with the odd misjudged pick.",
+  hard: "They always take the best card for their deck.",
 };
 
 function ResumeBanner() {
