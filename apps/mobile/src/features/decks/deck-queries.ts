@@ -6,6 +6,8 @@ import { sql, type Updateable } from "kysely";
 import type { AppDatabase } from "../../database/app-database";
 import type { DeckRow } from "../../database/tables/decks";
 
+export const DECK_PAGE_SIZE = 8;
+
 export interface Deck extends Omit<DeckRow, "userId" | "deleted"> {
   entries: DeckEntry[];
 }

@@ -72,6 +72,19 @@ test("removing the last copy can be undone", async () => {
   expect(await getStoredCounts()).toEqual([["main", 1]]);
 });
 
+test("a double tap on Import creates one deck", async () => {
+  services.clipboard.getString.mockResolvedValue("4 Bear 01");
+  renderApp(services, "/decks/import");
+  await pressButton(/Paste from the clipboard/);
+  const importButton = await screen.findByRole("button", { name: "Import 4 cards" });
+
+  fireEvent.press(importButton);
+  fireEvent.press(importButton);
+
+  await screen.findByRole("tab", { name: "Main 4" });
+  expect(await countDecks(database)).toBe(1);
+});
+
 test("a link to a missing deck says so", async () => {
   renderApp(services, "/decks/unknown");
 

@@ -10,8 +10,7 @@ import { fitDeckName } from "./deck-details";
 import { countDecks, findDraftDeckId, insertDeck, type NewDeck } from "./deck-queries";
 import { DECKS_QUERY_KEY } from "./use-decks";
 
-/** Creations run one at a time, so that two quick taps cannot both pass the deck limit. */
-const CREATION_SCOPE = { id: "createDeck" };
+const CREATION_MUTATION_KEY = [...DECKS_QUERY_KEY, "create"];
 
 export function getDeckPath(deckId: string) {
   return `/decks/${encodeURIComponent(deckId)}` as const;
@@ -38,13 +37,31 @@ function useDeckFactory(): (deck: NewDeck) => Promise<string | null> {
   };
 }
 
+/**
+ * Runs `provideDeck` and calls `onSuccess` unless it resolves to null. A call during another
+ * creation is ignored, so that a double tap makes one deck and cannot pass the limit.
+ */
+function useCreationMutation<Input>(
+  provideDeck: (input: Input) => Promise<string | null>,
+  onSuccess: (deckId: string) => void,
+) {
+  const queryClient = useQueryClient();
+  const { mutate, isPending } = useMutation({
+    mutationKey: CREATION_MUTATION_KEY,
+    mutationFn: provideDeck,
+    onSuccess: (deckId) => deckId !== null && onSuccess(deckId),
+  });
+  const mutateOnce = (input: Input) => {
+    if (queryClient.isMutating({ mutationKey: CREATION_MUTATION_KEY }) === 0) {
+      mutate(input);
+    }
+  };
+  return { mutate: mutateOnce, isPending };
+}
+
 /** Calls `onCreated` unless the deck limit refuses the deck. */
 export function useCreateDeck(onCreated: (deckId: string) => void) {
-  return useMutation({
-    scope: CREATION_SCOPE,
-    mutationFn: useDeckFactory(),
-    onSuccess: (deckId) => deckId !== null && onCreated(deckId),
-  });
+  return useCreationMutation(useDeckFactory(), onCreated);
 }
 
 export interface DraftPool {
@@ -77,11 +94,10 @@ export function useOpenDraftDeck() {
       entries,
     });
   };
-  const { mutate, isPending } = useMutation({
-    scope: CREATION_SCOPE,
-    mutationFn: async (pool: DraftPool) =>
+  const { mutate, isPending } = useCreationMutation(
+    async (pool: DraftPool) =>
       (await findDraftDeckId(database, pool.draftId)) ?? createDraftDeck(pool),
-    onSuccess: (deckId) => deckId !== null && router.navigate(getDeckPath(deckId)),
-  });
+    (deckId) => router.navigate(getDeckPath(deckId)),
+  );
   return { openDraftDeck: mutate, isPending };
 }

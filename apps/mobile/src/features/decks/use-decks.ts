@@ -1,10 +1,9 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { useDatabase } from "../../database";
-import { countDecks, getDeck, listDecks } from "./deck-queries";
+import { countDecks, DECK_PAGE_SIZE, getDeck, listDecks } from "./deck-queries";
 
 export const DECKS_QUERY_KEY = ["decks"];
-const PAGE_SIZE = 12;
 
 export function useDeckCount() {
   const database = useDatabase();
@@ -15,10 +14,10 @@ export function useDeckList() {
   const database = useDatabase();
   return useInfiniteQuery({
     queryKey: [...DECKS_QUERY_KEY, "list"],
-    queryFn: ({ pageParam }) => listDecks(database, { offset: pageParam, limit: PAGE_SIZE }),
+    queryFn: ({ pageParam }) => listDecks(database, { offset: pageParam, limit: DECK_PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
-      page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+      page.length < DECK_PAGE_SIZE ? null : offset + DECK_PAGE_SIZE,
     select: ({ pages }) => pages.flat(),
   });
 }

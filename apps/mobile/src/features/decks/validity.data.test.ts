@@ -1,7 +1,8 @@
+import { readFileSync } from "node:fs";
+
 import { getCardDataPath, openRealCatalog } from "@cardloft/catalog/testing";
 import { readCsv } from "@cardloft/formats/csv";
 import { validateDeck } from "@cardloft/rules/deck";
-import { readFileSync } from "node:fs";
 
 import { buildEntries } from "./import/import-plan";
 import { getLineProblem, resolveDecklist } from "./import/resolve-decklist";

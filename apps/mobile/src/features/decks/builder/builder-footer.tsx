@@ -1,4 +1,4 @@
-import { applySuggestedDeck, getZoneEntries } from "@cardloft/rules/deck";
+import { applySuggestedDeck, getCommanders, getZoneEntries } from "@cardloft/rules/deck";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import Crown from "lucide-react-native/icons/crown";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -37,9 +37,11 @@ function SuggestButton({ editor }: { editor: DeckEditor }) {
 
 function SearchButton({ editor }: { editor: DeckEditor }) {
   const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
+  const hasCommander = useStore(editor, ({ deck }) => getCommanders(deck.entries).length > 0);
+  const commanderLabel = hasCommander ? "Change commanders" : "Choose a commander";
   return (
     <Button
-      label={isCommandZone ? "Choose a commander" : "Add a card"}
+      label={isCommandZone ? commanderLabel : "Add a card"}
       icon={isCommandZone ? Crown : Search}
       className="flex-1"
       isDisabled={useIsZoneDisabled(editor)}

@@ -55,16 +55,19 @@ function OwnershipSummary({ editor }: { editor: DeckEditor }) {
 export function DeckOverview({ editor }: { editor: DeckEditor }) {
   const { value: viewMode, setValue: setViewMode } = useStoredValue(VIEW_MODE_PREFERENCE);
   const isGrid = viewMode === "grid";
-  const hasPool = useStore(editor, ({ deck }) => isPoolDeck(deck));
+  const isEmpty = useStore(editor, ({ deck }) => deck.entries.length === 0);
+  const showsOwnership = !useStore(editor, ({ deck }) => isPoolDeck(deck)) && !isEmpty;
   const openBasicLands = () => editor.getState().openSheet({ kind: "basicLands" });
   return (
     <View className="gap-3 pt-1">
       <ValidityBanner editor={editor} />
-      <DeckStatistics editor={editor} />
+      {!isEmpty && <DeckStatistics editor={editor} />}
       <ZoneTabs editor={editor} />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          {hasPool ? (
+          {showsOwnership ? (
+            <OwnershipSummary editor={editor} />
+          ) : (
             <Button
               label="Basic lands"
               icon={Mountain}
@@ -72,11 +75,11 @@ export function DeckOverview({ editor }: { editor: DeckEditor }) {
               size="small"
               onPress={openBasicLands}
             />
-          ) : (
-            <OwnershipSummary editor={editor} />
           )}
         </View>
-        {!hasPool && <IconButton icon={Mountain} label="Basic lands" onPress={openBasicLands} />}
+        {showsOwnership && (
+          <IconButton icon={Mountain} label="Basic lands" onPress={openBasicLands} />
+        )}
         <IconButton
           icon={isGrid ? List : LayoutGrid}
           label={isGrid ? "Show as a list" : "Show as a grid"}
