@@ -7,6 +7,7 @@ import { useDeckActions } from "../use-deck-actions";
 import { AddCardSheet } from "./add-card-sheet";
 import { BasicLandsSheet } from "./basic-lands-sheet";
 import type { DeckEditor } from "./deck-editor";
+import { dismissUndoToast } from "./entry-commands";
 import { EntrySheet } from "./entry-sheet";
 import { ProblemsSheet } from "./problems-sheet";
 import { SampleHandSheet } from "./sample-hand-sheet";
@@ -27,7 +28,11 @@ export function BuilderSheets({ editor }: { editor: DeckEditor }) {
       <DeckMenu
         deck={sheet?.kind === "menu" ? deck : null}
         onClose={closeSheet}
-        onUpdate={updateDeck}
+        onUpdate={(updatedDeck) => {
+          // An Undo could restore a card to a zone that the new format lacks.
+          dismissUndoToast();
+          updateDeck(updatedDeck);
+        }}
         onDuplicate={duplicateDeck}
         onDelete={(deletedDeck) => deleteDeck(deletedDeck, { onSuccess: navigateBack })}
       />
