@@ -48,6 +48,7 @@ test.each([
   [{ id: "unknown", name: "Test Bear" }, ["bear", "name", true]],
   [{ setCode: "xyz", name: "Dul's Vault" }, ["accent", "name", true]],
   [{ setCode: "tst", collectorNo: "1", name: "Unknown Card" }, null],
+  [{ setCode: "ttst", collectorNo: "1", name: "Cub" }, ["bear-token", "setAndNumber", true]],
   [{}, null],
 ])("resolves %j to %j", async (reference, expectedResult) => {
   expect(await resolveReference(reference)).toEqual(expectedResult);

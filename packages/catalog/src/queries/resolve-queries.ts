@@ -74,10 +74,12 @@ const matchBySetAndNumber: Step = async (database, requests) => {
     requests.flatMap(listPairs),
   );
   return (request) => {
-    const row = listPairs(request)
-      .flatMap((pair) => rowsByPair.get(getPairKey(...pair)) ?? [])
-      .find((candidate) => agreesWithName(request, candidate));
-    return row && { row, matchedBy: "setAndNumber", isPrintingGuessed: false };
+    const rows = listPairs(request).flatMap((pair) => rowsByPair.get(getPairKey(...pair)) ?? []);
+    const namedRow = rows.find((candidate) => agreesWithName(request, candidate));
+    // Apps invent their own names for tokens, so an unknown name does not rule out the first row.
+    const isUnknownToken = request.namedCards.length === 0 && rows[0]?.isDeckCard === 0;
+    const row = namedRow ?? (isUnknownToken ? rows[0] : undefined);
+    return row && { row, matchedBy: "setAndNumber", isPrintingGuessed: !namedRow };
   };
 };
 
