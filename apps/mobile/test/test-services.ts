@@ -30,6 +30,13 @@ export function createTestServices(catalog: CatalogContent = { cards: [] }) {
     apiUrl: null,
     ads: createFakeAds(),
     billing: createFakeBilling(secureStorage, clock.now),
+    camera: {
+      getPermission: jest.fn(async () => "denied"),
+      requestPermission: jest.fn(async () => "denied"),
+      openSettings: jest.fn(async () => {}),
+      cropPhoto: jest.fn(async () => "file:///crop.jpg"),
+      deletePhoto: jest.fn(),
+    },
     catalogStorage: {
       prepareCatalogFile: () => writeCatalogFile(catalog),
       downloadCatalog: jest.fn(),
@@ -43,6 +50,7 @@ export function createTestServices(catalog: CatalogContent = { cards: [] }) {
     keyValueStorage: createMemoryKeyValueStorage(),
     network: { isOnline: async () => false, subscribe: () => () => {} },
     secureStorage,
+    textRecognizer: { recognizeLines: jest.fn(async () => []) },
     createId: randomUUID,
     now: clock.now,
     random: createSeededRandom(1),

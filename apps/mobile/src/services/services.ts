@@ -4,6 +4,7 @@ import type { AxiosAdapter } from "axios";
 
 import type { Ads } from "./ads";
 import type { Billing } from "./billing";
+import type { Camera } from "./camera";
 import type { CatalogStorage } from "./catalog-storage";
 import type { Clipboard } from "./clipboard";
 import type { Clock } from "./clock";
@@ -14,6 +15,7 @@ import type { ImageCache } from "./image-cache";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { Network } from "./network";
 import type { SecureStorage } from "./secure-storage";
+import type { TextRecognizer } from "./text-recognizer";
 
 /** Everything that the app needs from outside itself. Each entry point builds its own. */
 export interface Services {
@@ -23,6 +25,7 @@ export interface Services {
   apiAdapter?: AxiosAdapter;
   ads: Ads;
   billing: Billing;
+  camera: Camera;
   catalogStorage: CatalogStorage;
   clipboard: Clipboard;
   clock: Clock;
@@ -33,6 +36,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   network: Network;
   secureStorage: SecureStorage;
+  textRecognizer: TextRecognizer;
   /** Returns a random UUID. */
   createId: () => string;
   /** Returns `clock.now()`. */

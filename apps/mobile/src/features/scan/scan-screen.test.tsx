@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
+import { AppState } from "react-native";
+
+import { renderApp } from "../../../test/render-app";
+import { createTestServices } from "../../../test/test-services";
+
+function changeAppState(state) {
+  AppState.currentState = state;
+  const calls = AppState.addEventListener.mock.calls.filter(([event]) => event === "change");
+  act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
+test("explains the camera while the system asks for permission", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockResolvedValue("undetermined");
+  services.camera.requestPermission.mockReturnValue(new Promise(() => {}));
+  renderApp(services, "/scan");
+
+  expect(await screen.findByText("Scan your cards in")).toBeVisible();
+});
+
+test("the camera starts on return from the settings", async () => {
+  const services = createTestServices();
+  renderApp(services, "/scan");
+  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+
+  changeAppState("background");
+  services.camera.getPermission.mockResolvedValue("granted");
+  changeAppState("active");
+
+  expect(await screen.findByRole("button", { name: "Scan card" })).toBeVisible();
+  expect(services.camera.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("offers search when the camera cannot start", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockResolvedValue("granted");
+  renderApp(services, "/scan");
+  await screen.findByRole("button", { name: "Scan card" });
+
+  fireEvent(screen.UNSAFE_getByType(CameraView), "mountError", { message: "No camera" });
+
+  expect(screen.getByText("No camera available")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Search for a card" })).toBeVisible();
+});

@@ -1,0 +1,36 @@
+import type { GameCode } from "@cardloft/rules/cards";
+import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useDatabase, type AppDatabase } from "../../database";
+import { useHaptics, useServices } from "../../services";
+import { identifyCard, type ScanScope } from "./identify-card";
+import { readCardPhoto, type CardPhoto } from "./read-card-photo";
+import { loadNameIndex } from "./scan-queries";
+
+function getNameIndexQuery(database: AppDatabase, game: GameCode) {
+  return queryOptions({
+    queryKey: ["catalog", "nameIndex", game],
+    queryFn: () => loadNameIndex(database, game),
+  });
+}
+
+/** A mutation that takes a photo with its argument, reads it, and results in a `ScanOutcome`. */
+export function useCardReader(scope: ScanScope) {
+  const services = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const playHaptic = useHaptics();
+  const nameIndexQuery = getNameIndexQuery(database, scope.game);
+  // Builds the index while the camera starts, and keeps it cached while the screen is open.
+  useQuery(nameIndexQuery);
+
+  return useMutation({
+    mutationFn: async (takePhoto: () => Promise<CardPhoto>) => {
+      const getNameIndex = () => queryClient.fetchQuery(nameIndexQuery);
+      const reading = await readCardPhoto(services, await takePhoto(), getNameIndex);
+      return identifyCard(database, reading, scope);
+    },
+    onSuccess: (outcome) => playHaptic(outcome.kind === "matched" ? "selection" : "warning"),
+    onError: () => playHaptic("warning"),
+  });
+}

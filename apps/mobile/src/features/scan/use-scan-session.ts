@@ -1,0 +1,94 @@
+import { VARIANTS, type Card, type Variant } from "@cardloft/rules/cards";
+import { CONDITIONS, DEFAULT_ENTRY_ATTRIBUTES, type Condition } from "@cardloft/rules/collection";
+import { useRef, useState } from "react";
+import { z } from "zod";
+
+import { useHaptics, useStoredValue, type StoredValue } from "../../services";
+import { useAddCopies, useUndoChanges, type QuantityChange } from "../collection";
+
+/** What one confirmation adds to the collection. */
+export interface Copies {
+  card: Card;
+  variant: Variant;
+  condition: Condition;
+  quantity: number;
+}
+
+export interface Addition extends Copies {
+  /** Unique within the session. */
+  sequenceNo: number;
+  changes: QuantityChange[];
+}
+
+const LAST_CHOICES: StoredValue<Pick<Copies, "variant" | "condition">> = {
+  key: "scan.lastChoices",
+  schema: z.object({ variant: z.enum(VARIANTS), condition: z.enum(CONDITIONS) }),
+  defaultValue: { variant: "nonfoil", condition: DEFAULT_ENTRY_ATTRIBUTES.condition },
+};
+
+/** Returns `preferredVariant` when `card` was printed in it, or else the card's first variant. */
+export function chooseVariant(card: Card, preferredVariant: Variant): Variant {
+  return card.variants.includes(preferredVariant) ? preferredVariant : card.variants[0];
+}
+
+export type ScanSession = ReturnType<typeof useScanSession>;
+
+/** The additions made since the screen opened, newest first, and the choices to start from. */
+export function useScanSession() {
+  const { value: lastChoices, setValue: setLastChoices } = useStoredValue(LAST_CHOICES);
+  const [additions, setAdditions] = useState<Addition[]>([]);
+  const addMutation = useAddCopies();
+  const undoMutation = useUndoChanges();
+  const playHaptic = useHaptics();
+  const nextSequenceNo = useRef(1);
+  /** Objects that were already added or undone, so that a double tap acts once. */
+  const [submittedItems] = useState(() => new WeakSet<Copies>());
+
+  /** Runs `write` once per `item`, or again after a failure, which the mutation reports itself. */
+  async function submitOnce(item: Copies, write: () => Promise<void>): Promise<boolean> {
+    if (submittedItems.has(item)) {
+      return false;
+    }
+    submittedItems.add(item);
+    try {
+      await write();
+      return true;
+    } catch {
+      submittedItems.delete(item);
+      return false;
+    }
+  }
+
+  return {
+    additions,
+
+    /** One copy of `card` in the last chosen variant and condition. */
+    createCopies: (card: Card): Copies => ({
+      card,
+      variant: chooseVariant(card, lastChoices.variant),
+      condition: lastChoices.condition,
+      quantity: 1,
+    }),
+
+    /** Resolves to whether this call added `copies`. */
+    addCopies: (copies: Copies) =>
+      submitOnce(copies, async () => {
+        const changes = await addMutation.mutateAsync(copies);
+        const addition = { ...copies, changes, sequenceNo: nextSequenceNo.current++ };
+        setAdditions((previous) => [addition, ...previous]);
+        // A variant that the card left no choice about says nothing about the next card.
+        const isVariantChosen = copies.variant !== chooseVariant(copies.card, lastChoices.variant);
+        setLastChoices({
+          variant: isVariantChosen ? copies.variant : lastChoices.variant,
+          condition: copies.condition,
+        });
+        playHaptic("success");
+      }),
+
+    undoAddition: (addition: Addition) =>
+      void submitOnce(addition, async () => {
+        await undoMutation.mutateAsync(addition.changes);
+        setAdditions((previous) => previous.filter((other) => other !== addition));
+      }),
+  };
+}

@@ -1,0 +1,4 @@
+export interface TextRecognizer {
+  /** Reads the lines of text in a local image file, on the device. */
+  recognizeLines(imageUri: string): Promise<string[]>;
+}

@@ -1,0 +1,102 @@
+import type { Page } from "@playwright/test";
+
+import { openTab } from "./support/navigation";
+import { expect, test } from "./support/test";
+
+/** Sets what the preview's stand-in for text recognition reads, and takes a photo. */
+async function scanText(page: Page, text: string, buttonName = "Scan card"): Promise<void> {
+  await page.evaluate((value) => localStorage.setItem("recognizedText", value), text);
+  await getButton(page, buttonName).click();
+}
+
+function getButton(page: Page, name: string) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+test.use({
+  launchOptions: ({ launchOptions }, provide) =>
+    provide({ ...launchOptions, args: ["--use-fake-device-for-media-stream"] }),
+});
+
+test("Acceptance check 1: Fresh install, offline: open Collection → the empty state appears; scan and search entry points are visible", async ({
+  page,
+  context,
+}) => {
+  await page.goto("/");
+  await expect(page.getByRole("tablist", { name: "Sections" })).toBeVisible();
+  await context.setOffline(true);
+  await openTab(page, "Collection");
+
+  await expect(page.getByText("No cards yet – search or scan to add.")).toBeVisible();
+  await expect(getButton(page, "Scan cards")).toBeVisible();
+  await expect(getButton(page, "Search for a card")).toBeVisible();
+});
+
+// Headless Chromium denies every permission that the test does not grant.
+test("Acceptance check 12: Camera permission denied: open Scan → the explanation and settings button appear, and manual search works", async ({
+  page,
+}) => {
+  await page.goto("/scan");
+  await expect(page.getByText(/needs the camera to read card names/)).toBeVisible();
+  await expect(getButton(page, "Open settings")).toBeVisible();
+
+  await getButton(page, "Search for a card").click();
+  await page.getByPlaceholder("Name, type or rules text").fill("gravebl");
+  await getButton(page, "Add Gravebloom").click();
+  await getButton(page, "Close").click();
+  await getButton(page, "1 added").click();
+  await expect(getButton(page, "Undo adding Gravebloom")).toBeVisible();
+});
+
+test.describe("with a camera", () => {
+  test.use({ permissions: ["camera"] });
+
+  test("scanned cards reach the collection", async ({ page }) => {
+    await page.goto("/collection");
+    await getButton(page, "Scan cards").click();
+
+    await scanText(page, "Gravebloorn 1 ee");
+    await getButton(page, "Change printing, finish, condition or quantity").click();
+    await page.getByRole("button", { name: /^Printing:/ }).click();
+    await page.getByRole("button", { name: /^Wildroot/ }).click();
+    await getButton(page, "Increase quantity").click();
+    await page.getByRole("tab", { name: "Lightly played" }).click();
+    await getButton(page, "Add to collection").click();
+    await expect(getButton(page, "2 added")).toBeVisible();
+
+    await scanText(page, "Veyra Dawn Tyrant 3@@");
+    await expect(page.getByRole("radio", { name: "Veyra, Dawn Tyrant" })).toBeChecked();
+    await expect(page.getByText("Regular · Lightly played")).toBeVisible();
+    await scanText(page, "Dune Sentinel", "Add and scan next");
+    await expect(page.getByRole("radio", { name: "Dune Sentinel" })).toBeChecked();
+    await getButton(page, "Add").click();
+
+    await getButton(page, "Undo adding Dune Sentinel").click();
+    await expect(getButton(page, "3 added")).toBeVisible();
+    await getButton(page, "Back").click();
+    await expect(page.getByText("€23.20")).toBeVisible();
+  });
+
+  test("unreadable text gives advice and no candidates", async ({ page }) => {
+    await page.goto("/scan");
+
+    await scanText(page, "");
+    await expect(page.getByText("Couldn't read a name")).toBeVisible();
+
+    await scanText(page, "ii ee =|");
+    await expect(page.getByText("No card matches that name")).toBeVisible();
+    await expect(page.getByRole("radio")).toHaveCount(0);
+  });
+
+  test("a set lock selects that set's printing and refuses other cards", async ({ page }) => {
+    await page.goto("/scan");
+    await getButton(page, "Lock a set").click();
+    await page.getByRole("button", { name: /^Wildroot/ }).click();
+
+    await scanText(page, "Veyra, Dawn Tyrant");
+    await expect(page.getByText("Veyra, Dawn Tyrant isn't in the locked set")).toBeVisible();
+
+    await scanText(page, "Gravebloom");
+    await expect(page.getByText(/^WLD · No\./)).toBeVisible();
+  });
+});

@@ -1,0 +1,3 @@
+export * from "./crop-region";
+export * from "./footer";
+export * from "./name-matcher";
