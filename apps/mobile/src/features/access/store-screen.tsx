@@ -13,6 +13,7 @@ import {
 } from "../../components/ui";
 import { FEATURE_DESCRIPTIONS } from "./feature-descriptions";
 import { formatPremiumPeriod } from "./format-access";
+import { ManageSubscriptionButton } from "./manage-subscription-button";
 import { PremiumHero } from "./premium-hero";
 import { PurchaseActions } from "./purchase-actions";
 import { UnlockList } from "./unlock-list";
@@ -26,7 +27,10 @@ const BENEFITS = [
 export function StoreScreen() {
   const premium = useActivePremium();
   return (
-    <Screen header={<BackHeader title="Store" />} footer={!premium && <PurchaseActions />}>
+    <Screen
+      header={<BackHeader title="Store" />}
+      footer={premium ? <ManageSubscriptionButton /> : <PurchaseActions />}
+    >
       <ScreenScrollView>
         <PremiumHero
           title={premium ? "You have Premium" : "Cardloft Premium"}
@@ -46,7 +50,7 @@ export function StoreScreen() {
         {!premium && <UnlockList />}
         <Text variant="caption" color="subtle" className="px-4 text-center">
           {premium
-            ? "Thanks for supporting Cardloft. Manage or cancel a subscription in your phone's app store."
+            ? "Thanks for supporting Cardloft."
             : "Cards, prices and search are always free. When Premium or an unlock ends, everything you made stays."}
         </Text>
       </ScreenScrollView>

@@ -14,6 +14,7 @@ import {
   useConfirmation,
 } from "../../components/ui";
 import { useDatabase } from "../../database";
+import { ManageSubscriptionButton } from "../access";
 import { releaseDatabase, useSyncStatus } from "../sync";
 import { RequestErrorBanner } from "./form-parts";
 import { useRequest } from "./use-request";
@@ -87,6 +88,7 @@ export function AccountExitPanel({ user }: { user: User }) {
           onPress={() => void confirmDeletion()}
         />
       </ListPanel>
+      <ManageSubscriptionButton />
     </>
   );
 }

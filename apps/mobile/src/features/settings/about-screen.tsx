@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
 import { Image } from "expo-image";
-import { openURL } from "expo-linking";
 import { View } from "react-native";
 
 import appIcon from "../../../assets/brand/icon.png";
+import { openLink } from "../../components/links";
 import {
   BackHeader,
   ListItem,
@@ -12,14 +12,9 @@ import {
   Screen,
   ScreenScrollView,
   SectionTitle,
-  showErrorToast,
   Text,
 } from "../../components/ui";
 import { DATA_CREDITS, FAN_PROJECT_NOTICES, LICENSE_CREDITS, type Credit } from "./credits";
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showErrorToast("That page couldn't be opened."));
-}
 
 function CreditList({ credits }: { credits: Credit[] }) {
   return (

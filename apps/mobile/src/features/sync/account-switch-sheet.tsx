@@ -47,7 +47,7 @@ export function AccountSwitchSheet(props: AccountSwitchSheetProps) {
         <Banner
           icon={TriangleAlert}
           colorRole="warning"
-          message={`${unsyncedChanges} never reached that account. To save them there, cancel and sign in to it first.`}
+          message={`${unsyncedChanges} never reached that account. To finish syncing, cancel and sign in there.`}
         />
       )}
       <Button
