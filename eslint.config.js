@@ -45,7 +45,7 @@ module.exports = defineConfig([
     rules: {
       "import/order": [
         "error",
-        { groups: ["builtin", "external", ["parent", "sibling", "index"]] },
+        { groups: ["builtin", ["external", "internal"], ["parent", "sibling", "index"]] },
       ],
       // The type checker covers these, faster.
       "import/namespace": "off",

@@ -1,16 +1,7 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
 
 import { E2E_PREVIEW_PORT } from "./e2e/support/ports";
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  ["chromium", "chromium-browser", "google-chrome"]
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
-if (!chromiumPath) {
-  throw new Error("Chromium is not on the PATH; set CHROMIUM_PATH to its executable");
-}
+import { findChromium } from "./scripts/chromium";
 
 /** Set PREVIEW_URL to test a running `npm run dev` instead of the exported preview. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
@@ -29,8 +20,12 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    { name: "flows", testMatch: "*.spec.ts" },
+    { name: "screenshots", testMatch: "*.capture.ts", timeout: 900_000 },
+  ],
   webServer: runningPreviewUrl
     ? []
     : [

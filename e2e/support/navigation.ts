@@ -1,5 +1,9 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole("tablist", { name: "Sections" }).getByRole("tab", { name }).click();
+}
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
 }

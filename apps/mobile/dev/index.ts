@@ -13,6 +13,7 @@ import { createFlagBlockingAdapter } from "./control-panel/server-flags";
 import { createFakeAds } from "./stand-ins/ads";
 import { createFakeBilling } from "./stand-ins/billing";
 import { consoleCrashReporter } from "./stand-ins/crash-reporter";
+import { attachDatabaseProbe } from "./stand-ins/database-probe";
 
 const isBrowser = Platform.OS === "web";
 
@@ -41,6 +42,7 @@ registerApp(
     ads,
     billing,
     crashReporter: consoleCrashReporter,
+    openConnection: async () => attachDatabaseProbe(await portableServices.openConnection()),
   },
   createElement(ControlPanel, { ads, billing }),
 );

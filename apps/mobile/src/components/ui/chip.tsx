@@ -36,7 +36,7 @@ export function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 ${colorClasses} ${isDisabled ? "opacity-45" : ""}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 ${colorClasses} ${isDisabled ? "opacity-45" : ""}`}
     >
       {leading}
       <Text

@@ -3,7 +3,7 @@ import { createTamagui, TamaguiProvider } from "@tamagui/core";
 import { toast, Toast, type ToastItemRenderProps } from "@tamagui/toast";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -79,12 +79,14 @@ function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps) 
 /** Renders the toasts. Mounted once, by the root layout. */
 export function ToastHost() {
   const top = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  const width = useWindowDimensions().width - 2 * GUTTER;
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme="light">
       <Toast position="top-center" visibleToasts={1} reducedMotion={useReducedMotion()}>
         <Toast.Viewport
           portalToRoot={false}
           top={top}
+          width={width}
           offset={{ top: 0, left: GUTTER, right: GUTTER }}
         >
           <Toast.List renderItem={renderToast} />
