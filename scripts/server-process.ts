@@ -12,6 +12,7 @@ const SERVER_URL_PATTERN = /^Server: (\S+)\n/m;
 
 export interface DevServer {
   url: string;
+  processId: number;
   /** Ends the process, which drops its database. */
   stop(): Promise<void>;
 }
@@ -61,9 +62,9 @@ export async function startDevServer({ catalogDirectory = "" } = {}): Promise<De
   }
 
   const url = await readServerUrl(child.stdout);
-  if (url === undefined) {
+  if (url === undefined || child.pid === undefined) {
     await stop();
     throw new Error(`The dev server exited with code ${child.exitCode}; check DATABASE_URL`);
   }
-  return { url, stop };
+  return { url, processId: child.pid, stop };
 }

@@ -1027,7 +1027,7 @@ components:
         waitingSeatNos: { type: array, items: { type: integer } }
 
     SeatsEvent:
-      description: A seat's occupant or connection, or the host, changed.
+      description: A seat's occupant or connection, or the host, changed before the draft finished.
       type: object
       required: [type, hostSeatNo, seats]
       properties:

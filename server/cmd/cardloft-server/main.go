@@ -28,7 +28,7 @@ const usage = `Usage: cardloft-server COMMAND
   set-premium EMAIL DATE|forever|off        Set Premium until DATE (YYYY-MM-DD, inclusive, UTC)
   invalidate-sync-cursors                   Make every device pull again, after a restore
 
-Settings are environment variables; see docs/server.md.`
+Settings are environment variables, listed in docs/server.md`
 
 var errUsage = errors.New(usage)
 

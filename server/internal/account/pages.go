@@ -42,7 +42,7 @@ func newDeletionPage(email, errorMessage string) webpage.Page {
 		Title:        "Delete your Cardloft account",
 		Paragraphs:   []string{deletionScope, subscriptionNotice},
 		ErrorMessage: errorMessage,
-		Form:         &webpage.Form{HasEmailField: true, Email: email, SubmitLabel: "Email me a confirmation link"},
+		Form:         &webpage.Form{HasEmailField: true, Email: email, SubmitLabel: "Email me a link"},
 	}
 }
 

@@ -119,7 +119,7 @@ func TestReconnectingReturnsTheWholeStateAndKeepsTheTimer(t *testing.T) {
 	server := startServer(t)
 	players := startDraft(signUpPlayers(server, 2)...)
 	host := players[0]
-	pickedIDs := append(playRounds(players, 1)[0], host.pickFirstCard().CardID)
+	pickedIDs := []string{playRounds(players, 1)[0][0], host.pickFirstCard().CardID}
 	server.Clock.Advance(30 * time.Second)
 
 	rejoined := connectPlayer(host.Client, host.pod)

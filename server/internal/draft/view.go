@@ -108,7 +108,7 @@ func (s *state) listEventsSince(previous *state, seatIndex int, now time.Time) [
 }
 
 func (s *state) listSeatEventsSince(previous *state) []any {
-	if s.seats == previous.seats && s.HostSeatNo == previous.HostSeatNo {
+	if previous.Status == api.DraftStatusFinished || (s.seats == previous.seats && s.HostSeatNo == previous.HostSeatNo) {
 		return nil
 	}
 	var events []any

@@ -4,7 +4,10 @@ package fetch
 import (
 	"context"
 	"fmt"
+	"io"
 	"net/http"
+	"path"
+	"time"
 )
 
 // StatusError reports a response whose status is not 200.
@@ -16,8 +19,17 @@ func (e *StatusError) Error() string {
 	return fmt.Sprintf("unexpected HTTP status %d", e.Status)
 }
 
-// Get requests url with the headers that Scryfall requires. The caller closes the response body.
-func Get(ctx context.Context, url string) (*http.Response, error) {
+// File is a download in progress.
+type File struct {
+	io.ReadCloser
+	// Name is the last path segment of the URL, after redirects.
+	Name string
+	// ModifiedAt is the zero time without a Last-Modified header.
+	ModifiedAt time.Time
+}
+
+// OpenURL requests url with the headers that Scryfall requires. The caller closes the file.
+func OpenURL(ctx context.Context, url string) (*File, error) {
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, url, nil)
 	if err != nil {
 		return nil, err
@@ -32,5 +44,6 @@ func Get(ctx context.Context, url string) (*http.Response, error) {
 		response.Body.Close()
 		return nil, &StatusError{Status: response.StatusCode}
 	}
-	return response, nil
+	modifiedAt, _ := http.ParseTime(response.Header.Get("Last-Modified"))
+	return &File{ReadCloser: response.Body, Name: path.Base(response.Request.URL.Path), ModifiedAt: modifiedAt}, nil
 }

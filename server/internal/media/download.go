@@ -94,12 +94,12 @@ func (d Downloader) DownloadImages(ctx context.Context, images []Image) (Progres
 func (d Downloader) downloadImage(ctx context.Context, image Image) error {
 	ctx, cancel := context.WithTimeout(ctx, downloadTimeout)
 	defer cancel()
-	response, err := fetch.Get(ctx, image.URL)
+	file, err := fetch.OpenURL(ctx, image.URL)
 	if err != nil {
 		return err
 	}
-	defer response.Body.Close()
-	body := bufio.NewReader(http.MaxBytesReader(nil, response.Body, maxImageByteCount))
+	defer file.Close()
+	body := bufio.NewReader(http.MaxBytesReader(nil, file, maxImageByteCount))
 	head, err := body.Peek(16)
 	if err != nil {
 		return err

@@ -1,6 +1,7 @@
 package media_test
 
 import (
+	"context"
 	"net/http"
 	"net/http/httptest"
 	"os"
@@ -100,4 +101,13 @@ func TestDownloadStopsWhenTheOriginRateLimits(t *testing.T) {
 
 	require.ErrorContains(t, err, "rate limiting")
 	assert.LessOrEqual(t, requestCount, 4)
+}
+
+func TestInterruptedDownloadReportsAnError(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := media.Downloader{Directory: t.TempDir(), RequestsPerSecond: 1}.DownloadImages(ctx, []media.Image{{Path: "a.jpg"}})
+
+	assert.ErrorIs(t, err, context.Canceled)
 }

@@ -12,6 +12,8 @@ import (
 	"io"
 	"math"
 	"time"
+
+	"cardloft/server/internal/fetch"
 )
 
 const maxPriceEur = 1e9
@@ -43,10 +45,10 @@ type feed struct {
 
 // readFeed streams the feed at location and keeps only ids and prices.
 func readFeed(ctx context.Context, location string) ([]Update, error) {
-	content, err := readSource(ctx, openSource, location)
+	content, err := readSource(ctx, openFileOrURL, location)
 	if metadata := content.metadata; err == nil && metadata != nil {
 		// Metadata can come from another host, so it must not be able to name a local file.
-		content, err = readSource(ctx, openURL, metadata.JSONLDownloadURI)
+		content, err = readSource(ctx, fetch.OpenURL, metadata.JSONLDownloadURI)
 		content.date = cmp.Or(formatDate(metadata.UpdatedAt), content.date)
 	}
 	switch {
@@ -64,7 +66,7 @@ func readFeed(ctx context.Context, location string) ([]Update, error) {
 	return updates, nil
 }
 
-func readSource(ctx context.Context, open func(context.Context, string) (source, error), location string) (feed, error) {
+func readSource(ctx context.Context, open func(context.Context, string) (*fetch.File, error), location string) (feed, error) {
 	opened, err := open(ctx, location)
 	if err != nil {
 		return feed{}, err
@@ -78,7 +80,7 @@ func readSource(ctx context.Context, open func(context.Context, string) (source,
 		}
 		reader = bufio.NewReader(gzipReader)
 	}
-	content := feed{centsByCardID: map[string]map[string]int64{}, date: opened.date}
+	content := feed{centsByCardID: map[string]map[string]int64{}, date: getPriceDate(opened)}
 	err = decodeObjects(reader, content.addObject)
 	return content, err
 }
@@ -124,14 +126,17 @@ func (f *feed) addObject(object feedObject) error {
 			return errors.New("the bulk-data object has no jsonl_download_uri")
 		}
 		f.metadata = &object
+		return nil
 	case "list":
 		for _, item := range object.Data {
-			if item.Object == "bulk_data" && item.Type == "default_cards" {
+			if item.Type == "default_cards" {
 				return f.addObject(item)
 			}
 		}
+		return errors.New("the list has no bulk-data object of type default_cards")
+	default:
+		return fmt.Errorf("object is %q; expected card, bulk_data or list", object.Object)
 	}
-	return nil
 }
 
 func (f *feed) addCard(card feedObject) error {

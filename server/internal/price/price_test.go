@@ -115,6 +115,7 @@ func TestFailedRefreshKeepsPricesAndDates(t *testing.T) {
 		"unclosed array":   writeFeed(t, feedName, "["+bloomLine),
 		"empty file":       writeFeed(t, feedName, ""),
 		"negative price":   writeFeed(t, feedName, strings.Replace(feedLines, "19.99", "-1", 1)),
+		"unknown object":   writeFeed(t, feedName, feedLines+`{"object":"error"}`),
 		"HTTP error":       failingOrigin.URL,
 		"metadata to file": writeFeed(t, "bulk.json", fmt.Sprintf(`{"object":"bulk_data","jsonl_download_uri":%q}`, writeFeed(t, feedName, feedLines))),
 	} {

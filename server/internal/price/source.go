@@ -3,12 +3,7 @@ package price
 import (
 	"cmp"
 	"context"
-	"errors"
-	"io"
-	"net/http"
 	"os"
-	"path"
-	"path/filepath"
 	"regexp"
 	"strings"
 	"time"
@@ -19,35 +14,24 @@ import (
 // fileNameDatePattern matches default-cards-20260721211623.jsonl and default-cards-2026-07-21.jsonl.
 var fileNameDatePattern = regexp.MustCompile(`(20\d\d)-?(\d\d)-?(\d\d)`)
 
-// source is an open feed. Its date is empty when neither its name nor its modification time is known.
-type source struct {
-	io.ReadCloser
-	date string
-}
-
-func openSource(ctx context.Context, location string) (source, error) {
+func openFileOrURL(ctx context.Context, location string) (*fetch.File, error) {
 	if strings.HasPrefix(location, "http://") || strings.HasPrefix(location, "https://") {
-		return openURL(ctx, location)
+		return fetch.OpenURL(ctx, location)
+	}
+	info, err := os.Stat(location)
+	if err != nil {
+		return nil, err
 	}
 	file, err := os.Open(location)
 	if err != nil {
-		return source{}, err
+		return nil, err
 	}
-	info, err := file.Stat()
-	if err != nil {
-		return source{}, errors.Join(err, file.Close())
-	}
-	return source{file, cmp.Or(parseFileNameDate(filepath.Base(location)), formatDate(info.ModTime()))}, nil
+	return &fetch.File{ReadCloser: file, Name: info.Name(), ModifiedAt: info.ModTime()}, nil
 }
 
-func openURL(ctx context.Context, url string) (source, error) {
-	response, err := fetch.Get(ctx, url)
-	if err != nil {
-		return source{}, err
-	}
-	modifiedAt, _ := http.ParseTime(response.Header.Get("Last-Modified"))
-	fileName := path.Base(response.Request.URL.Path)
-	return source{response.Body, cmp.Or(parseFileNameDate(fileName), formatDate(modifiedAt))}, nil
+// getPriceDate returns "" when file has neither a date in its name nor a modification time.
+func getPriceDate(file *fetch.File) string {
+	return cmp.Or(parseFileNameDate(file.Name), formatDate(file.ModifiedAt))
 }
 
 func parseFileNameDate(fileName string) string {
