@@ -18,7 +18,7 @@ import (
 	"cardloft/server/internal/database"
 )
 
-const usage = `Usage: cardloft-server COMMAND
+const usage = `usage: cardloft-server COMMAND
 
   serve                                     Serve the API
   import-catalog DIRECTORY                  Import catalog.jsonl.gz and publish catalog.db

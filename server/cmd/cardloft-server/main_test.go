@@ -83,7 +83,7 @@ func TestInvalidArgumentsNameTheCause(t *testing.T) {
 	server := testserver.Start(t)
 
 	for commandLine, expectedMessage := range map[string]string{
-		"unknown":                              "Usage:",
+		"unknown":                              "usage:",
 		"set-flag exprot false":                "expected one of sideboard, export, betaModules",
 		"set-flag export maybe":                "expected true or false",
 		"set-premium ada@example.test soon":    "expected YYYY-MM-DD",
