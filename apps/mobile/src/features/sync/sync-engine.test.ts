@@ -174,6 +174,14 @@ describe("synchronizeDatabase with a skewed clock", () => {
     expect(await tablet.getRows("collectionEntries")).toMatchObject([{ updatedAt: START_TIME }]);
   });
 
+  it("dates a refused row after a server version that is itself slightly ahead", async () => {
+    await setUpDevices([DAY_MS, 4 * 60 * 1000]);
+    await tablet.saveEntry({ notes: "earlier" });
+    await phone.saveEntry({ notes: "later" });
+    await syncInOrder(tablet, phone, tablet);
+    expect(await getNotes(tablet)).toEqual(["later"]);
+  });
+
   it("lets a later edit from a slow clock win", async () => {
     await setUpDevices([-DAY_MS, 0]);
     await phone.sync();
