@@ -70,7 +70,11 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
           </BackHeader>
           <RevealProgress pulls={pulls} shownCount={state.topIndex + (shownPull ? 1 : 0)} />
         </View>
-        <View className="flex-1 items-center justify-center" onLayout={measureStage}>
+        <View
+          testID="reveal-stage"
+          className="flex-1 items-center justify-center"
+          onLayout={measureStage}
+        >
           {cardWidth > 0 &&
             (isWrapped ? (
               <SealedPack
