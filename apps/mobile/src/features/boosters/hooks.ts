@@ -1,11 +1,11 @@
 import { listBoosterCards } from "@cardloft/catalog/queries";
-import type { CardSet, GameCode } from "@cardloft/rules/cards";
+import type { Card, CardSet, GameCode } from "@cardloft/rules/cards";
 import { computePackOdds } from "@cardloft/rules/pack-odds";
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 
-import { useDatabase } from "../../database";
+import { useDatabase, type AppDatabase } from "../../database";
 import { useServices } from "../../services";
 import { COLLECTION_QUERY_KEY } from "../collection";
 import { getPackHistory } from "./queries/history-queries";
@@ -30,12 +30,22 @@ export function usePackHistory(game: GameCode) {
   return query;
 }
 
+/** Short, because each set passed in the carousel leaves several hundred cards in the cache. */
+const BOOSTER_CARDS_CACHE_MS = 30_000;
+
+function getBoosterCardsOptions(database: AppDatabase, set: CardSet) {
+  return queryOptions({
+    queryKey: ["catalog", "boosterCards", set.id],
+    queryFn: () => listBoosterCards(database, set.id),
+    gcTime: BOOSTER_CARDS_CACHE_MS,
+  });
+}
+
+/** Loads the cards of `set`, which `useOpenPack` then takes from the cache. */
 export function usePackOdds(set: CardSet) {
-  const database = useDatabase();
   return useQuery({
-    queryKey: ["catalog", "packOdds", set.id],
-    queryFn: async () =>
-      computePackOdds(await listBoosterCards(database, set.id), set.boosterSlots ?? []),
+    ...getBoosterCardsOptions(useDatabase(), set),
+    select: useCallback((cards: Card[]) => computePackOdds(cards, set.boosterSlots ?? []), [set]),
   });
 }
 
@@ -56,9 +66,13 @@ export function usePack(packId: string) {
 export function useOpenPack(onOpened: (packId: string) => void): (set: CardSet) => void {
   const database = useDatabase();
   const services = useServices();
+  const queryClient = useQueryClient();
   const isLockedRef = useRef(false);
   const { mutate } = useMutation({
-    mutationFn: (set: CardSet) => openPack(database, set, services),
+    mutationFn: async (set: CardSet) => {
+      const boosterCards = await queryClient.fetchQuery(getBoosterCardsOptions(database, set));
+      return openPack(database, { set, boosterCards }, services);
+    },
     onSuccess: (packId) => onOpened(packId),
   });
   const unlock = useCallback(() => {

@@ -28,39 +28,34 @@ interface OddsSheetProps {
 }
 
 export function OddsSheet({ set, isOpen, onClose }: OddsSheetProps) {
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Pack odds" subtitle={set.name} size="full">
-      <OddsContent set={set} />
-    </Sheet>
-  );
-}
-
-function OddsContent({ set }: { set: CardSet }) {
+  // Runs while the sheet is closed too, which preloads the cards for "Open a pack".
   const oddsQuery = usePackOdds(set);
   return (
-    <SheetScrollView>
-      <QueryState query={oddsQuery} subject="the odds">
-        {({ rarities, slots }) => (
-          <>
-            <ListPanel>
-              {[...rarities].reverse().map((odds) => (
-                <RarityRow key={odds.rarity} game={set.game} odds={odds} />
-              ))}
-            </ListPanel>
-            <SectionTitle title="Slot by slot" />
-            <ListPanel>
-              {slots.map((odds) => (
-                <SlotRow key={odds.slot.name} game={set.game} odds={odds} />
-              ))}
-            </ListPanel>
-            <Text variant="caption" color="subtle" className="px-1">
-              These are the odds of Cardloft’s virtual packs, which are modelled on real ones. No
-              card repeats within a pack.
-            </Text>
-          </>
-        )}
-      </QueryState>
-    </SheetScrollView>
+    <Sheet isOpen={isOpen} onClose={onClose} title="Pack odds" subtitle={set.name} size="full">
+      <SheetScrollView>
+        <QueryState query={oddsQuery} subject="the odds">
+          {({ rarities, slots }) => (
+            <>
+              <ListPanel>
+                {[...rarities].reverse().map((odds) => (
+                  <RarityRow key={odds.rarity} game={set.game} odds={odds} />
+                ))}
+              </ListPanel>
+              <SectionTitle title="Slot by slot" />
+              <ListPanel>
+                {slots.map((odds) => (
+                  <SlotRow key={odds.slot.name} game={set.game} odds={odds} />
+                ))}
+              </ListPanel>
+              <Text variant="caption" color="subtle" className="px-1">
+                These are the odds of Cardloft’s virtual packs, which are modelled on real ones. No
+                card repeats within a pack.
+              </Text>
+            </>
+          )}
+        </QueryState>
+      </SheetScrollView>
+    </Sheet>
   );
 }
 

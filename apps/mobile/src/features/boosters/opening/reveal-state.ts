@@ -23,6 +23,17 @@ export function advanceReveal(state: RevealState, pulls: readonly Pull[]): Revea
   };
 }
 
+/** True from the flip of a rare until its face is visible, when `lastShownIndex` reaches it. */
+export function isRareTurning(
+  state: RevealState,
+  pulls: readonly Pull[],
+  lastShownIndex: number,
+): boolean {
+  const topPull = pulls[state.topIndex];
+  const isTurning = state.isFaceUp && lastShownIndex < state.topIndex;
+  return isTurning && topPull !== undefined && isRareOrBetter(topPull);
+}
+
 export function getRevealedCount({ topIndex, isFaceUp }: RevealState): number {
   return topIndex + Number(isFaceUp);
 }

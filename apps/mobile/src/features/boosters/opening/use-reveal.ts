@@ -3,10 +3,10 @@ import { AccessibilityInfo } from "react-native";
 
 import { useHaptics } from "../../../services";
 import { useSaveRevealedCount } from "../hooks";
-import { isRareOrBetter, type OpenedPack } from "../pack";
+import type { OpenedPack } from "../pack";
 import { describePull } from "../pull-labels";
 import { EFFECTS_BY_RARITY } from "../rarity-effects";
-import { advanceReveal, getRevealedCount } from "./reveal-state";
+import { advanceReveal, getRevealedCount, isRareTurning } from "./reveal-state";
 
 export type WrapperState = "sealed" | "torn" | "removed";
 
@@ -20,9 +20,8 @@ export function useReveal(pack: OpenedPack, onFinish: () => void) {
   );
   const [state, setState] = useState({ topIndex: pack.revealedCount, isFaceUp: false });
   const [lastShownIndex, setLastShownIndex] = useState(-1);
-  const topPull = pulls[state.topIndex];
-  const shownPull = lastShownIndex === state.topIndex ? topPull : undefined;
-  const isLocked = state.isFaceUp && !shownPull && topPull !== undefined && isRareOrBetter(topPull);
+  const shownPull = lastShownIndex === state.topIndex ? pulls[lastShownIndex] : undefined;
+  const isLocked = isRareTurning(state, pulls, lastShownIndex);
 
   useEffect(() => {
     if (shownPull) {

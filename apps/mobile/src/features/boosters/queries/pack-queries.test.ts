@@ -49,7 +49,8 @@ beforeEach(async () => {
 });
 afterEach(() => database.destroy());
 
-const openTestPack = async () => openPack(database, await getSet(database, "mtg:tst"), context);
+const openTestPack = async () =>
+  openPack(database, { set: await getSet(database, "mtg:tst"), boosterCards: CARDS }, context);
 const listEntries = () =>
   database
     .selectFrom("collectionEntries")

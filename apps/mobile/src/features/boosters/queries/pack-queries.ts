@@ -1,4 +1,4 @@
-import { getCardsByIds, getSet, listBoosterCards } from "@cardloft/catalog/queries";
+import { getCardsByIds, getSet } from "@cardloft/catalog/queries";
 import { generateBooster } from "@cardloft/rules/booster";
 import type { Card, CardSet, Variant } from "@cardloft/rules/cards";
 import type { RandomSource } from "@cardloft/rules/random";
@@ -49,17 +49,13 @@ export async function loadPulls(
 /** Generates and stores a pack of `set`, and returns its id. */
 export async function openPack(
   database: AppDatabase,
-  set: CardSet,
+  { set, boosterCards }: { set: CardSet; boosterCards: readonly Card[] },
   context: WriteContext & { random: RandomSource },
 ): Promise<string> {
   if (set.boosterSlots === null) {
     throw new Error(`Set ${set.id} has no boosterSlots`);
   }
-  const booster = generateBooster(
-    await listBoosterCards(database, set.id),
-    set.boosterSlots,
-    context.random,
-  );
+  const booster = generateBooster(boosterCards, set.boosterSlots, context.random);
   const ownedQuantities = await getOwnedQuantities(
     database,
     booster.map(({ card }) => card.oracleId),
