@@ -22,7 +22,9 @@ function assembleSet({ isSoldInBoosters, ...set }: SetRecord, setCards: CatalogC
 }
 
 /** Derives what depends on a whole set. The result does not depend on the order of the cards. */
-export function assembleContent(store: RecordStore): CatalogContent {
+export function assembleContent(
+  store: RecordStore,
+): CatalogContent & { unknownRatingNames: string[] } {
   const cards = sortByKey(store.listCards(), (card) => card.id);
   if (cards.length === 0) {
     throw new Error("The sources contain no cards");
@@ -34,5 +36,5 @@ export function assembleContent(store: RecordStore): CatalogContent {
     }
     return assembleSet(set, setCards);
   });
-  return { sets, cards, ratings: rateCards(cards, store.listRatings()) };
+  return { sets, cards, ...rateCards(cards, store.listRatings()) };
 }

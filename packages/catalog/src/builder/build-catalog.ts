@@ -66,6 +66,7 @@ export async function buildCatalog(options: BuildOptions): Promise<BuildReport> 
     draftableSetCount: content.sets.filter((set) => set.isDraftable).length,
     ratingCount: content.ratings.length,
     unusedRatingCount: store.listRatings().length - content.ratings.length,
+    unknownRatingNames: content.unknownRatingNames,
     priceDate: getLatestPriceDate(content.cards),
   };
 }

@@ -1,4 +1,5 @@
 const MAX_LISTED_BAD_ROW_COUNT = 50;
+const MAX_LISTED_NAME_COUNT = 10;
 
 export interface SourceReport {
   location: string;
@@ -20,6 +21,8 @@ export interface BuildReport {
   ratingCount: number;
   /** Ratings for a set or card name that the catalog lacks. */
   unusedRatingCount: number;
+  /** Of those, the names that are unknown although their set is in the catalog. */
+  unknownRatingNames: string[];
   priceDate: string | null;
 }
 
@@ -54,9 +57,17 @@ function formatSourceReport(source: SourceReport): string[] {
   ];
 }
 
+function formatUnknownNames(names: string[]): string[] {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join("; ");
+  return names.length === 0
+    ? []
+    : [`${names.length} ratings name no card, such as: ${listedNames}`];
+}
+
 export function formatBuildReport(report: BuildReport): string {
   return [
     ...report.sources.flatMap(formatSourceReport),
+    ...formatUnknownNames(report.unknownRatingNames),
     `Built ${report.printingCount} printings in ${report.setCount} sets ` +
       `(${report.draftableSetCount} draftable), with ${report.ratingCount} ratings ` +
       `(${report.unusedRatingCount} more name no card or set of this catalog). ` +

@@ -134,7 +134,11 @@ describe("ratings", () => {
   test("counts rows for unknown sets and names as unused", async () => {
     workspace.writeSource("ratings.csv", "set,name,averagePick\ntst,Unknown,2\nnil,Card 1,2\n");
     const report = await buildFromCards(buildSetCards(1));
-    expect(report).toMatchObject({ ratingCount: 0, unusedRatingCount: 2 });
+    expect(report).toMatchObject({
+      ratingCount: 0,
+      unusedRatingCount: 2,
+      unknownRatingNames: ["Unknown (mtg:tst)"],
+    });
   });
 
   test("estimates the rating of an unrated card from its attributes", async () => {

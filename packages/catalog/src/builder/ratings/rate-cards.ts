@@ -30,19 +30,26 @@ function createCardFinder(cards: CatalogCard[]) {
 
 /**
  * Computes the ratings of each drafted set, and assigns `draftRating` on every draft card: its
- * set's rating, or else an estimate. Rows for a set or a name that `cards` lacks are unused.
+ * set's rating, or else an estimate. Rows for a set that `cards` lacks are ignored; rows of
+ * other sets that name no card are returned in `unknownRatingNames`.
  */
-export function rateCards(cards: CatalogCard[], rows: RatingRecord[]): CatalogRating[] {
+export function rateCards(cards: CatalogCard[], rows: RatingRecord[]) {
   const setIds = new Set(cards.map((card) => card.setId));
   const findCard = createCardFinder(cards);
   const ratingByKey = new Map<string, CatalogRating>();
+  const unknownRatingNames: string[] = [];
 
   for (const [setId, setRows] of groupBy(rows, (row) => row.setId)) {
-    const draftRatings = setIds.has(setId) ? computeDraftRatings(setRows) : [];
+    if (!setIds.has(setId)) {
+      continue;
+    }
+    const draftRatings = computeDraftRatings(setRows);
     setRows.forEach((row, index) => {
       const oracleId = findCard(row)?.oracleId;
       const rating = draftRatings[index];
-      if (oracleId !== undefined && rating !== undefined) {
+      if (oracleId === undefined) {
+        unknownRatingNames.push(`${row.name} (${setId})`);
+      } else if (rating !== undefined) {
         ratingByKey.set(`${setId} ${oracleId}`, {
           setId,
           oracleId,
@@ -56,5 +63,5 @@ export function rateCards(cards: CatalogCard[], rows: RatingRecord[]): CatalogRa
       ratingByKey.get(`${card.setId} ${card.oracleId}`)?.draftRating ??
       roundRating(estimateDraftRating(card));
   }
-  return [...ratingByKey.values()];
+  return { ratings: [...ratingByKey.values()], unknownRatingNames };
 }

@@ -55,6 +55,7 @@ async function* readJsonDocument(
   let lineNumber = 1;
   let startLineNumber = 1;
   let depth = 0;
+  let syntaxError: Error | undefined;
   parser.onToken = ({ token }) => {
     startLineNumber = depth === recordDepth ? lineNumber : startLineNumber;
     depth += Number(token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET);
@@ -64,7 +65,9 @@ async function* readJsonDocument(
     records.push({ lineNumber: startLineNumber, parseValue: () => value });
   };
   parser.onError = (error) => {
-    throw new Error(`Invalid JSON on line ${lineNumber}: ${error.message}`);
+    // The tokenizer catches this error and reports it again, so the first one is kept.
+    syntaxError ??= new Error(`Invalid JSON on line ${lineNumber}: ${error.message}`);
+    throw syntaxError;
   };
 
   for await (const chunk of textChunks) {
