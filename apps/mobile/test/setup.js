@@ -14,5 +14,7 @@ jest.mock("react-native-reanimated/mock", () => ({
 // A sheet needs layout events to open, so the mock renders its content in place.
 jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
+  createBottomSheetScrollableComponent: () => require("react-native").ScrollView,
+  SCROLLABLE_TYPE: {},
   useBottomSheetScrollableCreator: () => require("react-native").ScrollView,
 }));

@@ -1,3 +1,4 @@
+import { Asset } from "expo-asset";
 import {
   backupDatabaseAsync,
   defaultDatabaseDirectory,
@@ -12,6 +13,7 @@ import { computeSha256 } from "../../src/services/device/sha256";
 
 const DATABASE_NAME = "catalog.db";
 const DOWNLOAD_NAME = "catalog-download.db";
+const IMPORTED_HASH_KEY = "dev.importedCatalogHash";
 
 async function writeDatabase(databaseName: string, bytes: Uint8Array): Promise<void> {
   const sourceDatabase = await deserializeDatabaseAsync(bytes);
@@ -21,18 +23,25 @@ async function writeDatabase(databaseName: string, bytes: Uint8Array): Promise<v
   await destDatabase.closeAsync();
 }
 
+async function fetchBytes(url: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await fetch(url, { signal })).arrayBuffer());
+}
+
 /**
- * Imports the catalog into the browser's SQLite file system on every start, so a downloaded update
- * lasts until the page reloads.
+ * Keeps the bundled catalog in the browser's SQLite file system, and imports it again when its
+ * content changes. A downloaded update lasts until the page reloads.
  */
 export function createBrowserCatalogStorage(assetId: number): CatalogStorage {
   return {
     async prepareCatalogFile() {
-      await importDatabaseFromAssetAsync(DATABASE_NAME, { assetId, forceOverwrite: true });
+      const hash = await computeSha256(await fetchBytes(Asset.fromModule(assetId).uri));
+      const forceOverwrite = hash !== localStorage.getItem(IMPORTED_HASH_KEY);
+      await importDatabaseFromAssetAsync(DATABASE_NAME, { assetId, forceOverwrite });
+      localStorage.setItem(IMPORTED_HASH_KEY, hash);
       return `${defaultDatabaseDirectory}/${DATABASE_NAME}`;
     },
     async downloadCatalog({ url, onProgress, signal }) {
-      const bytes = new Uint8Array(await (await fetch(url, { signal })).arrayBuffer());
+      const bytes = await fetchBytes(url, signal);
       onProgress(bytes.length);
       const sha256 = await computeSha256(bytes);
       await writeDatabase(DOWNLOAD_NAME, bytes);

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { usePalette, type ColorRole } from "../../theme";
 import { Icon, type IconComponent } from "./icon";
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 
 interface BannerProps {
   message: string;
@@ -25,6 +26,7 @@ export function Banner({
   onPress,
   children,
 }: BannerProps) {
+  useAnnouncement(colorRole === "negative" ? message : undefined);
   const style = { backgroundColor: usePalette()[colorRole].container };
   const content = (
     <>

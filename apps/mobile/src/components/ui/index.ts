@@ -23,3 +23,4 @@ export * from "./text-field";
 export * from "./text";
 export * from "./toast";
 export * from "./use-back-button";
+export * from "./use-announcement";

@@ -84,7 +84,7 @@ export function SwitchItem({ value, onChange, ...itemProps }: SwitchItemProps) {
       {...itemProps}
       trailing={
         <Switch
-          aria-label={itemProps.title}
+          accessibilityLabel={itemProps.title}
           value={value}
           onValueChange={onChange}
           thumbColor="#FFFFFF"

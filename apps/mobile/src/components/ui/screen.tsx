@@ -60,7 +60,7 @@ export function Screen({ header, footer, colorScheme, children }: ScreenProps) {
 }
 
 /** Room above the keyboard for a field's error message and the screen's footer. */
-const KEYBOARD_CLEARANCE = 112;
+export const KEYBOARD_CLEARANCE = 112;
 
 /** The scrolling body of a `Screen`, with gutters and gaps. Keeps the focused field visible. */
 export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {

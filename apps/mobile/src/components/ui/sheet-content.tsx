@@ -1,20 +1,36 @@
-import { BottomSheetScrollView, useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import {
+  createBottomSheetScrollableComponent,
+  SCROLLABLE_TYPE,
+  type BottomSheetScrollViewMethods,
+  useBottomSheetScrollableCreator,
+} from "@gorhom/bottom-sheet";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
 
 import { GAP } from "../../theme";
-import { useListPadding } from "./screen";
+import { KEYBOARD_CLEARANCE, useListPadding } from "./screen";
 
-/** The scrolling body of a full `Sheet`, with gutters and gaps. */
+const KeyboardAwareSheetScrollView = createBottomSheetScrollableComponent<
+  BottomSheetScrollViewMethods,
+  KeyboardAwareScrollViewProps
+>(SCROLLABLE_TYPE.SCROLLVIEW, Animated.createAnimatedComponent(KeyboardAwareScrollView));
+
+/** The scrolling body of a full `Sheet`, with gutters and gaps. Keeps the focused field visible. */
 export function SheetScrollView({ children }: { children: ReactNode }) {
   const padding = useListPadding();
   return (
-    <BottomSheetScrollView
+    <KeyboardAwareSheetScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...padding, paddingTop: 4, gap: GAP }}
     >
       {children}
-    </BottomSheetScrollView>
+    </KeyboardAwareSheetScrollView>
   );
 }
 

@@ -82,7 +82,13 @@ function OpenSheet(props: SheetProps) {
       backgroundStyle={{ backgroundColor: palette.background }}
     >
       <ThemeScope colorScheme={colorScheme}>
-        <View role="dialog" aria-modal aria-label={title} className="flex-1">
+        <View
+          role="dialog"
+          aria-modal
+          accessibilityViewIsModal
+          aria-label={title}
+          className="flex-1"
+        >
           {size === "content" ? (
             <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
               <SheetHeading {...props} />

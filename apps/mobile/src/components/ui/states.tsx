@@ -39,7 +39,12 @@ export function LoadingState({ label = "Loading" }: { label?: string }) {
   const palette = usePalette();
   return (
     <View className="grow items-center justify-center gap-3 py-12">
-      <ActivityIndicator aria-label={label} size="large" color={palette.brand.text} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={label}
+        size="large"
+        color={palette.brand.text}
+      />
       <Text aria-hidden variant="caption" color="subtle">
         {label}…
       </Text>

@@ -8,6 +8,7 @@ import { FONT_FAMILIES, usePalette } from "../../theme";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { MAX_FONT_SCALE, Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 
 interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -67,6 +68,7 @@ export interface TextFieldProps extends Omit<InputBoxProps, "isInvalid"> {
 }
 
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps) {
+  useAnnouncement(errorMessage);
   const note = errorMessage ?? hint;
   return (
     <View className="gap-1.5">

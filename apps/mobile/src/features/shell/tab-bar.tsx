@@ -45,6 +45,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     transform: [{ translateX: withTiming(activeIndex * inactiveWidth, { duration: 200 }) }],
   }));
 
+  function selectTab(routeName: string): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       role="tablist"
@@ -82,7 +89,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             className="items-center justify-center gap-0.5 active:opacity-60"
             style={{ width: isActive ? activeWidth : inactiveWidth }}
           >
