@@ -44,7 +44,11 @@ describe("preview", () => {
   test("reports a guessed printing and keeps the stated one in the notes", async () => {
     expect(await previewText("Name,Set code,Number\nBear,XYZ,7")).toMatchObject({
       remarks: [
-        { kind: "guessed", lineNumber: 2, message: "The file says XYZ 7. Imported as TST 10." },
+        {
+          kind: "guessed",
+          lineNumber: 2,
+          message: "The file says XYZ 7. Imported as Test Set 10.",
+        },
       ],
       entries: [{ notes: "Printing in the file: XYZ 7" }],
     });
@@ -66,6 +70,12 @@ describe("preview", () => {
     expect(await previewText(text)).toMatchObject({
       game: "pokemon",
       entries: [{ cardId: SPARKMOUSE.id, variant: "reverseHolo" }],
+    });
+  });
+
+  test("skips a card of an unknown set where names are not unique", async () => {
+    expect(await previewText("Name,Set name\nSparkmouse,Other Set")).toMatchObject({
+      remarks: [{ kind: "skipped", message: "The catalogue has no such card in Other Set." }],
     });
   });
 

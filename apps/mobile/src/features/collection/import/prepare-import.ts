@@ -61,6 +61,8 @@ export async function prepareImport(
   const previousImport = (await listImports(database)).find(
     ({ contentHash }) => contentHash === file.contentHash,
   );
+  const sets = await database.selectFrom("cardSets").select(["id", "name"]).execute();
+  const setNameById = new Map(sets.map((set) => [set.id, set.name]));
   const preview: ImportPreview = {
     game: activeGame,
     fileName: file.name,
@@ -82,7 +84,7 @@ export async function prepareImport(
       preview.game = await detectGame(database, rows, { layout, activeGame });
     }
     for (const row of await matchRows(database, rows, { layout, defaultGame: preview.game })) {
-      const { entries, remarks } = getRowOutcome(row, layout, now);
+      const { entries, remarks } = getRowOutcome(row, { layout, setNameById, now });
       row.records.forEach((record) => addToTotals(preview.totals, record, entries.length > 0));
       preview.entries.push(...entries);
       preview.remarks.push(...remarks);

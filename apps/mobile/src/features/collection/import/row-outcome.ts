@@ -1,4 +1,4 @@
-import type { ResolvedPrinting } from "@cardloft/catalog/queries";
+import type { ResolvedPrinting, ResolvedReference } from "@cardloft/catalog/queries";
 import {
   CARDLOFT_APP,
   chooseVariant,
@@ -73,8 +73,42 @@ function chooseEntryVariant({ finish }: ImportRecord, card: TargetCard): Variant
   return printedVariant ?? chooseVariant(finish ?? "regular", gameVariants) ?? "nonfoil";
 }
 
+/** Where a name does not identify a card, a match by name in another set is a different card. */
+function isFromUnknownSet({ identifiers, match }: MatchedRow): boolean {
+  return (
+    match?.matchedBy === "name" &&
+    Boolean(identifiers.setCode || identifiers.setName) &&
+    !getGame(match.card.game).hasUniqueCardNames
+  );
+}
+
+/** `note` keeps a stated printing that the match does not have. */
+function describeGuess(
+  { card, matchedBy }: ResolvedReference,
+  identifiers: CardIdentifiers,
+  setNameById: Map<string, string>,
+) {
+  const isContradicted = matchedBy === "name" || identifiers.collectorNo !== "";
+  const statedPrinting = isContradicted ? describePrinting(identifiers) : "";
+  const cause = statedPrinting ? `The file says ${statedPrinting}.` : "Several printings fit.";
+  return {
+    message: `${cause} Imported as ${setNameById.get(card.setId)} ${card.collectorNo}.`,
+    note: statedPrinting && `Printing in the file: ${statedPrinting}`,
+  };
+}
+
+export interface OutcomeContext {
+  layout: FileLayout;
+  setNameById: Map<string, string>;
+  /** The date added of a row that states none. */
+  now: number;
+}
+
 /** Turns a matched row into entries, and into the remarks that the preview lists. */
-export function getRowOutcome(row: MatchedRow, layout: FileLayout, now: number): RowOutcome {
+export function getRowOutcome(
+  row: MatchedRow,
+  { layout, setNameById, now }: OutcomeContext,
+): RowOutcome {
   const { identifiers, records, match } = row;
   const createRemark = (kind: RowRemarkKind, message: string): RowRemark => ({
     kind,
@@ -82,28 +116,26 @@ export function getRowOutcome(row: MatchedRow, layout: FileLayout, now: number):
     cardName: identifiers.name || match?.card.name || "",
     message,
   });
+  const skipRow = (message: string) => ({
+    entries: [],
+    remarks: [createRemark("skipped", message)],
+  });
   const ownExportCard = layout.sourceApp === CARDLOFT_APP ? findOwnExportCard(row) : null;
   const card = ownExportCard ?? match?.card;
   if (row.rejectionMessage !== null || !card) {
-    return {
-      entries: [],
-      remarks: [createRemark("skipped", row.rejectionMessage ?? describeMissingMatch(identifiers))],
-    };
+    return skipRow(row.rejectionMessage ?? describeMissingMatch(identifiers));
   }
-
-  const remarks: RowRemark[] = [];
-  let printingNote = "";
-  if (!ownExportCard && match?.isPrintingGuessed) {
-    const statedPrinting = describePrinting(identifiers);
-    const chosenPrinting = `${match.card.setId.replace(/^.*?:/, "").toUpperCase()} ${match.card.collectorNo}`;
-    printingNote = statedPrinting && `Printing in the file: ${statedPrinting}`;
-    remarks.push(
-      createRemark(
-        "guessed",
-        `The file says ${statedPrinting || "no set"}. Imported as ${chosenPrinting}.`,
-      ),
+  if (!ownExportCard && isFromUnknownSet(row)) {
+    return skipRow(
+      `The catalogue has no such card in ${identifiers.setName || identifiers.setCode}.`,
     );
   }
+
+  const guess =
+    !ownExportCard && match?.isPrintingGuessed
+      ? describeGuess(match, identifiers, setNameById)
+      : null;
+  const remarks = guess ? [createRemark("guessed", guess.message)] : [];
   if (records[0]?.unreadCells.length) {
     remarks.push(createRemark("unread", `Kept in the notes: ${records[0].unreadCells.join(", ")}`));
   }
@@ -115,7 +147,7 @@ export function getRowOutcome(row: MatchedRow, layout: FileLayout, now: number):
     condition: record.condition ?? DEFAULT_ENTRY_ATTRIBUTES.condition,
     language: record.language,
     binder: record.binder,
-    notes: [record.notes, printingNote].filter(Boolean).join("\n").slice(0, MAX_NOTES_LENGTH),
+    notes: [record.notes, guess?.note].filter(Boolean).join("\n").slice(0, MAX_NOTES_LENGTH),
     isProxy: record.isProxy,
     isVirtual: record.isVirtual,
     quantity: record.quantity,
