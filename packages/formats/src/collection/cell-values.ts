@@ -131,7 +131,7 @@ export function parseGame(cell: string): GameCode | undefined {
 }
 
 const ISO_DATE =
-  /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{3})?)?)\d*(Z|[+-]\d\d:\d\d)?)?$/;
+  /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{3})?)?)\d*(Z|[+-]\d\d:\d\d)?)?$/;
 const DATE_TO_STRING_FORMAT = /^\w{3} \w{3} \d\d \d{4} [\d:]{8} GMT[+-]\d{4}/;
 
 /**

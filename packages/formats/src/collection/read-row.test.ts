@@ -137,11 +137,16 @@ describe("other cells", () => {
 
   test.each([
     ["2026-05-15", "2026-05-15T12:00:00.000Z"],
+    ["2026/05/15", "2026-05-15T12:00:00.000Z"],
     ["20260515", "2026-05-15T12:00:00.000Z"],
     ["2026-05-15 06:59:41.710000", "2026-05-15T06:59:41.710Z"],
     ["Fri May 15 2026 16:43:29 GMT+0200 (CEST)", "2026-05-15T14:43:29.000Z"],
   ])("reads the date %j", (cell, expected) => {
     expect(readCell("Date added", cell).addedAt).toBe(Date.parse(expected));
+  });
+
+  test("reads the collector number 83.0 as 83", () => {
+    expect(readText("Name,Number\nBear,83.0")[0].identifiers.collectorNo).toBe("83");
   });
 
   test("keeps an ambiguous date in the notes", () => {

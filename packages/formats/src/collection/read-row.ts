@@ -54,7 +54,8 @@ function readIdentifiers(cells: RowCells): CardIdentifiers {
     cardmarketId: cells.getText("cardmarketId"),
     setCode: cells.getText("setCode") || cells.getText("set"),
     setName: cells.getText("setName") || cells.getText("set"),
-    collectorNo: cells.getText("collectorNo"),
+    // A data frame writes the number 83 as 83.0.
+    collectorNo: cells.getText("collectorNo").replace(/^(\d+)\.0+$/, "$1"),
     name: cells.getText("name"),
   };
 }

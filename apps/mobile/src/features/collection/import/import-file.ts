@@ -13,6 +13,8 @@ export interface ImportFile {
   rowCount: number;
   /** Depends on the cells alone, so a copy with another name or delimiter has the same hash. */
   contentHash: string;
+  /** The text has U+FFFD, which stands for bytes that are not UTF-8. */
+  hasReplacementCharacters: boolean;
 }
 
 /** Calls `handleChunk` with consecutive rows, and yields to the event loop between the calls. */
@@ -61,5 +63,11 @@ export async function openImportFile(file: PickedFile): Promise<ImportFile> {
   if (rowCount === 0) {
     throw new ImportError("noRows", "The file has no row below its header");
   }
-  return { name: file.name, table, rowCount, contentHash: `${rowCount}:${hash}` };
+  return {
+    name: file.name,
+    table,
+    rowCount,
+    contentHash: `${rowCount}:${hash}`,
+    hasReplacementCharacters: text.includes("\uFFFD"),
+  };
 }

@@ -37,12 +37,14 @@ function Statistic({ label, value, color }: { label: string; value: number; colo
 
 interface ImportPreviewViewProps {
   preview: ImportPreview;
+  hasReplacementCharacters: boolean;
   hasSaveFailed: boolean;
   onRoleChange: (columnIndex: number, role: ColumnRole) => void;
 }
 
 export function ImportPreviewView({
   preview,
+  hasReplacementCharacters,
   hasSaveFailed,
   onRoleChange,
 }: ImportPreviewViewProps) {
@@ -63,6 +65,13 @@ export function ImportPreviewView({
           icon={TriangleAlert}
           colorRole="warning"
           message={`You imported this file on ${formatDate(previousImportAt)}. Importing it again adds its cards a second time.`}
+        />
+      )}
+      {hasReplacementCharacters && (
+        <Banner
+          icon={TriangleAlert}
+          colorRole="warning"
+          message="Some letters in this file can't be read. In your spreadsheet app, save it as “CSV UTF-8” to keep them."
         />
       )}
       {isOtherGame && (

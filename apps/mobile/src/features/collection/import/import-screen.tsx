@@ -44,7 +44,7 @@ export function ImportScreen() {
       </ImportLayout>
     );
   }
-  const { preview, roleOverrides } = reading.data;
+  const { file, preview, roleOverrides } = reading.data;
   if (saving.isPending) {
     return (
       <ImportLayout>
@@ -80,6 +80,7 @@ export function ImportScreen() {
     >
       <ImportPreviewView
         preview={preview}
+        hasReplacementCharacters={file.hasReplacementCharacters}
         hasSaveFailed={saving.isError}
         onRoleChange={(columnIndex, role) =>
           changeRoles(overrideRole(roleOverrides, columnIndex, role))
