@@ -37,8 +37,8 @@ export function CollectionScreen() {
   const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
   const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  /** Each increment remounts the search field with focus. */
-  const [focusRequestCount, setFocusRequestCount] = useState(0);
+  /** A new `key` remounts the search field, which takes the focus once if `autoFocus` is set. */
+  const [searchField, setSearchField] = useState({ key: 0, autoFocus: false });
   const priceRefresh = usePriceRefresh();
 
   const search = { ...state, game: game.code, sort };
@@ -63,7 +63,7 @@ export function CollectionScreen() {
   const includeVirtualCards = () => updateState({ virtual: "include" });
   const searchAllCards = () => {
     updateState({ ownership: "all" });
-    setFocusRequestCount((count) => count + 1);
+    setSearchField(({ key }) => ({ key: key + 1, autoFocus: true }));
   };
 
   const header = (
@@ -87,8 +87,9 @@ export function CollectionScreen() {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <SearchField
-            key={focusRequestCount}
-            autoFocus={focusRequestCount > 0}
+            key={searchField.key}
+            autoFocus={searchField.autoFocus}
+            onFocus={() => setSearchField(({ key }) => ({ key, autoFocus: false }))}
             placeholder="Search cards"
             value={state.text}
             onChangeText={(text) =>

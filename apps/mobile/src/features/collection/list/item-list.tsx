@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useGridCardWidth } from "../../../components/card";
@@ -29,6 +30,8 @@ export function ItemList(props: ItemListProps) {
   const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
   const { mutate: addCopies } = useAddCopiesWithUndo();
   const tileWidth = useGridCardWidth(COLUMN_ALIGNMENTS.length);
+  const listRef = useRef<FlashListRef<CollectionItem>>(null);
+  useScrollToTop(listRef);
   const isGrid = layout === "grid";
 
   const loadNextPage = () => {
@@ -54,10 +57,12 @@ export function ItemList(props: ItemListProps) {
   return (
     <>
       <FlashList
+        // FlashList keeps the row heights of the previous column count unless it remounts.
+        key={layout}
+        ref={listRef}
         data={query.data}
         numColumns={isGrid ? COLUMN_ALIGNMENTS.length : 1}
         keyExtractor={(item) => `${item.cardId} ${item.variant}`}
-        getItemType={() => layout}
         renderItem={renderItem}
         ItemSeparatorComponent={isGrid ? undefined : Divider}
         ListHeaderComponent={header}
