@@ -10,6 +10,9 @@ import { joinDetails } from "../labels";
 import type { VirtualFilter } from "../queries/filters";
 import { isPriceStale, type ValueSummary } from "../queries/value-queries";
 
+/** From €100,000 the figure does not fit a small phone at its largest size. */
+const LONG_VALUE_CENTS = 10_000_000;
+
 const TITLES: Record<VirtualFilter, string> = {
   exclude: "Total value",
   include: "Total value with virtual cards",
@@ -60,7 +63,12 @@ export function ValuePanel({ summary, virtual, onPress, children }: ValuePanelPr
             </Text>
             {summary && <StaleBadge summary={summary} />}
           </View>
-          <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={(summary?.valueCents ?? 0) < LONG_VALUE_CENTS ? "display" : "heading"}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {summary ? formatEuro(summary.valueCents) : "€ –"}
           </Text>
         </Pressable>
