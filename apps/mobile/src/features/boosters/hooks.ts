@@ -108,7 +108,9 @@ export function useDecidePack(packId: string) {
   return useMutation({
     mutationFn: (decision: PackDecision) => writeByDecision[decision](),
     onSuccess: async (_, decision) => {
-      await queryClient.invalidateQueries({ queryKey: ["boosters"] });
+      // The pack reloads first, since the summary waits for it and queries share one connection.
+      await queryClient.invalidateQueries({ queryKey: ["boosters", "pack", packId] });
+      void queryClient.invalidateQueries({ queryKey: ["boosters", "history"] });
       if (decision === "add") {
         void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });
       }
