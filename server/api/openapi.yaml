@@ -1027,7 +1027,9 @@ components:
         waitingSeatNos: { type: array, items: { type: integer } }
 
     SeatsEvent:
-      description: A seat's occupant or connection, or the host, changed before the draft finished.
+      description: >-
+        A seat's occupant or the host changed. Until the draft finishes, it also reports changes of
+        `connected`, at most twice a second.
       type: object
       required: [type, hostSeatNo, seats]
       properties:

@@ -75,7 +75,7 @@ func (a *App) newRouter() (*gin.Engine, error) {
 	router.NoRoute(func(c *gin.Context) { httpapi.SendError(c, apierror.ErrNotFound) })
 
 	operations := router.Group("",
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedByteCount)),
+		gzip.Gzip(gzip.DefaultCompression, gzip.WithMinLength(minCompressedByteCount)),
 		allHandlers.RequireToken,
 		httpapi.ValidateParameters,
 	)

@@ -15,7 +15,7 @@ import (
 )
 
 func pingOften(options *app.Options) {
-	options.PingInterval = 500 * time.Millisecond
+	options.PingInterval = time.Second
 }
 
 func TestMediumBotTakesASeatAfterTwoFullPicksAndGivesItBack(t *testing.T) {
@@ -80,13 +80,16 @@ func TestDeletingAnAccountLeavesItsDrafts(t *testing.T) {
 }
 
 func TestSeatStaysConnectedWhileOneOfItsSocketsIsOpen(t *testing.T) {
-	host := startDraft(signUpPlayers(startServer(t), 1)...)[0]
-	tablet := connectPlayer(host.Client, host.pod)
-	host.waitForConnected(1, true)
+	server := startServer(t)
+	peer := server.StartPeer()
+	phone := startDraft(signUpPlayers(server, 1)...)[0]
+	tablet := phone.Client
+	tablet.URL = peer.URL
+	connectPlayer(tablet, phone.pod)
 
-	require.NoError(t, tablet.socket.Close())
+	peer.Stop() // Returns once the tablet's disconnection is committed.
 
-	host.waitForConnected(1, true)
+	assert.Eventually(t, func() bool { return listDrafts(phone.Client)[0].Seats[0].Connected }, eventTimeout, 20*time.Millisecond)
 }
 
 func TestClientThatAnswersNoPingIsDisconnected(t *testing.T) {
@@ -94,7 +97,7 @@ func TestClientThatAnswersNoPingIsDisconnected(t *testing.T) {
 	pod := createLobby(clients...)
 	connectPlayer(clients[1], pod) // A socket answers pings only while it is being read.
 
-	connectPlayer(clients[0], pod).waitForConnected(2, false)
+	assert.Eventually(t, func() bool { return !listDrafts(clients[0])[0].Seats[1].Connected }, eventTimeout, 100*time.Millisecond)
 }
 
 func TestSocketWithoutAJoinMessageIsClosed(t *testing.T) {

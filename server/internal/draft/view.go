@@ -1,6 +1,7 @@
 package draft
 
 import (
+	"slices"
 	"time"
 
 	"cardloft/server/api"
@@ -107,8 +108,27 @@ func (s *state) listEventsSince(previous *state, seatIndex int, now time.Time) [
 	return events
 }
 
+// hasSameOccupants ignores whether the users are connected.
+func (s *state) hasSameOccupants(other *state) bool {
+	return s.HostSeatNo == other.HostSeatNo && slices.EqualFunc(s.seats[:], other.seats[:], func(first, second draftSeat) bool {
+		return first.UserID == second.UserID && first.DisplayName == second.DisplayName && first.BotDifficulty == second.BotDifficulty
+	})
+}
+
+// getPresence reports, by seat index, whether a user is connected.
+func (s *state) getPresence() (presence [rules.SeatCount]bool) {
+	for seatIndex, seat := range s.seats {
+		presence[seatIndex] = seat.ConnectionID.Valid
+	}
+	return presence
+}
+
+func (s *state) newSeatsEvent() api.SeatsEvent {
+	return api.SeatsEvent{Type: api.SeatsEventTypeSeats, HostSeatNo: s.HostSeatNo, Seats: s.listOccupiedSeats()}
+}
+
 func (s *state) listSeatEventsSince(previous *state) []any {
-	if previous.Status == api.DraftStatusFinished || (s.seats == previous.seats && s.HostSeatNo == previous.HostSeatNo) {
+	if s.hasSameOccupants(previous) {
 		return nil
 	}
 	var events []any
@@ -117,5 +137,5 @@ func (s *state) listSeatEventsSince(previous *state) []any {
 			events = append(events, api.SeatBotEvent{Type: api.SeatBotEventTypeSeatBot, SeatNo: seat.SeatNo})
 		}
 	}
-	return append(events, api.SeatsEvent{Type: api.SeatsEventTypeSeats, HostSeatNo: s.HostSeatNo, Seats: s.listOccupiedSeats()})
+	return append(events, s.newSeatsEvent())
 }

@@ -8,10 +8,12 @@ import (
 
 	"cardloft/server/api"
 	"cardloft/server/internal/apierror"
+	"cardloft/server/internal/draft/rules"
 )
 
 const (
-	waitingEventDelay = 500 * time.Millisecond
+	// statusDelay merges bursts of changes to who is connected and who has yet to pick.
+	statusDelay = 500 * time.Millisecond
 	// pingsPerTokenCheck sets how soon a sign-out closes the sockets of that session.
 	pingsPerTokenCheck = 4
 )
@@ -20,12 +22,12 @@ const (
 type eventWriter struct {
 	*session
 	seatIndex int
-	// sent is the state that the client knows.
-	sent *state
-	// sentWaitingSeatNos is what the client knows of the seats that have yet to pick.
+	// sent is the state that the client knows, apart from the two delayed fields below.
+	sent               *state
 	sentWaitingSeatNos []int
-	// waitingEventDue is nil unless a WaitingEvent is scheduled.
-	waitingEventDue <-chan time.Time
+	sentPresence       [rules.SeatCount]bool
+	// statusDue is nil unless a call of writeStatus is scheduled.
+	statusDue <-chan time.Time
 }
 
 // run sends the join event and then every change. It returns the error that ends the session.
@@ -45,8 +47,8 @@ func (w *eventWriter) run(ctx context.Context, joined *state, changes <-chan str
 			if err = w.writeChanges(); err == nil {
 				err = w.socket.writeEvents(reply)
 			}
-		case <-w.waitingEventDue:
-			err = w.writeWaitingEvent()
+		case <-w.statusDue:
+			err = w.writeStatus()
 		case <-pings.C:
 			err = w.socket.writePing()
 		case <-tokenChecks.C:
@@ -64,7 +66,7 @@ func (w *eventWriter) writeJoinEvent(joined *state) (err error) {
 		return err
 	}
 	event := joined.newJoinEvent(w.seatIndex, w.service.PublicURL, w.service.Now())
-	w.sent, w.sentWaitingSeatNos = joined, event.WaitingSeatNos
+	w.sent, w.sentWaitingSeatNos, w.sentPresence = joined, event.WaitingSeatNos, joined.getPresence()
 	return w.socket.writeEvents(event)
 }
 
@@ -87,21 +89,27 @@ func (w *eventWriter) writeChanges() error {
 		roundStart := state{draft: latest.draft, seats: latest.seats}
 		w.sentWaitingSeatNos = roundStart.getWaitingSeatNos()
 	}
-	if w.waitingEventDue == nil && latest.Status == api.DraftStatusDrafting {
-		w.waitingEventDue = time.After(waitingEventDelay)
+	if !latest.hasSameOccupants(w.sent) {
+		w.sentPresence = latest.getPresence()
+	}
+	if w.statusDue == nil {
+		w.statusDue = time.After(statusDelay)
 	}
 	w.sent = latest
 	return w.socket.writeEvents(events...)
 }
 
-func (w *eventWriter) writeWaitingEvent() error {
-	w.waitingEventDue = nil
-	seatNos := w.sent.getWaitingSeatNos()
-	if slices.Equal(seatNos, w.sentWaitingSeatNos) {
-		return nil
+func (w *eventWriter) writeStatus() error {
+	w.statusDue = nil
+	var events []any
+	if presence := w.sent.getPresence(); presence != w.sentPresence && w.sent.Status != api.DraftStatusFinished {
+		w.sentPresence, events = presence, append(events, w.sent.newSeatsEvent())
 	}
-	w.sentWaitingSeatNos = seatNos
-	return w.socket.writeEvents(api.WaitingEvent{Type: api.WaitingEventTypeWaiting, SeatNos: seatNos})
+	if seatNos := w.sent.getWaitingSeatNos(); !slices.Equal(seatNos, w.sentWaitingSeatNos) {
+		w.sentWaitingSeatNos = seatNos
+		events = append(events, api.WaitingEvent{Type: api.WaitingEventTypeWaiting, SeatNos: seatNos})
+	}
+	return w.socket.writeEvents(events...)
 }
 
 // checkToken ignores a database failure, which is no reason to drop a player.
