@@ -52,16 +52,18 @@ export function matchAnyType(types: readonly string[]): Condition {
 /** True when the normalised text in `column` contains every word of `text`, after `wordPrefix`. */
 export function matchAllWords(column: string, text: string, wordPrefix: "" | " " = ""): Condition {
   const words = normalizeSearchText(text).split(" ").slice(0, MAX_SEARCH_WORD_COUNT);
-  // Normalised words contain no LIKE wildcard.
-  const conditions = words.map((word) => sql`${sql.ref(column)} like ${`%${wordPrefix}${word}%`}`);
+  // Normalised words contain no GLOB wildcard. The longest word rejects the most rows.
+  words.sort((first, second) => second.length - first.length);
+  const conditions = words.map((word) => sql`${sql.ref(column)} glob ${`*${wordPrefix}${word}*`}`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 /** The `from` and `where` clauses for the rows in `oracleCards` whose names contain every word. */
 export function buildNameScan(text: string, wordPrefix: "" | " "): RawBuilder<unknown> {
+  // Blocks are tested without `wordPrefix`: a pattern that starts with a space is twice as slow.
   return sql`from nameBlocks cross join oracleCards
     on oracleKey between firstOracleKey and firstOracleKey + ${sql.lit(NAME_BLOCK_SIZE - 1)}
-    where ${matchAllWords("nameBlocks.searchNames", text, wordPrefix)}
+    where ${matchAllWords("nameBlocks.searchNames", text)}
       and ${matchAllWords("oracleCards.searchNames", text, wordPrefix)}`;
 }
 

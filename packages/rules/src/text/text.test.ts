@@ -13,7 +13,10 @@ test.each([
 
 test("normalised text has no SQL wildcard", () => {
   fc.assert(
-    fc.property(fc.string({ unit: "binary" }), (text) => !/[%_]/.test(normalizeSearchText(text))),
+    fc.property(
+      fc.string({ unit: "binary" }),
+      (text) => !/[%_*?[]/.test(normalizeSearchText(text)),
+    ),
   );
 });
 
