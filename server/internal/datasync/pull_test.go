@@ -96,3 +96,15 @@ func TestCursorIsRefusedAfterInvalidation(t *testing.T) {
 	client.Get("/sync?since="+cursor).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCursor)
 	assert.Len(t, pullEntries(client, ""), 1)
 }
+
+func TestInvalidationCoversAUserWhoseFirstPushCameAfterTheBackup(t *testing.T) {
+	server := testserver.Start(t)
+	client := server.SignUp(adaEmail)
+	cursor := *pushEntries(client, newEntry("lost", 1, "")).Cursor
+	require.NoError(t, server.DB.Exec("DELETE FROM sync_states").Error)
+
+	require.NoError(t, datasync.InvalidateCursors(t.Context(), server.DB, server.Clock.Now()))
+
+	pushEntries(client, newEntry("new", 1, ""))
+	client.Get("/sync?since="+cursor).AssertError(http.StatusBadRequest, api.ErrorCodeInvalidCursor)
+}

@@ -68,5 +68,7 @@ func (s *Service) HasUnlock(ctx context.Context, userID uuid.UUID, feature api.U
 // InvalidateCursors makes every device pull all rows again. It must follow a restore from a backup,
 // after which the server would otherwise assign versions that devices have already passed.
 func InvalidateCursors(ctx context.Context, db *gorm.DB, now time.Time) error {
-	return db.WithContext(ctx).Exec("UPDATE sync_states SET epoch = ?", now.UnixMilli()).Error
+	return db.WithContext(ctx).Exec(`
+		INSERT INTO sync_states (user_id, epoch) SELECT id, ? FROM users
+		ON CONFLICT (user_id) DO UPDATE SET epoch = excluded.epoch`, now.UnixMilli()).Error
 }

@@ -131,7 +131,7 @@ func TestSeatsOfAKilledProcessBecomeDisconnected(t *testing.T) {
 
 	require.NoError(t, child.Kill())
 
-	players[0].waitForConnected(4, false)
+	players[0].waitForDisconnection(4)
 }
 
 func TestPodOnTwoProcessesFinishesAfterItsDatabaseConnectionsAreCut(t *testing.T) {

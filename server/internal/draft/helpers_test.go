@@ -146,12 +146,11 @@ func (p *player) readErrorCode() api.ErrorCode {
 	return readEvent[api.ErrorEvent](p, "error").Code
 }
 
-// waitForConnected reads until the seat's connected property has the expected value.
-func (p *player) waitForConnected(seatNo int, expected bool) {
+func (p *player) waitForDisconnection(seatNo int) {
 	p.T.Helper()
 	for isReached := false; !isReached; {
 		seats := readEvent[api.SeatsEvent](p, "seats").Seats
-		isReached = len(seats) >= seatNo && seats[seatNo-1].Connected == expected
+		isReached = len(seats) >= seatNo && !seats[seatNo-1].Connected
 	}
 }
 

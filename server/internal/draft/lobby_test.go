@@ -152,6 +152,9 @@ func TestLobbyIsAbandonedAfterAnIdleHour(t *testing.T) {
 	server.Clock.Advance(59 * time.Minute)
 	host := connectPlayer(clients[0], pod)
 
+	server.Clock.Advance(59 * time.Minute)
+	clients[1].Get("/draft-codes/" + pod.Code).RequireSuccess()
+
 	server.Clock.Advance(time.Minute)
 
 	assert.Equal(t, api.ErrorCodeDraftAbandoned, host.readErrorCode())

@@ -23,7 +23,7 @@ func TestMediumBotTakesASeatAfterTwoFullPicksAndGivesItBack(t *testing.T) {
 	players := startDraft(signUpPlayers(server, 2)...)
 	host, guest := players[0], players[1]
 	require.NoError(t, guest.socket.Close())
-	host.waitForConnected(2, false)
+	host.waitForDisconnection(2)
 	for range 2 { // The round that the guest saw, and the first full one.
 		server.Clock.Advance(pickDuration)
 		host.readPack()
@@ -140,7 +140,7 @@ func TestOversizedMessageDisconnectsItsSender(t *testing.T) {
 
 	players[1].sendMessage(map[string]any{"type": "ping", "padding": make([]byte, 4096)})
 
-	players[0].waitForConnected(2, false)
+	players[0].waitForDisconnection(2)
 }
 
 func TestClientThatSendsWithoutReadingIsDisconnected(t *testing.T) {
@@ -150,5 +150,5 @@ func TestClientThatSendsWithoutReadingIsDisconnected(t *testing.T) {
 		_ = players[1].socket.WriteJSON(api.PingCommand{Type: api.PingCommandTypePing})
 	}
 
-	players[0].waitForConnected(2, false)
+	players[0].waitForDisconnection(2)
 }

@@ -41,8 +41,14 @@ func (t *transition) addUser(user account.User) error {
 	}
 	t.seats[seatIndex].UserID = uuid.NullUUID{UUID: user.ID, Valid: true}
 	t.seats[seatIndex].DisplayName = user.DisplayName
-	t.Deadline = t.now.Add(lobbyIdleTimeout).UnixMilli()
+	t.renewLobby()
 	return nil
+}
+
+func (t *transition) renewLobby() {
+	if t.Status == api.DraftStatusLobby {
+		t.Deadline = t.now.Add(lobbyIdleTimeout).UnixMilli()
+	}
 }
 
 func (t *transition) removeUser(userID uuid.UUID) error {
@@ -109,6 +115,7 @@ func (t *transition) connectSeat(user account.User, socket connection) error {
 	seat.DisplayName, seat.BotDifficulty = user.DisplayName, ""
 	seat.ConnectionID = uuid.NullUUID{UUID: socket.id, Valid: true}
 	seat.ProcessID = uuid.NullUUID{UUID: socket.processID, Valid: true}
+	t.renewLobby()
 	return nil
 }
 
