@@ -1,1 +1,1 @@
-export { OfflineDraftScreen as default } from "../../features/draft";
+export { StoredDraftScreen as default } from "../../features/draft";

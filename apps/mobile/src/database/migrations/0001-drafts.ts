@@ -9,9 +9,12 @@ export const draftsMigration: Migration = {
     await database.schema
       .createTable("drafts")
       .addColumn("id", "text", (column) => column.notNull().primaryKey())
+      .addColumn("mode", "text", requireValue)
       .addColumn("setId", "text", requireValue)
       .addColumn("setName", "text", requireValue)
       .addColumn("difficulty", "text", requireValue)
+      .addColumn("ownSeatNo", "integer", requireValue)
+      .addColumn("seats", "text", requireValue)
       .addColumn("createdAt", "integer", requireValue)
       .execute();
     await database.schema
@@ -29,6 +32,7 @@ export const draftsMigration: Migration = {
       .addColumn("packNo", "integer", requireValue)
       .addColumn("pickNo", "integer", requireValue)
       .addColumn("cardId", "text", requireValue)
+      .addColumn("isAutomatic", "integer", requireValue)
       .addPrimaryKeyConstraint("draftPicksKey", ["draftId", "seatNo", "packNo", "pickNo"])
       .execute();
     await database.schema
@@ -37,6 +41,10 @@ export const draftsMigration: Migration = {
       .addColumn("seatNo", "integer", requireValue)
       .addColumn("evaluation", "text", requireValue)
       .addPrimaryKeyConstraint("draftEvaluationsKey", ["draftId", "seatNo"])
+      .execute();
+    await database.schema
+      .createTable("downloadedDrafts")
+      .addColumn("draftId", "text", (column) => column.notNull().primaryKey())
       .execute();
   },
 };

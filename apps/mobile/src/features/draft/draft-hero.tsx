@@ -9,9 +9,11 @@ import { View } from "react-native";
 import { CardPicture } from "../../components/card";
 import { Button, GradientFill, Text } from "../../components/ui";
 import { useDatabase, type AppDatabase } from "../../database";
-import { formatPickPosition } from "./labels";
+import { openStoredDraft, useUnfinishedDraft } from "./history/history-hooks";
+import type { DraftSummary } from "./history/history-queries";
+import { formatPickPosition, POD_STATUS_LABELS } from "./labels";
 import { useDraftSetChoice } from "./lobby/lobby-preferences";
-import { openOfflineDraft, useUnfinishedDraft } from "./offline/offline-hooks";
+import { openPod, useActivePod, type PodSummary } from "./online/pod-hooks";
 
 const HERO_GRADIENT = ["#6234D6", "#5A2DC9", "#A23AB0"] as const;
 const CARD_WIDTH = 84;
@@ -53,23 +55,37 @@ function CardFan({ setId }: { setId: string | undefined }) {
   );
 }
 
-/** Home's draft card: resumes the newest unfinished draft, or else leads to the lobby. */
+function getHeroContent(pod?: PodSummary, summary?: DraftSummary, setName = "Three packs") {
+  if (pod) {
+    return {
+      title: "Your seat is waiting",
+      caption: `${pod.setName}\n${POD_STATUS_LABELS[pod.status]}`,
+      label: "Rejoin",
+      onPress: () => openPod(pod.id),
+    };
+  }
+  if (summary) {
+    return {
+      title: "Pick up where you left off",
+      caption: `${summary.setName}\n${formatPickPosition(getPickPosition(summary.pickCount))}`,
+      label: "Resume",
+      onPress: () => openStoredDraft(summary.id),
+    };
+  }
+  return {
+    title: "Take a seat at the table",
+    caption: `${setName}\nWith friends or bots`,
+    label: "New draft",
+    onPress: () => router.navigate("/draft"),
+  };
+}
+
+/** Home's draft card: leads to the user's pod, the newest unfinished draft, or else the lobby. */
 export function DraftHero() {
+  const pod = useActivePod();
   const summary = useUnfinishedDraft();
   const { selectedSet } = useDraftSetChoice();
-  const content = summary
-    ? {
-        title: "Pick up where you left off",
-        caption: `${summary.setName}\n${formatPickPosition(getPickPosition(summary.pickCount))}`,
-        label: "Resume",
-        onPress: () => openOfflineDraft(summary.id),
-      }
-    : {
-        title: "Take a seat at the table",
-        caption: `${selectedSet?.name ?? "Three packs"}\nYou and seven bots`,
-        label: "New draft",
-        onPress: () => router.navigate("/draft"),
-      };
+  const content = getHeroContent(pod, summary, selectedSet?.name);
   return (
     <View className="min-h-44 flex-row overflow-hidden rounded-panel pr-5">
       <GradientFill colors={HERO_GRADIENT} />
@@ -91,7 +107,7 @@ export function DraftHero() {
           onPress={content.onPress}
         />
       </View>
-      <CardFan setId={summary?.setId ?? selectedSet?.id} />
+      <CardFan setId={pod?.setId ?? summary?.setId ?? selectedSet?.id} />
     </View>
   );
 }

@@ -7,6 +7,8 @@ export interface DraftSeat {
   name: string;
   /** Null for a human. */
   botDifficulty: BotDifficulty | null;
+  /** True while the user who owns the seat has no connection. */
+  isDisconnected?: boolean;
 }
 
 export interface EvaluatedSeat extends DraftSeat {
@@ -17,6 +19,19 @@ interface SessionBase {
   id: string;
   setId: string;
   setName: string;
+  /** Indexes in the user's pool of the picks that the timer or a stand-in bot made. */
+  automaticPickIndexes: number[];
+}
+
+/** What an online draft adds to the current pick. */
+export interface OnlineRound {
+  /** On the `performance.now()` time line, which the device's date and time do not affect. */
+  deadline: number;
+  ownSeatNo: number;
+  waitingSeatNos: number[];
+  /** The user's pick of this round, from Confirm on. */
+  confirmedCardId: string | null;
+  isReconnecting: boolean;
 }
 
 /** What Draft Pick renders: one seat's view, and nothing of the other seats' cards. */
@@ -24,6 +39,7 @@ export interface PickingSession extends SessionBase {
   status: "picking";
   seats: DraftSeat[];
   view: SeatView;
+  onlineRound?: OnlineRound;
 }
 
 /** What Draft Result renders. */

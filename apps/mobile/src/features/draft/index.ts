@@ -1,3 +1,6 @@
 export { DraftHero } from "./draft-hero";
+export { StoredDraftScreen } from "./history/stored-draft-screen";
 export { LobbyScreen } from "./lobby/lobby-screen";
-export { OfflineDraftScreen } from "./offline/offline-draft-screen";
+export { JoinScreen } from "./online/join-screen";
+export { OnlineDraftScreen } from "./online/online-draft-screen";
+export { useDraftRejoin } from "./online/use-draft-rejoin";

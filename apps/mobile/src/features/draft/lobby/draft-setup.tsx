@@ -1,13 +1,10 @@
 import { BOT_DIFFICULTIES, type BotDifficulty } from "@cardloft/rules/bots";
 import type { CardSet } from "@cardloft/rules/cards";
-import { getPickPosition, PACK_COUNT, PACK_SIZE } from "@cardloft/rules/draft";
 import Crown from "lucide-react-native/icons/crown";
-import Play from "lucide-react-native/icons/play";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 
 import { describeSet, SetPickerSheet, SetThumbnail } from "../../../components/card";
 import {
-  Banner,
   ListItem,
   ListPanel,
   ScreenScrollView,
@@ -15,10 +12,8 @@ import {
   SegmentedControl,
   Text,
 } from "../../../components/ui";
-import { DIFFICULTY_LABELS, formatPickPosition } from "../labels";
-import { openOfflineDraft, useUnfinishedDraft } from "../offline/offline-hooks";
-import { listOfflineSeats } from "../offline/offline-session";
-import { SeatTable } from "./seat-table";
+import { DIFFICULTY_LABELS } from "../labels";
+import { ResumeBanners } from "./resume-banners";
 import type { DifficultyChoice } from "./use-difficulty-choice";
 
 const DIFFICULTY_DESCRIPTIONS: Record<BotDifficulty, string> = {
@@ -27,29 +22,22 @@ const DIFFICULTY_DESCRIPTIONS: Record<BotDifficulty, string> = {
   hard: "They always take the best card for their deck.",
 };
 
-function ResumeBanner() {
-  const summary = useUnfinishedDraft();
-  if (summary === undefined) {
-    return null;
-  }
-  const position = formatPickPosition(getPickPosition(summary.pickCount));
-  return (
-    <Banner
-      icon={Play}
-      message={`Resume ${summary.setName} · ${position}`}
-      onPress={() => openOfflineDraft(summary.id)}
-    />
-  );
-}
-
 interface DraftSetupProps {
   sets: CardSet[];
   selectedSet: CardSet;
   onSelectSet: (set: CardSet) => void;
   difficultyChoice: DifficultyChoice;
+  /** What the mode adds below the set and the bot difficulty. */
+  children: ReactNode;
 }
 
-export function DraftSetup({ sets, selectedSet, onSelectSet, difficultyChoice }: DraftSetupProps) {
+export function DraftSetup({
+  sets,
+  selectedSet,
+  onSelectSet,
+  difficultyChoice,
+  children,
+}: DraftSetupProps) {
   const { difficulty, isHardUnlocked, selectDifficulty } = difficultyChoice;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const segments = BOT_DIFFICULTIES.map((value) => ({
@@ -59,7 +47,7 @@ export function DraftSetup({ sets, selectedSet, onSelectSet, difficultyChoice }:
   }));
   return (
     <ScreenScrollView>
-      <ResumeBanner />
+      <ResumeBanners />
       <ListPanel>
         <ListItem
           title={selectedSet.name}
@@ -79,11 +67,7 @@ export function DraftSetup({ sets, selectedSet, onSelectSet, difficultyChoice }:
       <Text variant="caption" color="subtle">
         {DIFFICULTY_DESCRIPTIONS[difficulty]}
       </Text>
-      <SeatTable
-        seats={listOfflineSeats(difficulty)}
-        title="You + 7 bots"
-        caption={`${PACK_COUNT} packs of ${PACK_SIZE}`}
-      />
+      {children}
       <SetPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

@@ -12,6 +12,12 @@ export const DIFFICULTY_PREFERENCE: StoredValue<BotDifficulty> = {
   defaultValue: "medium",
 };
 
+export const PICK_SECONDS_PREFERENCE: StoredValue<number> = {
+  key: "draft.pickSeconds",
+  schema: z.number(),
+  defaultValue: 45,
+};
+
 const SET_PREFERENCE: StoredValue<string | null> = {
   key: "draft.setId",
   schema: z.string().nullable(),

@@ -1,60 +1,50 @@
-import type { CardSet } from "@cardloft/rules/cards";
 import Layers from "lucide-react-native/icons/layers";
-import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
 import { View } from "react-native";
 
 import {
-  Button,
   EmptyState,
   QueryState,
   Screen,
   SegmentedControl,
   TabHeader,
 } from "../../../components/ui";
-import { useStartDraft } from "../offline/offline-hooks";
-import { DraftHistory } from "./draft-history";
+import { useServices } from "../../../services";
+import { DraftHistory } from "../history/draft-history";
 import { DraftSetup } from "./draft-setup";
 import { useDraftSetChoice } from "./lobby-preferences";
+import { OfflineActions, OfflineSeats } from "./offline-setup";
+import { OnlineActions, OnlineOptions } from "./online-setup";
 import { useDifficultyChoice } from "./use-difficulty-choice";
 
 const SECTIONS = [
-  { value: "setup", label: "New draft" },
+  { value: "offline", label: "Offline" },
+  { value: "online", label: "Online" },
   { value: "history", label: "History" },
 ] as const;
+type Section = (typeof SECTIONS)[number]["value"];
 
 export function LobbyScreen() {
-  const [section, setSection] = useState<"setup" | "history">("setup");
+  const hasServer = useServices().apiUrl !== null;
+  const [section, setSection] = useState<Section>("offline");
   const { setsQuery, sets, selectedSet, selectSetId } = useDraftSetChoice();
   const difficultyChoice = useDifficultyChoice();
-  const startMutation = useStartDraft();
-
-  async function startDraft(set: CardSet) {
-    if (await difficultyChoice.requestAccess()) {
-      startMutation.mutate({ set, difficulty: difficultyChoice.difficulty });
-    }
-  }
-
-  const startButton = section === "setup" && selectedSet && (
-    <Button
-      label="Start draft"
-      icon={Play}
-      isLoading={startMutation.isPending}
-      onPress={() => void startDraft(selectedSet)}
-    />
-  );
+  const Actions = section === "online" ? OnlineActions : OfflineActions;
   return (
-    <Screen header={<TabHeader title="Draft" />} footer={startButton}>
+    <Screen
+      header={<TabHeader title="Draft" />}
+      footer={section !== "history" && selectedSet && <Actions set={selectedSet} />}
+    >
       <View className="px-4 pb-2">
         <SegmentedControl
           label="Drafts"
-          segments={SECTIONS}
+          segments={SECTIONS.filter(({ value }) => hasServer || value !== "online")}
           value={section}
           onChange={setSection}
         />
       </View>
       {section === "history" ? (
-        <DraftHistory onNewDraft={() => setSection("setup")} />
+        <DraftHistory onNewDraft={() => setSection("offline")} />
       ) : (
         <QueryState query={setsQuery} subject="the sets">
           {() =>
@@ -64,7 +54,13 @@ export function LobbyScreen() {
                 selectedSet={selectedSet}
                 onSelectSet={(set) => selectSetId(set.id)}
                 difficultyChoice={difficultyChoice}
-              />
+              >
+                {section === "online" ? (
+                  <OnlineOptions />
+                ) : (
+                  <OfflineSeats difficulty={difficultyChoice.difficulty} />
+                )}
+              </DraftSetup>
             ) : (
               <EmptyState
                 icon={Layers}

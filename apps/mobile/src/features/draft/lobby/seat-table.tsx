@@ -1,8 +1,10 @@
-import { SEAT_COUNT } from "@cardloft/rules/draft";
+import { SEAT_COUNT, SEAT_NUMBERS } from "@cardloft/rules/draft";
+import Crown from "lucide-react-native/icons/crown";
 import { View } from "react-native";
 
-import { Panel, Text } from "../../../components/ui";
+import { Icon, Panel, Text } from "../../../components/ui";
 import type { DraftSeat } from "../draft-session";
+import { describeOccupant } from "../labels";
 import { SEAT_AVATAR_SIZE, SeatAvatar } from "../seat-avatar";
 
 const TABLE_HEIGHT = 252;
@@ -12,15 +14,23 @@ const SEAT_HEIGHT = SEAT_AVATAR_SIZE + 20;
 const RADIUS_PERCENT = 39;
 const VERTICAL_RADIUS = (TABLE_HEIGHT - SEAT_HEIGHT) / 2;
 
-/** Seat 1 is at the bottom and the others follow clockwise, so seat 2 is on its left. */
-function Seat({ seat }: { seat: DraftSeat }) {
-  const angle = (2 * Math.PI * (seat.seatNo - 1)) / SEAT_COUNT;
-  const occupant = seat.botDifficulty ? `${seat.name}, ${seat.botDifficulty} bot` : seat.name;
+interface SeatProps {
+  seatNo: number;
+  /** Undefined for an open seat. */
+  occupant: DraftSeat | undefined;
+  ownSeatNo: number;
+  isHost: boolean;
+}
+
+/** The user's seat is at the bottom and the others follow clockwise, so the next is on its left. */
+function Seat({ seatNo, occupant, ownSeatNo, isHost }: SeatProps) {
+  const angle = (2 * Math.PI * (seatNo - ownSeatNo)) / SEAT_COUNT;
+  const description = occupant ? describeOccupant(occupant) : `Seat ${seatNo}: Open`;
   return (
     <View
       accessible
       role="img"
-      aria-label={`Seat ${seat.seatNo}: ${occupant}`}
+      aria-label={isHost ? `${description}, host` : description}
       className="absolute items-center gap-0.5"
       style={{
         width: SEAT_WIDTH,
@@ -29,24 +39,39 @@ function Seat({ seat }: { seat: DraftSeat }) {
         top: VERTICAL_RADIUS * (1 + Math.cos(angle)),
       }}
     >
-      <SeatAvatar seat={seat} />
+      {occupant ? (
+        <SeatAvatar seat={occupant} />
+      ) : (
+        <View
+          className="rounded-full border-2 border-dashed border-border"
+          style={{ width: SEAT_AVATAR_SIZE, height: SEAT_AVATAR_SIZE }}
+        />
+      )}
+      {isHost && (
+        <View className="absolute -top-1 right-2 rounded-full bg-premium-container p-1">
+          <Icon icon={Crown} size={12} color="premium" />
+        </View>
+      )}
       <Text variant="label" color="subtle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         <Text variant="label" maxFontSizeMultiplier={1.3}>
-          {seat.seatNo}
+          {seatNo}
         </Text>{" "}
-        {seat.name}
+        {occupant?.name ?? "Open"}
       </Text>
     </View>
   );
 }
 
 interface SeatTableProps {
+  /** The occupied seats. */
   seats: DraftSeat[];
+  ownSeatNo: number;
+  hostSeatNo?: number;
   title: string;
   caption: string;
 }
 
-export function SeatTable({ seats, title, caption }: SeatTableProps) {
+export function SeatTable({ seats, ownSeatNo, hostSeatNo, title, caption }: SeatTableProps) {
   return (
     <Panel className="px-2 py-4">
       <View className="items-center justify-center" style={{ height: TABLE_HEIGHT }}>
@@ -58,8 +83,14 @@ export function SeatTable({ seats, title, caption }: SeatTableProps) {
             {caption}
           </Text>
         </View>
-        {seats.map((seat) => (
-          <Seat key={seat.seatNo} seat={seat} />
+        {SEAT_NUMBERS.map((seatNo) => (
+          <Seat
+            key={seatNo}
+            seatNo={seatNo}
+            occupant={seats.find((seat) => seat.seatNo === seatNo)}
+            ownSeatNo={ownSeatNo}
+            isHost={seatNo === hostSeatNo}
+          />
         ))}
       </View>
     </Panel>

@@ -5,9 +5,10 @@ import { createSeededRandom } from "@cardloft/rules/random";
 import { sql } from "kysely";
 
 import { createTestDatabase } from "../../../../test/test-database";
-import { deleteDraft, listDraftSummaries } from "./history-queries";
-import { confirmOfflinePick, createOfflineDraft, getOfflineDraft } from "./offline-draft-queries";
-import { toDraftSession } from "./offline-session";
+import { deleteDraft, listDraftSummaries } from "../history/history-queries";
+import { getStoredDraft } from "../history/stored-draft-queries";
+import { toDraftSession } from "../history/stored-session";
+import { confirmOfflinePick, createOfflineDraft } from "./offline-draft-queries";
 
 const random = createSeededRandom(1);
 let database;
@@ -42,7 +43,7 @@ async function playPicks(initialDraft, pickCount) {
 
 test.each([0, 17, 42])("a draft with %i picks reloads unchanged", async (pickCount) => {
   const offlineDraft = await playPicks(await startDraft(), pickCount);
-  expect(await getOfflineDraft(database, "draft-1")).toEqual(offlineDraft);
+  expect(await getStoredDraft(database, "draft-1")).toEqual(offlineDraft);
 });
 
 test("a repeated request picks once", async () => {
@@ -63,7 +64,7 @@ test("a failed evaluation write rolls the last pick back", async () => {
 
   await expect(playPicks(offlineDraft, 1)).rejects.toThrow("disk full");
 
-  expect(await getOfflineDraft(database, "draft-1")).toEqual(offlineDraft);
+  expect(await getStoredDraft(database, "draft-1")).toEqual(offlineDraft);
 });
 
 test("the history lists drafts newest first, with progress and score", async () => {
@@ -78,7 +79,7 @@ test("the history lists drafts newest first, with progress and score", async () 
 test("deleting a draft removes its packs, picks and evaluations", async () => {
   await playPicks(await startDraft(), 42);
   await deleteDraft(database, "draft-1");
-  expect(await getOfflineDraft(database, "draft-1")).toBe("notFound");
+  expect(await getStoredDraft(database, "draft-1")).toBe("notFound");
   for (const table of ["draftPacks", "draftPicks", "draftEvaluations"]) {
     expect(await database.selectFrom(table).selectAll().execute()).toEqual([]);
   }
@@ -87,6 +88,6 @@ test("deleting a draft removes its packs, picks and evaluations", async () => {
 test("a draft whose cards left the catalog is unavailable but stays in the history", async () => {
   const { cardId } = buildPickRequest(await startDraft());
   await database.deleteFrom("printings").where("id", "=", cardId).execute();
-  expect(await getOfflineDraft(database, "draft-1")).toBe("cardsUnavailable");
+  expect(await getStoredDraft(database, "draft-1")).toBe("cardsUnavailable");
   expect(await listDraftSummaries(database)).toMatchObject([{ setName: "Test Set" }]);
 });

@@ -6,13 +6,41 @@ import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { BackHeader, Badge, Button, Screen, StepProgress, Text } from "../../../components/ui";
+import { openCardViewer } from "../../../components/card";
+import {
+  BackHeader,
+  Badge,
+  Button,
+  Icon,
+  Screen,
+  StepProgress,
+  Text,
+} from "../../../components/ui";
 import { useHaptics } from "../../../services";
 import type { PickingSession, PickRequest } from "../draft-session";
 import { formatPickPosition } from "../labels";
+import { useLeaveConfirmation } from "../use-leave-confirmation";
+import { Countdown } from "./countdown";
+import { OnlineStatus } from "./online-status";
 import { PackGrid } from "./pack-grid";
 import { PoolBar } from "./pool-bar";
-import { useLeaveConfirmation } from "./use-leave-confirmation";
+
+const DIRECTION_LABELS = { left: "Left", right: "Right" };
+
+const LEAVE_OFFLINE_REQUEST = {
+  title: "Leave the draft?",
+  message: "Your picks are saved. You can resume at this pack from Home or Draft.",
+  confirmLabel: "Leave draft",
+  cancelLabel: "Keep drafting",
+};
+
+const LEAVE_ONLINE_REQUEST = {
+  title: "Step away from the draft?",
+  message:
+    "The timer keeps running, and a bot picks for you after two picks. Rejoin from Home or Draft to take your seat back.",
+  confirmLabel: "Step away",
+  cancelLabel: "Keep drafting",
+};
 
 function describePackOrigin({ seats, view }: PickingSession): string {
   const passer = seats.find((seat) => seat.seatNo === view.passerSeatNo);
@@ -29,6 +57,18 @@ function useSelectedCard({ pool }: SeatView) {
   };
 }
 
+/** Replaces Confirm, at the same height, until the next pack arrives. */
+function ConfirmedPick({ card }: { card: Card }) {
+  return (
+    <View className="min-h-[52px] flex-row items-center justify-center gap-2 rounded-full bg-positive-container px-5">
+      <Icon icon={Check} color="positive" />
+      <Text variant="headline" color="positive" numberOfLines={1} className="shrink">
+        Picked {card.faces[0].name}
+      </Text>
+    </View>
+  );
+}
+
 interface PickScreenProps {
   session: PickingSession;
   /** May be called more than once for a position; the receiver applies only the first request. */
@@ -36,11 +76,12 @@ interface PickScreenProps {
 }
 
 export function PickScreen({ session, onPick }: PickScreenProps) {
-  const { view } = session;
+  const { view, onlineRound } = session;
   const { selectedCard, selectCard } = useSelectedCard(view);
+  const confirmedCard = view.pack.find((card) => card.id === onlineRound?.confirmedCardId);
   const playHaptic = useHaptics();
   const direction = getPassDirection(view.packNo);
-  useLeaveConfirmation();
+  useLeaveConfirmation(onlineRound ? LEAVE_ONLINE_REQUEST : LEAVE_OFFLINE_REQUEST);
 
   function confirmPick() {
     if (selectedCard) {
@@ -54,21 +95,28 @@ export function PickScreen({ session, onPick }: PickScreenProps) {
       header={
         <BackHeader title={formatPickPosition(view)} subtitle={session.setName}>
           <Badge
-            label={`Pass ${direction}`}
+            label={onlineRound ? DIRECTION_LABELS[direction] : `Pass ${direction}`}
             icon={direction === "left" ? ArrowLeft : ArrowRight}
             colorRole="informative"
           />
+          {onlineRound && (
+            <Countdown deadline={onlineRound.deadline} isUrgencyEnabled={!confirmedCard} />
+          )}
         </BackHeader>
       }
       footer={
         <>
-          <PoolBar pool={view.pool} />
-          <Button
-            label={selectedCard ? `Confirm ${selectedCard.faces[0].name}` : "Confirm"}
-            icon={Check}
-            isDisabled={selectedCard === null}
-            onPress={confirmPick}
-          />
+          <PoolBar pool={view.pool} automaticPickIndexes={session.automaticPickIndexes} />
+          {confirmedCard ? (
+            <ConfirmedPick card={confirmedCard} />
+          ) : (
+            <Button
+              label={selectedCard ? `Confirm ${selectedCard.faces[0].name}` : "Confirm"}
+              icon={Check}
+              isDisabled={selectedCard === null}
+              onPress={confirmPick}
+            />
+          )}
         </>
       }
     >
@@ -82,12 +130,17 @@ export function PickScreen({ session, onPick }: PickScreenProps) {
             {selectedCard ? "Tap again to read" : "Hold a card to read"}
           </Text>
         </View>
+        {onlineRound && <OnlineStatus session={session} round={onlineRound} />}
       </View>
       <PackGrid
         key={view.pool.length}
         view={view}
-        selectedCard={selectedCard}
+        selectedCard={confirmedCard ?? selectedCard}
         onSelect={(card) => {
+          if (confirmedCard) {
+            openCardViewer(card);
+            return;
+          }
           playHaptic("selection");
           selectCard(card);
         }}

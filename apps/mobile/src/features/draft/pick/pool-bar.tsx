@@ -7,15 +7,21 @@ import { Pressable, View } from "react-native";
 import { ManaSymbol } from "../../../components/card";
 import { formatCount } from "../../../components/format";
 import { EmptyState, Icon, Sheet, Text } from "../../../components/ui";
-import { countSpellsByColor } from "../pool/pool-groups";
+import { countSpellsByColor, selectCardIds } from "../pool/pool-groups";
 import { PoolList } from "../pool/pool-list";
 
 const SHOWN_COLOR_COUNT = 3;
 
+interface PoolBarProps {
+  pool: Card[];
+  automaticPickIndexes: number[];
+}
+
 /** The pool's size and main colours. Pressing it opens the pool in a sheet. */
-export function PoolBar({ pool }: { pool: Card[] }) {
+export function PoolBar({ pool, automaticPickIndexes }: PoolBarProps) {
   const [isOpen, setIsOpen] = useState(false);
   const cardCount = formatCount(pool.length, "card");
+  const automaticCount = automaticPickIndexes.length;
   return (
     <>
       <Pressable
@@ -43,7 +49,9 @@ export function PoolBar({ pool }: { pool: Card[] }) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Your pool"
-        subtitle={cardCount}
+        subtitle={
+          automaticCount > 0 ? `${cardCount} · ${automaticCount} picked automatically` : cardCount
+        }
         size={pool.length === 0 ? "content" : "full"}
       >
         {pool.length === 0 ? (
@@ -53,7 +61,7 @@ export function PoolBar({ pool }: { pool: Card[] }) {
             message="The cards you pick gather here, by colour and mana value."
           />
         ) : (
-          <PoolList cards={pool} />
+          <PoolList cards={pool} automaticCardIds={selectCardIds(pool, automaticPickIndexes)} />
         )}
       </Sheet>
     </>

@@ -20,7 +20,33 @@ import { CURVE_COLUMN_COUNT, groupByCurve, type CurveColumn, type PoolGroup } fr
 const STACK_OFFSET = 44;
 const SYMBOL_SIZE = 22;
 
-function CardStack({ column, width }: { column: CurveColumn; width: number }) {
+/** Of the equal cards in `cards`, marks as many as `automaticCardIds` has copies. */
+function isAutomaticPick(cards: Card[], index: number, automaticCardIds: string[]): boolean {
+  const cardId = cards[index]?.id;
+  const copyIndex = cards.slice(0, index).filter((card) => card.id === cardId).length;
+  return copyIndex < automaticCardIds.filter((id) => id === cardId).length;
+}
+
+function AutomaticMark() {
+  return (
+    <View
+      style={{ pointerEvents: "none" }}
+      className="absolute right-1 top-6 rounded-full bg-warning-container px-1.5"
+    >
+      <Text variant="tiny" color="warning" maxFontSizeMultiplier={1.2}>
+        Auto
+      </Text>
+    </View>
+  );
+}
+
+interface CardStackProps {
+  column: CurveColumn;
+  width: number;
+  automaticCardIds: string[];
+}
+
+function CardStack({ column, width, automaticCardIds }: CardStackProps) {
   const overlap = width / CARD_ASPECT_RATIO - STACK_OFFSET;
   return (
     <View style={{ width }}>
@@ -36,17 +62,26 @@ function CardStack({ column, width }: { column: CurveColumn; width: number }) {
       {column.cards.map((card, index) => (
         <View key={index} style={{ marginTop: index === 0 ? 0 : -overlap }}>
           <CardView card={card} width={width} />
+          {isAutomaticPick(column.cards, index, automaticCardIds) && <AutomaticMark />}
         </View>
       ))}
     </View>
   );
 }
 
-function LandCopies({ copies, width }: { copies: [Card, ...Card[]]; width: number }) {
+interface LandCopiesProps extends Omit<CardStackProps, "column"> {
+  copies: [Card, ...Card[]];
+}
+
+function LandCopies({ copies, width, automaticCardIds }: LandCopiesProps) {
+  const automaticCount = automaticCardIds.filter((id) =>
+    copies.some((card) => card.id === id),
+  ).length;
   return (
     <View className="items-center gap-1">
       <Text variant="captionStrong" color="subtle">
         × {copies.length}
+        {automaticCount > 0 && ` · ${automaticCount} auto`}
       </Text>
       <CardView card={copies[0]} width={width} />
     </View>
@@ -65,8 +100,14 @@ function getHeading(groupKey: string) {
   return { title: COLOR_NAMES[groupKey] ?? groupKey, leading };
 }
 
+interface PoolGroupViewProps {
+  group: PoolGroup;
+  /** One element per automatic pick. */
+  automaticCardIds: string[];
+}
+
 /** The cards of one colour, stacked in columns by mana value. */
-export function PoolGroupView({ group }: { group: PoolGroup }) {
+export function PoolGroupView({ group, automaticCardIds }: PoolGroupViewProps) {
   const width = useGridCardWidth(CURVE_COLUMN_COUNT);
   const isLands = group.key === "lands";
   const cardCount = formatCount(group.cards.length, "card");
@@ -79,10 +120,20 @@ export function PoolGroupView({ group }: { group: PoolGroup }) {
       <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
         {isLands
           ? [...groupBy(group.cards, (card) => card.name)].map(([name, copies]) => (
-              <LandCopies key={name} copies={copies} width={width} />
+              <LandCopies
+                key={name}
+                copies={copies}
+                width={width}
+                automaticCardIds={automaticCardIds}
+              />
             ))
           : groupByCurve(group.cards).map((column) => (
-              <CardStack key={column.label} column={column} width={width} />
+              <CardStack
+                key={column.label}
+                column={column}
+                width={width}
+                automaticCardIds={automaticCardIds}
+              />
             ))}
       </View>
     </View>

@@ -57,3 +57,7 @@ export function countSpellsByColor(pool: readonly Card[]): { color: string; coun
     .map(([color, occurrences]) => ({ color, count: occurrences.length }))
     .sort((first, second) => second.count - first.count);
 }
+
+export function selectCardIds(pool: readonly Card[], pickIndexes: number[]): string[] {
+  return pickIndexes.flatMap((pickIndex) => pool[pickIndex]?.id ?? []);
+}

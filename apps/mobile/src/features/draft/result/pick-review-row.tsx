@@ -3,11 +3,11 @@ import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 
 import { CardThumbnail } from "../../../components/card";
-import { Divider, Icon, ListItem, SectionTitle, Text } from "../../../components/ui";
+import { Badge, Divider, Icon, ListItem, SectionTitle, Text } from "../../../components/ui";
 import { matchesHardBot, type PickReview } from "./pick-reviews";
 
 export function PickReviewRow({ review, onPress }: { review: PickReview; onPress: () => void }) {
-  const { packNo, pickNo, pickedCard, botCard } = review;
+  const { packNo, pickNo, pickedCard, botCard, isAutomatic } = review;
   const isMatch = matchesHardBot(review);
   const color = isMatch ? "positive" : "subtle";
   const verdict = isMatch ? "Hard bot agrees" : `Hard bot: ${botCard.faces[0].name}`;
@@ -32,6 +32,7 @@ export function PickReviewRow({ review, onPress }: { review: PickReview; onPress
             <CardThumbnail card={pickedCard} />
           </>
         }
+        trailing={isAutomatic && <Badge label="Auto" colorRole="warning" />}
         accessibilityLabel={`Pack ${packNo}, pick ${pickNo}: ${pickedCard.name}. ${verdict}`}
         onPress={onPress}
       />

@@ -8,12 +8,15 @@ import { formatPickPosition } from "../labels";
 export interface PickReview extends PickRecord {
   /** What the hard bot would have taken from the same pack with the same pool. */
   botCard: Card;
+  isAutomatic: boolean;
 }
 
-export function listPickReviews({ draft, ownSeat }: FinishedSession): PickReview[] {
-  return listPickRecords(draft, ownSeat.seatNo).map((record) => ({
+export function listPickReviews(session: FinishedSession): PickReview[] {
+  const { draft, ownSeat, automaticPickIndexes } = session;
+  return listPickRecords(draft, ownSeat.seatNo).map((record, pickIndex) => ({
     ...record,
     botCard: chooseTopCard(record),
+    isAutomatic: automaticPickIndexes.includes(pickIndex),
   }));
 }
 
@@ -28,7 +31,10 @@ export function formatDraftLog(session: FinishedSession, reviews: PickReview[]):
     `${session.setName} draft: ${score} of 100`,
     ...notes.map((note) => note.text),
     "",
-    ...reviews.map((review) => `${formatPickPosition(review)}: ${review.pickedCard.name}`),
+    ...reviews.map(
+      (review) =>
+        `${formatPickPosition(review)}: ${review.pickedCard.name}${review.isAutomatic ? " (auto)" : ""}`,
+    ),
     "",
   ].join("\n");
 }

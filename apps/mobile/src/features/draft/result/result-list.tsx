@@ -9,7 +9,7 @@ import { Banner, SegmentedControl, Text, useListPadding } from "../../../compone
 import type { FinishedSession } from "../draft-session";
 import { PoolCurve } from "../pool/pool-curve";
 import { PoolGroupView } from "../pool/pool-group-view";
-import { groupByColor, type PoolGroup } from "../pool/pool-groups";
+import { groupByColor, selectCardIds, type PoolGroup } from "../pool/pool-groups";
 import { PickReviewRow } from "./pick-review-row";
 import { PickReviewSheet } from "./pick-review-sheet";
 import { matchesHardBot, type PickReview } from "./pick-reviews";
@@ -58,12 +58,13 @@ export function ResultList({ session, pool, reviews }: ResultListProps) {
   const [section, setSection] = useState<Section>("pool");
   const [openPickIndex, setOpenPickIndex] = useState<number | null>(null);
   const rowsBySection = useMemo(() => buildRows(pool, reviews), [pool, reviews]);
+  const automaticCardIds = selectCardIds(pool, session.automaticPickIndexes);
   const padding = useListPadding();
 
   function renderRow({ item: row }: { item: ResultRow }) {
     switch (row.type) {
       case "pool":
-        return <PoolGroupView group={row.group} />;
+        return <PoolGroupView group={row.group} automaticCardIds={automaticCardIds} />;
       case "picks":
         return (
           <PickReviewRow review={row.review} onPress={() => setOpenPickIndex(row.pickIndex)} />

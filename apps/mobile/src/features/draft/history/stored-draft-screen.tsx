@@ -10,11 +10,12 @@ import {
   QueryState,
   Screen,
 } from "../../../components/ui";
+import { useConfirmPick } from "../offline/offline-hooks";
 import { PickScreen } from "../pick/pick-screen";
 import { ResultScreen } from "../result/result-screen";
-import type { OfflineDraft } from "./offline-draft-queries";
-import { useConfirmPick, useOfflineDraft } from "./offline-hooks";
-import { toDraftSession } from "./offline-session";
+import { useStoredDraft } from "./history-hooks";
+import type { StoredDraft } from "./stored-draft-queries";
+import { toDraftSession } from "./stored-session";
 
 const UNAVAILABLE_TEXTS = {
   notFound: { title: "Draft not found", message: "It may have been deleted." },
@@ -24,9 +25,9 @@ const UNAVAILABLE_TEXTS = {
   },
 };
 
-function OfflineDraftSession({ offlineDraft }: { offlineDraft: OfflineDraft }) {
-  const session = useMemo(() => toDraftSession(offlineDraft), [offlineDraft]);
-  const { mutate: confirmPick } = useConfirmPick(offlineDraft);
+export function StoredDraftSession({ storedDraft }: { storedDraft: StoredDraft }) {
+  const session = useMemo(() => toDraftSession(storedDraft), [storedDraft]);
+  const { mutate: confirmPick } = useConfirmPick(storedDraft);
   return session.status === "picking" ? (
     <PickScreen session={session} onPick={confirmPick} />
   ) : (
@@ -35,11 +36,11 @@ function OfflineDraftSession({ offlineDraft }: { offlineDraft: OfflineDraft }) {
 }
 
 /** Shows Draft Pick until the last pick, and Draft Result from then on. */
-export function OfflineDraftScreen() {
+export function StoredDraftScreen() {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
-  const query = useOfflineDraft(draftId);
+  const query = useStoredDraft(draftId);
   if (typeof query.data === "object") {
-    return <OfflineDraftSession offlineDraft={query.data} />;
+    return <StoredDraftSession storedDraft={query.data} />;
   }
   return (
     <Screen header={<BackHeader title="Draft" />}>

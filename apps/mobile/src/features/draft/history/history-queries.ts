@@ -1,7 +1,7 @@
 import type { DraftEvaluation } from "@cardloft/rules/evaluation";
 
 import type { AppDatabase } from "../../../database";
-import { OWN_SEAT_NO, type DraftRow } from "./offline-draft-queries";
+import type { DraftRow } from "./stored-draft-queries";
 
 export interface DraftSummary extends DraftRow {
   pickCount: number;
@@ -14,16 +14,16 @@ export async function listDraftSummaries(database: AppDatabase): Promise<DraftSu
   const rows = await database
     .selectFrom("drafts")
     .leftJoin("draftEvaluations", (join) =>
-      join.onRef("draftEvaluations.draftId", "=", "drafts.id").on("seatNo", "=", OWN_SEAT_NO),
+      join.onRef("draftEvaluations.draftId", "=", "drafts.id").onRef("seatNo", "=", "ownSeatNo"),
     )
-    .selectAll("drafts")
+    .select(["id", "mode", "setId", "setName", "difficulty", "createdAt"])
     .select((builder) => [
       "evaluation",
       builder
         .selectFrom("draftPicks")
         .select(builder.fn.countAll<number>().as("pickCount"))
         .whereRef("draftPicks.draftId", "=", "drafts.id")
-        .where("draftPicks.seatNo", "=", OWN_SEAT_NO)
+        .whereRef("draftPicks.seatNo", "=", "drafts.ownSeatNo")
         .as("pickCount"),
     ])
     .orderBy("createdAt", "desc")

@@ -18,11 +18,13 @@ import {
   useListPadding,
 } from "../../../components/ui";
 import { DIFFICULTY_LABELS, formatPickPosition } from "../labels";
-import type { DraftSummary } from "../offline/history-queries";
-import { openOfflineDraft, useDeleteDraft, useDraftHistory } from "../offline/offline-hooks";
+import { usePods } from "../online/pod-hooks";
+import { openStoredDraft, useDeleteDraft, useDraftHistory } from "./history-hooks";
+import type { DraftSummary } from "./history-queries";
+import { PodRow } from "./pod-row";
 
 function HistoryRow({ summary }: { summary: DraftSummary }) {
-  const { id, setName, createdAt, difficulty, pickCount, evaluation } = summary;
+  const { id, mode, setName, createdAt, difficulty, pickCount, evaluation } = summary;
   const requestConfirmation = useConfirmation();
   const { mutate: deleteDraft } = useDeleteDraft();
 
@@ -53,7 +55,8 @@ function HistoryRow({ summary }: { summary: DraftSummary }) {
               <ManaSymbolRow symbols={evaluation?.colors ?? []} size={16} />
             </View>
             <Text variant="caption" color="subtle">
-              {formatDate(createdAt)} · {DIFFICULTY_LABELS[difficulty]} bots
+              {formatDate(createdAt)} ·{" "}
+              {mode === "online" ? "Online" : `${DIFFICULTY_LABELS[difficulty]} bots`}
             </Text>
           </>
         }
@@ -67,7 +70,7 @@ function HistoryRow({ summary }: { summary: DraftSummary }) {
             onPress={() => void confirmDeletion()}
           />
         }
-        onPress={() => openOfflineDraft(id)}
+        onPress={() => openStoredDraft(id)}
       />
     </Panel>
   );
@@ -75,11 +78,12 @@ function HistoryRow({ summary }: { summary: DraftSummary }) {
 
 export function DraftHistory({ onNewDraft }: { onNewDraft: () => void }) {
   const query = useDraftHistory();
+  const { data: pods = [] } = usePods();
   const padding = useListPadding();
   return (
     <QueryState query={query} subject="your drafts">
       {(summaries) =>
-        summaries.length === 0 ? (
+        summaries.length + pods.length === 0 ? (
           <EmptyState
             icon={History}
             title="No drafts yet"
@@ -89,9 +93,13 @@ export function DraftHistory({ onNewDraft }: { onNewDraft: () => void }) {
           </EmptyState>
         ) : (
           <FlashList
-            data={summaries}
-            keyExtractor={(summary) => summary.id}
-            renderItem={({ item }) => <HistoryRow summary={item} />}
+            data={[...pods, ...summaries].sort(
+              (first, second) => second.createdAt - first.createdAt,
+            )}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) =>
+              "status" in item ? <PodRow pod={item} /> : <HistoryRow summary={item} />
+            }
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ ...padding, paddingTop: 4 }}
           />

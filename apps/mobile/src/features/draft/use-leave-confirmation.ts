@@ -1,20 +1,15 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 
-import { useConfirmation } from "../../../components/ui";
+import { useConfirmation, type ConfirmationRequest } from "../../components/ui";
 
 /** Asks before the Back button, Android's back or the iOS edge swipe leaves the current screen. */
-export function useLeaveConfirmation(): void {
+export function useLeaveConfirmation(request: ConfirmationRequest, onLeave?: () => void): void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   usePreventRemove(true, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: "Leave the draft?",
-      message: "Your picks are saved. You can resume at this pack from Home or Draft.",
-      confirmLabel: "Leave draft",
-      cancelLabel: "Keep drafting",
-    });
-    if (isConfirmed) {
+    if (await requestConfirmation(request)) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });

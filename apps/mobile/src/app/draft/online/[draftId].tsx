@@ -1,0 +1,1 @@
+export { OnlineDraftScreen as default } from "../../../features/draft";

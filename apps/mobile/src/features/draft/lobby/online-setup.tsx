@@ -1,0 +1,102 @@
+import type { CardSet } from "@cardloft/rules/cards";
+import { router } from "expo-router";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import LogIn from "lucide-react-native/icons/log-in";
+import UserRound from "lucide-react-native/icons/user-round";
+import { View } from "react-native";
+
+import { useSession } from "../../../api";
+import { Banner, Button, SectionTitle, SegmentedControl, Text } from "../../../components/ui";
+import { useIsOnline, useStoredValue } from "../../../services";
+import { useCreatePod } from "../online/pod-hooks";
+import { PICK_SECONDS_PREFERENCE } from "./lobby-preferences";
+import { useDifficultyChoice } from "./use-difficulty-choice";
+
+const PICK_SECONDS_SEGMENTS = [15, 30, 45, 60, 90].map((value) => ({
+  value,
+  label: `${value} s`,
+  accessibilityLabel: `${value} seconds`,
+}));
+
+function ReadinessBanner() {
+  const { session } = useSession();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <Banner
+        icon={CloudOff}
+        colorRole="warning"
+        message="You're offline. Online drafts need a connection."
+      />
+    );
+  }
+  if (session === null) {
+    return (
+      <Banner
+        icon={LogIn}
+        message="Sign in to draft with friends"
+        onPress={() => router.navigate("/sign-in")}
+      />
+    );
+  }
+  return (
+    session.user.displayName === "" && (
+      <Banner
+        icon={UserRound}
+        message="Choose the name your friends will see"
+        onPress={() => router.navigate("/account")}
+      />
+    )
+  );
+}
+
+export function OnlineOptions() {
+  const { value: pickSeconds, setValue } = useStoredValue(PICK_SECONDS_PREFERENCE);
+  return (
+    <>
+      <SectionTitle title="Pick timer" />
+      <SegmentedControl
+        label="Pick timer"
+        segments={PICK_SECONDS_SEGMENTS}
+        value={pickSeconds}
+        onChange={setValue}
+      />
+      <Text variant="caption" color="subtle">
+        When time runs out, the best card is picked for you.
+      </Text>
+      <ReadinessBanner />
+    </>
+  );
+}
+
+export function OnlineActions({ set }: { set: CardSet }) {
+  const { session } = useSession();
+  const { difficulty, requestAccess } = useDifficultyChoice();
+  const { value: pickSeconds } = useStoredValue(PICK_SECONDS_PREFERENCE);
+  const createMutation = useCreatePod();
+
+  async function createPod() {
+    if (session === null) {
+      router.navigate("/sign-in");
+    } else if (await requestAccess()) {
+      createMutation.mutate({ setId: set.id, difficulty, pickSeconds });
+    }
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        label="Join by code"
+        variant="outlined"
+        className="flex-1"
+        onPress={() => router.navigate("/draft/join")}
+      />
+      <Button
+        label="Create pod"
+        className="flex-1"
+        isLoading={createMutation.isPending}
+        onPress={() => void createPod()}
+      />
+    </View>
+  );
+}

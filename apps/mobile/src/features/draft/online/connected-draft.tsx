@@ -1,0 +1,76 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { useKeepAwake } from "expo-keep-awake";
+import DoorClosed from "lucide-react-native/icons/door-closed";
+import { useMemo } from "react";
+
+import { ApiError } from "../../../api";
+import { Button, EmptyState, navigateBack, QueryState } from "../../../components/ui";
+import { useDatabase } from "../../../database";
+import { PickScreen } from "../pick/pick-screen";
+import { CatalogOffer } from "./catalog-offer";
+import { describeDraftError } from "./draft-endpoints";
+import { getSetCards } from "./online-draft-queries";
+import { toPickingSession } from "./online-session";
+import { PodLobby } from "./pod-lobby";
+import { ReconnectBanner } from "./reconnect-banner";
+import { ResultDownload } from "./result-download";
+import { StatusScreen } from "./status-screen";
+import { useDraftConnection, type SeatAddress } from "./use-draft-connection";
+
+/** Loads the whole set once, so that each new pack renders without a query. */
+function useSetCards(setId: string | undefined) {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ["catalog", "setCards", setId],
+    queryFn: setId === undefined ? skipToken : () => getSetCards(database, setId),
+  });
+}
+
+export function ConnectedDraft(address: SeatAddress) {
+  const { state, confirmPick } = useDraftConnection(address);
+  const { status, errorCode, podState } = state;
+  const setQuery = useSetCards(podState?.pod.setId);
+  const setCards = setQuery.data;
+  const session = useMemo(() => setCards && toPickingSession(state, setCards), [state, setCards]);
+  const isReconnecting = status === "reconnecting";
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  if (status === "finished") {
+    return <ResultDownload draftId={address.draftId} />;
+  }
+  if (errorCode !== null) {
+    return (
+      <StatusScreen>
+        <EmptyState
+          icon={DoorClosed}
+          title="This pod is closed"
+          message={describeDraftError(new ApiError(errorCode))}
+        >
+          <Button label="Go back" variant="tonal" onPress={navigateBack} />
+        </EmptyState>
+      </StatusScreen>
+    );
+  }
+  if (!podState || !setCards) {
+    return (
+      <StatusScreen>
+        {isReconnecting && <ReconnectBanner />}
+        <QueryState query={setQuery} subject="your pod">
+          {() => null}
+        </QueryState>
+      </StatusScreen>
+    );
+  }
+  if (session === "cardsUnavailable" || setCards.cardById.size === 0) {
+    return (
+      <StatusScreen>
+        <CatalogOffer message="This draft has cards that aren't on your phone yet. Update your card catalogue to take part." />
+      </StatusScreen>
+    );
+  }
+  return session ? (
+    <PickScreen session={session} onPick={confirmPick} />
+  ) : (
+    <PodLobby pod={podState.pod} setName={setCards.setName} isReconnecting={isReconnecting} />
+  );
+}

@@ -1,0 +1,74 @@
+import { SEAT_COUNT } from "@cardloft/rules/draft";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Play from "lucide-react-native/icons/play";
+
+import { BackHeader, Banner, Button, Screen, ScreenScrollView, Text } from "../../../components/ui";
+import { DIFFICULTY_LABELS } from "../labels";
+import { SeatTable } from "../lobby/seat-table";
+import { useLeaveConfirmation } from "../use-leave-confirmation";
+import type { Pod } from "./draft-endpoints";
+import { listPodSeats } from "./online-session";
+import { PodCodePanel } from "./pod-code-panel";
+import { useLeavePod, useStartPod } from "./pod-hooks";
+import { ReconnectBanner } from "./reconnect-banner";
+
+const LEAVE_REQUEST = {
+  title: "Leave the pod?",
+  message: "You give up your seat. The pod closes once everyone has left.",
+  confirmLabel: "Leave pod",
+  cancelLabel: "Stay",
+};
+
+interface PodLobbyProps {
+  pod: Pod;
+  setName: string;
+  isReconnecting: boolean;
+}
+
+export function PodLobby({ pod, setName, isReconnecting }: PodLobbyProps) {
+  const seats = listPodSeats(pod);
+  const hostName = seats.find((seat) => seat.seatNo === pod.hostSeatNo)?.name ?? "the host";
+  const startMutation = useStartPod();
+  const { mutate: leavePod } = useLeavePod();
+  useLeaveConfirmation(LEAVE_REQUEST, () => leavePod(pod.id));
+
+  const footer =
+    pod.seatNo === pod.hostSeatNo ? (
+      <Button
+        label="Start draft"
+        icon={Play}
+        isDisabled={isReconnecting}
+        isLoading={startMutation.isPending}
+        onPress={() => startMutation.mutate(pod.id)}
+      />
+    ) : (
+      <Banner icon={Hourglass} message={`Waiting for ${hostName} to start the draft`} />
+    );
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title="Online draft"
+          subtitle={`${setName} · ${pod.pickSeconds} seconds a pick`}
+        />
+      }
+      footer={footer}
+    >
+      <ScreenScrollView>
+        {isReconnecting && <ReconnectBanner />}
+        <PodCodePanel pod={pod} setName={setName} />
+        <SeatTable
+          seats={seats}
+          ownSeatNo={pod.seatNo}
+          hostSeatNo={pod.hostSeatNo}
+          title={`${seats.length} of ${SEAT_COUNT}`}
+          caption={seats.length < SEAT_COUNT ? "Bots fill the rest" : "The pod is full"}
+        />
+        <Text variant="caption" color="subtle" className="text-center">
+          Friends join with the code or the link. {DIFFICULTY_LABELS[pod.difficulty]} bots take the
+          seats that are still open at the start.
+        </Text>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
