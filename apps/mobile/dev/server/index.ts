@@ -1,9 +1,13 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 
+import type { OpenSocket } from "../../src/features/draft/online/draft-socket";
 import { createAccountRoutes } from "./account-routes";
 import { createAuthRoutes } from "./auth-routes";
+import { createDraftRoutes } from "./draft/draft-routes";
+import { createSocketOpener } from "./draft/draft-socket";
+import type { DraftStore } from "./draft/pod";
 import { createPublicRoutes } from "./public-routes";
-import { HttpError, type Routes } from "./routing";
+import { HttpError, matchRoute, type Routes } from "./routing";
 import type { ServerState } from "./state";
 import { createSyncRoutes } from "./sync-routes";
 
@@ -12,15 +16,22 @@ export interface MemoryServer {
   adapter: AxiosAdapter;
   /** Tests read mailed links from it, and set flags, prices and the catalog release. */
   state: ServerState;
+  /** The transport to pass to `createDraftConnection`. */
+  openSocket: OpenSocket;
+  /** Tests register the sets that pods may draft. */
+  draftableSetById: DraftStore["setById"];
+  /** Clears the pick timers of running drafts. */
+  stop(): void;
 }
 
 function routeRequest(routes: Routes, config: InternalAxiosRequestConfig<string | undefined>) {
   try {
-    const handler = routes[`${config.method?.toUpperCase()} ${config.url}`];
-    if (!handler) {
-      throw new HttpError(404, "not_found");
-    }
+    const { handler, pathParameter } = matchRoute(
+      routes,
+      `${config.method?.toUpperCase()} ${config.url}`,
+    );
     return handler({
+      pathParameter,
       token: config.headers.get("Authorization")?.toString().replace("Bearer ", ""),
       query: config.params ?? {},
       body: JSON.parse(config.data ?? "null"),
@@ -33,7 +44,7 @@ function routeRequest(routes: Routes, config: InternalAxiosRequestConfig<string 
   }
 }
 
-/** Creates an in-memory implementation of the HTTP API, without rate limits or quotas. */
+/** Creates an in-memory implementation of the API, without rate limits, quotas or idle timeouts. */
 export function createMemoryServer(options: Pick<ServerState, "now" | "createId">): MemoryServer {
   const state: ServerState = {
     ...options,
@@ -44,11 +55,13 @@ export function createMemoryServer(options: Pick<ServerState, "now" | "createId"
     prices: [],
     catalogRelease: null,
   };
+  const draftStore: DraftStore = { setById: new Map(), pods: [] };
   const routes: Routes = {
     ...createPublicRoutes(state),
     ...createAuthRoutes(state),
     ...createAccountRoutes(state),
     ...createSyncRoutes(state),
+    ...createDraftRoutes(state, draftStore),
   };
 
   const adapter: AxiosAdapter = async (config) => {
@@ -60,5 +73,11 @@ export function createMemoryServer(options: Pick<ServerState, "now" | "createId"
     return response;
   };
 
-  return { adapter, state };
+  return {
+    adapter,
+    state,
+    openSocket: createSocketOpener(state, draftStore),
+    draftableSetById: draftStore.setById,
+    stop: () => draftStore.pods.forEach((pod) => clearTimeout(pod.timer)),
+  };
 }

@@ -5,6 +5,8 @@ import type { operations } from "../../src/api/schema.gen";
 
 export interface RouteRequest {
   token: string | undefined;
+  /** The path segment that matched the route's `{placeholder}`, or "" without one. */
+  pathParameter: string;
   query: Record<string, string | undefined>;
   body: unknown;
 }
@@ -22,8 +24,19 @@ export type Handler<Operation extends keyof operations> = (
   request: RouteRequest,
 ) => SuccessResponse<operations[Operation]["responses"]>;
 
-/** Handlers keyed by "METHOD /path". */
+/** Handlers keyed by "METHOD /path", with at most one `{placeholder}` segment. */
 export type Routes = Record<string, (request: RouteRequest) => { status: number; body?: unknown }>;
+
+/** Returns the handler for `requestLine`, such as "GET /flags", or throws a 404 response. */
+export function matchRoute(routes: Routes, requestLine: string) {
+  for (const [route, handler] of Object.entries(routes)) {
+    const match = new RegExp(`^${route.replace(/\{\w+\}/, "([^/]+)")}$`).exec(requestLine);
+    if (match) {
+      return { handler, pathParameter: match[1] ?? "" };
+    }
+  }
+  throw new HttpError(404, "not_found");
+}
 
 export class HttpError extends Error {
   constructor(
