@@ -1029,7 +1029,7 @@ components:
     SeatsEvent:
       description: >-
         A seat's occupant or the host changed. Until the draft finishes, it also reports changes of
-        `connected`, at most twice a second.
+        `connected`, at most once a second.
       type: object
       required: [type, hostSeatNo, seats]
       properties:
@@ -1084,7 +1084,7 @@ components:
         cardId: { type: string }
 
     WaitingEvent:
-      description: The seats that have yet to pick. Sent at most twice a second.
+      description: The seats that have yet to pick. Sent at most once a second.
       type: object
       required: [type, seatNos]
       properties:

@@ -13,7 +13,7 @@ import (
 
 const (
 	// statusDelay merges bursts of changes to who is connected and who has yet to pick.
-	statusDelay = 500 * time.Millisecond
+	statusDelay = time.Second
 	// pingsPerTokenCheck sets how soon a sign-out closes the sockets of that session.
 	pingsPerTokenCheck = 4
 )
