@@ -1,14 +1,12 @@
-import { TextInput } from "react-native";
-
 import type { PhoneServices } from "../../src/services/device/phone-services";
+import { applyBrowserPatches } from "./browser-patches";
 import { browserCamera } from "./camera";
 import { createBrowserCatalogStorage } from "./catalog-storage";
 import { browserFiles } from "./files";
 import { browserSecureStorage } from "./secure-storage";
 import { browserTextRecognizer } from "./text-recognizer";
 
-// The bottom sheet's text input calls this method, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+applyBrowserPatches();
 
 /** Creates the browser preview's replacements for the services that need a phone. */
 export function createBrowserStandIns(catalogAssetId: number): PhoneServices {

@@ -1,0 +1,20 @@
+import { TextInput } from "react-native";
+
+const PHONE_BEHAVIOR_STYLES = `
+  /* A covered screen keeps its size. At size 0, FlashList would render all of its rows. */
+  #root div[style*="display: none"]:has(div) { display: flex !important; visibility: hidden; }
+  /* Focus must not scroll the clipped container of a sheet that is still sliding in. */
+  #root div[style*="bottom: 0px; overflow: hidden"] { overflow: clip !important; }
+  /* react-native-web ignores thumbColor on a switch that is on. */
+  #root div:has(> input[role="switch"]) > div:nth-child(2) { background-color: #fff !important; }
+`;
+
+/** Makes react-native-web behave as React Native does on a phone, where the app relies on it. */
+export function applyBrowserPatches(): void {
+  // The bottom sheet's text input calls this method, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  const styleElement = document.createElement("style");
+  styleElement.textContent = PHONE_BEHAVIOR_STYLES;
+  document.head.append(styleElement);
+}
