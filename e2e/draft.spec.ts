@@ -1,20 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import { openTab } from "./support/navigation";
+import { getPackCards, getPickHeading, playPicks } from "./support/draft";
+import { getButton, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-function getPackCards(page: Page) {
-  return page.getByRole("radiogroup", { name: "Pack" }).getByRole("radio");
-}
-
-function getPickHeading(page: Page, pickIndex: number) {
-  const name = `Pack ${Math.floor(pickIndex / 14) + 1} · Pick ${(pickIndex % 14) + 1}`;
-  return page.getByRole("heading", { name, exact: true });
-}
 
 async function openLobby(page: Page): Promise<void> {
   await page.goto("/");
@@ -25,15 +13,6 @@ async function startDraft(page: Page): Promise<void> {
   await openLobby(page);
   await getButton(page, "Start draft").click();
   await expect(getPickHeading(page, 0)).toBeVisible();
-}
-
-/** Takes the first card at each pick index from `startIndex` up to, but excluding, `endIndex`. */
-async function playPicks(page: Page, startIndex: number, endIndex: number): Promise<void> {
-  for (let pickIndex = startIndex; pickIndex < endIndex; pickIndex += 1) {
-    await expect(getPickHeading(page, pickIndex)).toBeVisible();
-    await getPackCards(page).first().click();
-    await getButton(page, /^Confirm /).click();
-  }
 }
 
 async function leaveDraft(page: Page): Promise<void> {
