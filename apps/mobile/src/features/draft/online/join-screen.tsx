@@ -55,7 +55,7 @@ export function JoinScreen() {
   const joinMutation = useMutation({
     mutationFn: async (code: string) => {
       const preview = await previewPod(client, code);
-      const hasSet = (await getSet(database, preview.setId)) !== undefined;
+      const hasSet = (await getSet(database, preview.setId)) !== null;
       return { preview, pod: hasSet ? await joinPod(client, code) : null };
     },
     onError: (error) => setError("code", { message: describeDraftError(error) }),
