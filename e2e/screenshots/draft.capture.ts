@@ -1,6 +1,6 @@
 import { DEV_CATALOG_DIRECTORY } from "../../scripts/paths";
 import { startDevServer, type DevServer } from "../../scripts/server-process";
-import { captureScreen } from "../support/capture";
+import { captureScreen, setDatabaseFault } from "../support/capture";
 import {
   createAccount,
   createPod,
@@ -35,7 +35,8 @@ test("Offline draft", async ({ page }) => {
   await captureScreen(page, "draft/pool");
   await getButton(page, "Close").click();
 
-  await playPicks(page, 4, 42);
+  await getButton(page, /^Confirm /).click();
+  await playPicks(page, 5, 42);
   await expect(getButton(page, "Build deck")).toBeEnabled();
   await captureScreen(page, "draft/result");
   for (const name of ["Picks", "Pod"]) {
@@ -46,6 +47,16 @@ test("Offline draft", async ({ page }) => {
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "History" }).click();
   await captureScreen(page, "draft/history");
+
+  await page.reload();
+  await page.getByRole("tab", { name: "History" }).click();
+  await setDatabaseFault(page, { kind: "delay", sqlFragment: "draftPacks" });
+  await getButton(page, /Score \d+/).click();
+  await expect(page.getByText("Loading your draft")).toBeVisible();
+  await captureScreen(page, "draft/loading");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "draftPacks" });
+  await expect(page.getByText("Couldn't load your draft")).toBeVisible();
+  await captureScreen(page, "draft/error");
 });
 
 test.describe("Online", () => {

@@ -16,6 +16,10 @@ export interface SeatAddress {
   draftId: string;
 }
 
+function getMonotonicTime(): number {
+  return performance.now();
+}
+
 function announceSeatBot(seatNo: number, { pod }: PodState): void {
   const seat = listPodSeats(pod).find((candidate) => candidate.seatNo === seatNo);
   if (seat && seatNo !== pod.seatNo) {
@@ -31,7 +35,7 @@ export function useDraftConnection({ apiUrl, token, draftId }: SeatAddress) {
         draftId,
         token,
         openSocket: (listeners) => openDraftSocket(apiUrl, listeners),
-        now: () => performance.now(),
+        now: getMonotonicTime,
         onSeatBot: announceSeatBot,
       }),
     [apiUrl, draftId, token],

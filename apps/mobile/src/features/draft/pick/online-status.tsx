@@ -11,11 +11,12 @@ import { SeatAvatar } from "../seat-avatar";
 const AVATAR_SIZE = 22;
 
 function describeWaitingSeats(waitingSeats: DraftSeat[], ownSeatNo: number): string {
-  const [first, ...others] = waitingSeats.filter((seat) => seat.seatNo !== ownSeatNo);
-  if (first === undefined) {
-    return waitingSeats.length > 0 ? "Waiting for you" : "Passing packs";
+  const isOwnPickOpen = waitingSeats.some((seat) => seat.seatNo === ownSeatNo);
+  const firstName = isOwnPickOpen ? "you" : waitingSeats[0]?.name;
+  if (firstName === undefined) {
+    return "Passing packs";
   }
-  return `Waiting for ${first.name}${others.length > 0 ? ` +${others.length}` : ""}`;
+  return `Waiting for ${firstName}${waitingSeats.length > 1 ? ` +${waitingSeats.length - 1}` : ""}`;
 }
 
 function SeatStatus({ seat, isWaiting }: { seat: DraftSeat; isWaiting: boolean }) {
