@@ -1,0 +1,66 @@
+import { captureScreen, setDatabaseFault } from "../support/capture";
+import { getButton, openTab } from "../support/navigation";
+import { expect, test } from "../support/test";
+
+/** Advances an opened pack until its last card lies face up. */
+async function revealLastCard(page) {
+  const advanceButton = getButton(page, /^(Flip card|Next card)$/);
+  await expect(async () => {
+    if (await advanceButton.isVisible()) {
+      await advanceButton.click({ timeout: 1000 });
+    }
+    await expect(getButton(page, /^See all/)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
+
+test("Boosters", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByRole("tablist", { name: "Sections" })).toBeVisible();
+  await setDatabaseFault(page, { kind: "delay", sqlFragment: "openedPacks" });
+  await openTab(page, "Boosters");
+  await expect(getButton(page, "Open a pack")).toBeVisible();
+  await captureScreen(page, "boosters/pulls-loading");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "openedPacks" });
+  await getButton(page, "Try again").scrollIntoViewIfNeeded();
+  await captureScreen(page, "boosters/pulls-error");
+  await setDatabaseFault(page, null);
+  await getButton(page, "Try again").click();
+  await getButton(page, "Odds").click();
+  await captureScreen(page, "boosters/odds");
+  await getButton(page, "Close").click();
+  await page.getByRole("slider").scrollIntoViewIfNeeded();
+  await captureScreen(page, "boosters/fresh");
+
+  await getButton(page, "Open a pack").click();
+  await expect(getButton(page, "Tear it open")).toBeVisible();
+  await captureScreen(page, "boosters/sealed");
+  await getButton(page, "Tear it open").click();
+  await expect(getButton(page, "Flip card")).toBeVisible();
+  await captureScreen(page, "boosters/face-down");
+  await revealLastCard(page);
+  await captureScreen(page, "boosters/rare");
+  await getButton(page, /^See all/).click();
+  await captureScreen(page, "boosters/summary");
+  await getButton(page, "Discard").click();
+  await captureScreen(page, "boosters/discarded");
+  await getButton(page, "Open another").click();
+  await expect(getButton(page, "Tear it open")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(page.getByText("2 packs opened")).toBeVisible();
+  await captureScreen(page, "boosters/filled");
+
+  await openTab(page, "Home");
+  await page.getByRole("radio", { name: "Pokémon" }).click();
+  await openTab(page, "Boosters");
+  await getButton(page, "Open a pack").click();
+  await getButton(page, "Tear it open").click();
+  await revealLastCard(page);
+  await captureScreen(page, "boosters/pokemon-rare");
+  await getButton(page, /^See all/).click();
+  await getButton(page, "Add to collection").click();
+  await captureScreen(page, "boosters/pokemon-added");
+
+  await page.goto("/boosters/missing");
+  await expect(page.getByText("Pack not found")).toBeVisible();
+  await captureScreen(page, "boosters/not-found");
+});
