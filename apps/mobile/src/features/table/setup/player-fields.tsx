@@ -9,16 +9,17 @@ import { assignColor, getPlayerName, MAX_PLAYER_NAME_LENGTH, type FormPlayers } 
 
 interface PlayerFieldsProps {
   players: FormPlayers;
+  playerCount: number;
   onChange: (players: FormPlayers) => void;
 }
 
-/** A colour button and a name field for each player. */
-export function PlayerFields({ players, onChange }: PlayerFieldsProps) {
+/** A colour button and a name field for each of the first `playerCount` players. */
+export function PlayerFields({ players, playerCount, onChange }: PlayerFieldsProps) {
   const [colorSheetPosition, setColorSheetPosition] = useState<number | null>(null);
   const renamePlayer = (position: number, name: string) =>
     onChange(players.map((player, index) => (index === position ? { ...player, name } : player)));
 
-  return players.map(({ name, color }, position) => (
+  return players.slice(0, playerCount).map(({ name, color }, position) => (
     <View key={position} className="flex-row items-end gap-3">
       <Pressable
         role="button"

@@ -1,4 +1,4 @@
-import { assignColor, createSetupFormValues, resizePlayers, setupSchema } from "./setup-form";
+import { assignColor, createSetupFormValues, setupSchema } from "./setup-form";
 
 const defaultValues = createSetupFormValues(null);
 const listColors = (players) => players.map((player) => player.color);
@@ -33,13 +33,18 @@ test("a stored setup gives back the form values that produced it", () => {
 });
 
 test("added players get unused colours", () => {
-  const players = resizePlayers([{ name: "Mia", color: "blue" }], 3);
+  const lastSetup = {
+    ...setupSchema.parse(defaultValues),
+    players: [{ name: "Mia", color: "blue" }],
+  };
 
-  expect(listColors(players)).toEqual(["blue", "red", "green"]);
+  const setup = setupSchema.parse({ ...createSetupFormValues(lastSetup), playerCount: 3 });
+
+  expect(listColors(setup.players)).toEqual(["blue", "red", "green"]);
 });
 
 test("choosing another player's colour swaps the two colours", () => {
   const players = assignColor(defaultValues.players, 0, "green");
 
-  expect(listColors(players)).toEqual(["green", "blue", "red", "black"]);
+  expect(listColors(players.slice(0, 4))).toEqual(["green", "blue", "red", "black"]);
 });

@@ -2,6 +2,7 @@ import {
   DEFAULT_STARTING_LIFE,
   MAX_COUNTER_VALUE,
   PLAYER_COLORS,
+  PLAYER_COUNTS,
   TABLE_MODES,
   type PlayerColor,
   type TableSetup,
@@ -9,6 +10,7 @@ import {
 import { z } from "zod";
 
 export const MAX_PLAYER_NAME_LENGTH = 20;
+const MAX_PLAYER_COUNT = Math.max(...PLAYER_COUNTS);
 
 const STARTING_LIFE_MESSAGE = `Enter a whole number from 1 to ${MAX_COUNTER_VALUE}.`;
 
@@ -20,7 +22,8 @@ export function getPlayerName(typedName: string, position: number): string {
   return typedName.trim() || getDefaultPlayerName(position);
 }
 
-export const setupSchema = z.object({
+/** `players` always has `MAX_PLAYER_COUNT` items, so lowering `playerCount` loses no name. */
+const formSchema = z.object({
   mode: z.enum(TABLE_MODES),
   startingLife: z
     .string()
@@ -28,27 +31,30 @@ export const setupSchema = z.object({
     .regex(/^\d+$/, STARTING_LIFE_MESSAGE)
     .transform(Number)
     .refine((life) => life >= 1 && life <= MAX_COUNTER_VALUE, STARTING_LIFE_MESSAGE),
-  players: z
-    .array(z.object({ name: z.string(), color: z.enum(PLAYER_COLORS) }))
-    .transform((players) =>
-      players.map(({ name, color }, position) => ({
-        name: getPlayerName(name, position),
-        color,
-      })),
-    ),
+  playerCount: z.number(),
+  players: z.array(z.object({ name: z.string(), color: z.enum(PLAYER_COLORS) })),
   hasRandomFirstPlayer: z.boolean(),
   commanderDamageLowersLife: z.boolean(),
-}) satisfies z.ZodType<TableSetup>;
+});
+
+export const setupSchema = formSchema.transform(
+  ({ playerCount, players, ...options }): TableSetup => ({
+    ...options,
+    players: players
+      .slice(0, playerCount)
+      .map(({ name, color }, position) => ({ name: getPlayerName(name, position), color })),
+  }),
+);
 
 export type SetupFormValues = z.input<typeof setupSchema>;
 export type FormPlayers = SetupFormValues["players"];
 
-/** Returns `playerCount` players. Added players get a blank name and an unused colour. */
-export function resizePlayers(players: FormPlayers, playerCount: number): FormPlayers {
+/** Appends players with a blank name and an unused colour, up to `MAX_PLAYER_COUNT`. */
+function padPlayers(players: FormPlayers): FormPlayers {
   const addedPlayers = PLAYER_COLORS.filter((color) =>
     players.every((player) => player.color !== color),
   ).map((color) => ({ name: "", color }));
-  return [...players, ...addedPlayers].slice(0, playerCount);
+  return [...players, ...addedPlayers].slice(0, MAX_PLAYER_COUNT);
 }
 
 /** Gives `color` to the player at `position`. A player who had it gets the previous colour. */
@@ -72,7 +78,8 @@ export function createSetupFormValues(lastSetup: TableSetup | null): SetupFormVa
     return {
       mode: "commander",
       startingLife: String(DEFAULT_STARTING_LIFE.commander),
-      players: resizePlayers([], 4),
+      playerCount: 4,
+      players: padPlayers([]),
       hasRandomFirstPlayer: true,
       commanderDamageLowersLife: false,
     };
@@ -80,9 +87,12 @@ export function createSetupFormValues(lastSetup: TableSetup | null): SetupFormVa
   return {
     ...lastSetup,
     startingLife: String(lastSetup.startingLife),
-    players: lastSetup.players.map(({ name, color }, position) => ({
-      name: name === getDefaultPlayerName(position) ? "" : name,
-      color,
-    })),
+    playerCount: lastSetup.players.length,
+    players: padPlayers(
+      lastSetup.players.map(({ name, color }, position) => ({
+        name: name === getDefaultPlayerName(position) ? "" : name,
+        color,
+      })),
+    ),
   };
 }

@@ -27,13 +27,7 @@ import { useStartGame } from "../state/use-table";
 import { TableHeader } from "../table-header";
 import { MODE_LABELS } from "../table-text";
 import { PlayerFields } from "./player-fields";
-import {
-  createSetupFormValues,
-  getPlayerName,
-  resizePlayers,
-  setupSchema,
-  type FormPlayers,
-} from "./setup-form";
+import { createSetupFormValues, getPlayerName, setupSchema, type FormPlayers } from "./setup-form";
 import { StartingLifeField } from "./starting-life-field";
 
 const MODE_SEGMENTS = TABLE_MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
@@ -66,12 +60,13 @@ function SeatingPreview({ players }: { players: FormPlayers }) {
 }
 
 export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
-  const startGame = useStartGame(() => router.push("/table/game"));
+  const startGame = useStartGame(() => router.navigate("/table/game"));
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(setupSchema),
     defaultValues: createSetupFormValues(lastSetup),
   });
   const { field: mode } = useController({ control, name: "mode" });
+  const { field: playerCount } = useController({ control, name: "playerCount" });
   const { field: players } = useController({ control, name: "players" });
   const { field: randomFirstPlayer } = useController({ control, name: "hasRandomFirstPlayer" });
   const { field: damageLowersLife } = useController({ control, name: "commanderDamageLowersLife" });
@@ -102,7 +97,7 @@ export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
       }
     >
       <ScreenScrollView>
-        <SeatingPreview players={players.value} />
+        <SeatingPreview players={players.value.slice(0, playerCount.value)} />
         <SegmentedControl
           label="Mode"
           segments={MODE_SEGMENTS}
@@ -114,10 +109,14 @@ export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
         <SegmentedControl<number>
           label="Number of players"
           segments={PLAYER_COUNT_SEGMENTS}
-          value={players.value.length}
-          onChange={(count) => players.onChange(resizePlayers(players.value, count))}
+          value={playerCount.value}
+          onChange={playerCount.onChange}
         />
-        <PlayerFields players={players.value} onChange={players.onChange} />
+        <PlayerFields
+          players={players.value}
+          playerCount={playerCount.value}
+          onChange={players.onChange}
+        />
         <SectionTitle title="Table options" />
         <ListPanel>
           <SwitchItem
