@@ -1,9 +1,6 @@
-import { openTab } from "./support/navigation";
+import { getButton, openTab } from "./support/navigation";
+import { chooseMenuAction, confirmMenuAction } from "./support/table";
 import { expect, test } from "./support/test";
-
-function getButton(scope, name) {
-  return scope.getByRole("button", { name, exact: true });
-}
 
 /** Starts the default four-player Commander game, with Player 1 in seat 1. */
 async function startGame(page) {
@@ -20,11 +17,6 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function chooseMenuAction(page, name) {
-  await getButton(page, "Game menu").click();
-  await getButton(page.getByRole("dialog", { name: "Commander game" }), name).click();
-}
-
 test("Acceptance check 10: 21 damage from seat 2 to seat 1 marks seat 1 lost; its life is unchanged", async ({
   page,
 }) => {
@@ -36,6 +28,16 @@ test("Acceptance check 10: 21 damage from seat 2 to seat 1 marks seat 1 lost; it
 
   await expect(getButton(page, "Counters of Player 1. Lost · 21 commander damage")).toBeVisible();
   await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
+});
+
+test("damage entered in the matrix reaches the selected player", async ({ page }) => {
+  await startGame(page);
+  await chooseMenuAction(page, "Commander damage");
+
+  await page.getByRole("radio", { name: "Player 3 dealt 0 to Player 4" }).click();
+  await getButton(page, "Increase Damage from Player 3").click({ clickCount: 3 });
+
+  await expect(page.getByRole("radio", { name: "Player 3 dealt 3 to Player 4" })).toBeChecked();
 });
 
 test("200 rapid taps lose none, also after a restart", async ({ page }) => {
@@ -106,10 +108,19 @@ test("a rematch restores the starting life", async ({ page }) => {
   await getButton(page, "Decrease life of Player 1").click();
   await expect(page.getByLabel("Player 1: 39 life")).toBeVisible();
 
-  await chooseMenuAction(page, "Rematch");
-  await getButton(page.getByRole("dialog", { name: "Start a rematch?" }), "Rematch").click();
+  await confirmMenuAction(page, "Rematch");
 
   await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
+});
+
+test("a name survives a lower and then a higher player count", async ({ page }) => {
+  await page.goto("/table");
+  await page.getByRole("textbox", { name: "Player 4" }).fill("Sam");
+
+  await page.getByRole("tab", { name: "2 players" }).click();
+  await page.getByRole("tab", { name: "4 players" }).click();
+
+  await expect(page.getByRole("textbox", { name: "Player 4" })).toHaveValue("Sam");
 });
 
 test("the setup of an ended game is remembered after a restart", async ({ page }) => {
@@ -118,8 +129,7 @@ test("the setup of an ended game is remembered after a restart", async ({ page }
   await page.getByRole("textbox", { name: "Player 2" }).fill("Mia");
   await getButton(page, "Start game").click();
 
-  await chooseMenuAction(page, "End game");
-  await getButton(page.getByRole("dialog", { name: "End this game?" }), "End game").click();
+  await confirmMenuAction(page, "End game");
   await expect(getButton(page, "Start game")).toBeVisible();
   await page.reload();
 

@@ -1,6 +1,6 @@
 import { captureScreen, setDatabaseFault } from "../support/capture";
 import { getButton, openTab } from "../support/navigation";
-import { chooseMenuAction, endGame } from "../support/table";
+import { chooseMenuAction, confirmMenuAction } from "../support/table";
 import { expect, test } from "../support/test";
 
 const LONGEST_NAME = "Maximiliana Wilhelms";
@@ -40,7 +40,11 @@ test("Table setup and seat layouts", async ({ page }) => {
     await getButton(page, "Start game").click();
     await expect(getButton(page, "Pass turn")).toBeVisible();
     await captureScreen(page, `table/game-${playerCount}`);
-    await endGame(page);
+    if (playerCount === 6) {
+      await chooseMenuAction(page, "Commander damage");
+      await captureSheet(page, "table/damage-6");
+    }
+    await confirmMenuAction(page, "End game");
   }
 });
 

@@ -7,10 +7,7 @@ export async function chooseMenuAction(page: Page, name: string): Promise<void> 
   await page.getByRole("dialog").getByRole("button", { name }).click();
 }
 
-export async function endGame(page: Page): Promise<void> {
-  await chooseMenuAction(page, "End game");
-  await page
-    .getByRole("dialog", { name: "End this game?" })
-    .getByRole("button", { name: "End game" })
-    .click();
+export async function confirmMenuAction(page: Page, name: "Rematch" | "End game"): Promise<void> {
+  await chooseMenuAction(page, name);
+  await page.getByRole("dialog", { name: /\?$/ }).getByRole("button", { name }).click();
 }

@@ -59,7 +59,7 @@ export function DiceBoard({ dice }: { dice: Dice }) {
         style={{ backgroundColor }}
       >
         <RollingDie kind={dice.kind} roll={dice.currentRoll} size={dieSize} />
-        <Text aria-live="polite" variant="bodyStrong" color={colorRole}>
+        <Text variant="bodyStrong" color={colorRole}>
           {describeCurrentRoll(dice)}
         </Text>
       </Pressable>

@@ -1,8 +1,9 @@
 import { rollDie, SIDE_COUNT_BY_KIND, type RollKind } from "@cardloft/rules/dice";
 import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { useHaptics, useServices, useStoredValue } from "../../services";
-import { prependRoll, ROLL_LOG, type Roll } from "./roll-log";
+import { formatRollResult, prependRoll, ROLL_LOG, type Roll } from "./roll-log";
 
 export interface Dice {
   kind: RollKind;
@@ -36,6 +37,8 @@ export function useDice(): Dice {
       const side = rollDie(SIDE_COUNT_BY_KIND[kind], random);
       const roll = { id: createId(), kind, side, rolledAt: now() };
       playHaptic("heavy");
+      // Not `useAnnouncement`, which would skip a result that equals the previous one.
+      AccessibilityInfo.announceForAccessibility(formatRollResult(roll));
       setCurrentRoll(roll);
       setRolls(prependRoll(rolls, roll));
     },

@@ -33,7 +33,9 @@ export function ResumeScreen({ gameStore }: { gameStore: GameStore }) {
   return (
     <Screen
       header={<TableHeader />}
-      footer={<Button label="Resume game" icon={Play} onPress={() => router.push("/table/game")} />}
+      footer={
+        <Button label="Resume game" icon={Play} onPress={() => router.navigate("/table/game")} />
+      }
     >
       <ScreenScrollView>
         <Panel className="grow gap-3 p-3">

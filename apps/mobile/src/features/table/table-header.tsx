@@ -6,7 +6,7 @@ import { IconButton, TabHeader } from "../../components/ui";
 export function TableHeader() {
   return (
     <TabHeader title="Table">
-      <IconButton icon={Dices} label="Dice and coin" onPress={() => router.push("/dice")} />
+      <IconButton icon={Dices} label="Dice and coin" onPress={() => router.navigate("/dice")} />
     </TabHeader>
   );
 }

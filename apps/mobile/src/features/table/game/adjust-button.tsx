@@ -15,6 +15,8 @@ const MAX_PRESS_DISTANCE = 40;
 interface AdjustButtonProps {
   /** What is counted. The button is named "Decrease `label`" or "Increase `label`". */
   label: string;
+  /** The current value, which a screen reader speaks after each step. */
+  valueText: string;
   direction: -1 | 1;
   /** Receives `direction` for a tap, and five times that for each repeat of a long press. */
   onAdjust: (stepCount: number) => void;
@@ -29,6 +31,7 @@ interface AdjustButtonProps {
  */
 export function AdjustButton({
   label,
+  valueText,
   direction,
   onAdjust,
   iconSize,
@@ -75,6 +78,7 @@ export function AdjustButton({
         accessible
         role="button"
         aria-label={`${direction > 0 ? "Increase" : "Decrease"} ${label}`}
+        accessibilityValue={{ text: valueText }}
         accessibilityActions={[{ name: "activate" }]}
         onAccessibilityAction={applyTap}
         collapsable={false}

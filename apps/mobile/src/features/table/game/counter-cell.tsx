@@ -4,7 +4,6 @@ import {
   getPlayer,
   LETHAL_COMMANDER_DAMAGE,
   LETHAL_POISON,
-  type CommanderId,
   type Counter,
   type TableAction,
   type TableSession,
@@ -13,7 +12,7 @@ import { View } from "react-native";
 
 import { Icon, Text } from "../../../components/ui";
 import { PlayerArt } from "../player-art";
-import { getCommanderLabel, getCounterLabel } from "../table-text";
+import { getCounterLabel } from "../table-text";
 import { AdjustButton } from "./adjust-button";
 import { COUNTER_ICONS } from "./counter-icons";
 
@@ -22,22 +21,16 @@ const LETHAL_VALUE_BY_KIND: Partial<Record<Counter["kind"], number>> = {
   commanderDamage: LETHAL_COMMANDER_DAMAGE,
 };
 
-function getSourceLabel(session: TableSession, seat: number, source: CommanderId): string {
-  if (source.seat !== seat) {
-    return getCommanderLabel(session, source);
-  }
-  return source.commanderIndex === 0 ? "Own commander" : "Own partner";
-}
-
 interface CounterCellProps {
   session: TableSession;
   seat: number;
   counter: Counter;
+  title: string;
   dispatch: (action: TableAction) => void;
 }
 
 /** A small tile for one counter, with minus and plus halves like a life tile. */
-export function CounterCell({ session, seat, counter, dispatch }: CounterCellProps) {
+export function CounterCell({ session, seat, counter, title, dispatch }: CounterCellProps) {
   const value = getCounterValue(getPlayer(session, seat), counter);
   const label = getCounterLabel(session, counter);
   const source = counter.kind === "commanderDamage" ? counter.commander : null;
@@ -46,6 +39,7 @@ export function CounterCell({ session, seat, counter, dispatch }: CounterCellPro
   const stepSize = counter.kind === "commanderTax" ? COMMANDER_TAX_PER_CAST : 1;
   const buttonProps = {
     label,
+    valueText: String(value),
     iconSize: 20,
     onAdjust: (stepCount: number) =>
       dispatch({ type: "adjustCounter", seat, counter, delta: stepCount * stepSize }),
@@ -63,7 +57,7 @@ export function CounterCell({ session, seat, counter, dispatch }: CounterCellPro
         <View aria-hidden className="max-w-full flex-row items-center gap-1">
           <Icon icon={COUNTER_ICONS[counter.kind]} size={14} color={source ? "white" : "brand"} />
           <Text variant="label" color="white" numberOfLines={1} className="shrink">
-            {source ? getSourceLabel(session, seat, source) : label}
+            {title}
           </Text>
         </View>
         <Text aria-label={`${label}: ${value}`} variant="title" color="white" isTabular>

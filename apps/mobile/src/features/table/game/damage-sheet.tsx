@@ -1,79 +1,45 @@
-import {
-  getCounterValue,
-  LETHAL_COMMANDER_DAMAGE,
-  listPlayerCommanders,
-  type CommanderId,
-  type TableSession,
-} from "@cardloft/rules/table";
-import { View } from "react-native";
+import { getPlayer, type TableSession } from "@cardloft/rules/table";
+import { useState } from "react";
 import { useStore } from "zustand";
 
-import { ListPanel, Sheet, Text } from "../../../components/ui";
-import { PlayerAvatar } from "../player-art";
+import { Sheet } from "../../../components/ui";
+import { useDispatch } from "../state/use-table";
 import { getCommanderLabel } from "../table-text";
+import { CounterCell } from "./counter-cell";
+import { DamageMatrix, type DamageCell } from "./damage-matrix";
 import type { GameSheetProps } from "./sheet-props";
 
-function DamageRow({ session, commander }: { session: TableSession; commander: CommanderId }) {
-  const commanderLabel = getCommanderLabel(session, commander);
-  return (
-    <View className="min-h-11 flex-row items-center">
-      <Text variant="captionStrong" numberOfLines={2} className="w-20">
-        {commanderLabel}
-      </Text>
-      {session.players.map((player) => {
-        const damage = getCounterValue(player, { kind: "commanderDamage", commander });
-        const isLethal = damage >= LETHAL_COMMANDER_DAMAGE;
-        return (
-          <View
-            key={player.seat}
-            className={`flex-1 items-center rounded-thumbnail py-1 ${isLethal ? "bg-negative-container" : "bg-transparent"}`}
-          >
-            <Text
-              aria-label={`${commanderLabel} dealt ${damage} to ${player.name}`}
-              variant={damage > 0 ? "headline" : "body"}
-              color={damage > 0 ? "foreground" : "subtle"}
-              isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {damage}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  );
+/** Returns the cell for an attack of the active player's commander on the next player. */
+function getInitialCell({ turnState: { activeSeat }, players }: TableSession): DamageCell {
+  return {
+    commander: { seat: activeSeat, commanderIndex: 0 },
+    seat: (activeSeat % players.length) + 1,
+  };
 }
 
-/** The damage matrix: a row for each commander and a column for each player it can hit. */
+/** The damage matrix, with minus and plus buttons for its selected cell. */
 export function DamageSheet({ gameStore, onClose }: GameSheetProps) {
+  const dispatch = useDispatch(gameStore);
   const session = useStore(gameStore, (state) => state.session);
+  const [selectedCell, setSelectedCell] = useState(() => getInitialCell(session));
+  const { commander, seat } = selectedCell;
   return (
     <Sheet
       isOpen
       onClose={onClose}
       title="Commander damage"
-      subtitle="To change it, tap the crossed swords on the tile of the player who was hit."
+      subtitle="Tap a number to change it."
+      footer={
+        <CounterCell
+          session={session}
+          seat={seat}
+          counter={{ kind: "commanderDamage", commander }}
+          title={`${getCommanderLabel(session, commander)} to ${getPlayer(session, seat).name}`}
+          dispatch={dispatch}
+        />
+      }
     >
-      <ListPanel>
-        <View aria-hidden className="min-h-12 flex-row items-center">
-          <Text variant="label" color="subtle" className="w-20">
-            From / to
-          </Text>
-          {session.players.map(({ seat, name, color }) => (
-            <View key={seat} className="flex-1 items-center">
-              <PlayerAvatar name={name} color={color} />
-            </View>
-          ))}
-        </View>
-        {session.players.flatMap(listPlayerCommanders).map((commander) => (
-          <DamageRow
-            key={`${commander.seat}:${commander.commanderIndex}`}
-            session={session}
-            commander={commander}
-          />
-        ))}
-      </ListPanel>
+      <DamageMatrix session={session} selectedCell={selectedCell} onSelect={setSelectedCell} />
     </Sheet>
   );
 }

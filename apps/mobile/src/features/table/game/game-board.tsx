@@ -62,6 +62,7 @@ export function GameBoard({ gameStore }: { gameStore: GameStore }) {
       <View className="flex-1">
         <View
           aria-hidden={overlay !== null}
+          collapsable={false}
           className="flex-1"
           style={{ opacity: overlay ? 0.2 : 1, pointerEvents: overlay ? "none" : "auto" }}
         >

@@ -46,7 +46,7 @@ export function GameMenu({ gameStore, isOpen, onClose, onOpenSheet }: GameMenuPr
       isOpen={isOpen}
       onClose={onClose}
       title={`${MODE_LABELS[setup.mode]} game`}
-      subtitle="Hold − or + to change a number by 5."
+      subtitle="Hold − or + for steps of 5."
       actions={[
         { label: "History", icon: ScrollText, onPress: () => onOpenSheet("history") },
         ...(setup.mode === "commander" ? commanderActions : []),

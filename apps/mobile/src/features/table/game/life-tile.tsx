@@ -73,7 +73,6 @@ function LifeTotal({ name, life, tileSize }: { name: string; life: number; tileS
   return (
     <Text
       aria-label={`${name}: ${text} life`}
-      aria-live="polite"
       variant="display"
       color="white"
       isTabular
@@ -103,6 +102,7 @@ export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTile
   const life = getCounterValue(player, LIFE);
   const buttonProps = {
     label: `life of ${player.name}`,
+    valueText: formatCounterValue(life),
     onAdjust: (delta: number) => dispatch({ type: "adjustCounter", seat, counter: LIFE, delta }),
   };
 

@@ -2,16 +2,37 @@ import { isInitialTurnState, PHASES } from "@cardloft/rules/table";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Dices from "lucide-react-native/icons/dices";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import SkipForward from "lucide-react-native/icons/skip-forward";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button, IconButton, Panel, StepProgress, Text } from "../../../components/ui";
+import {
+  Button,
+  IconButton,
+  Panel,
+  StepProgress,
+  Text,
+  useAnnouncement,
+} from "../../../components/ui";
 import type { GameStore } from "../state/game-store";
 import { useDispatch } from "../state/use-table";
 import { describeTurn, PHASE_TEXTS } from "../table-text";
 import type { GameSheetName } from "./sheet-props";
 import { undoLastChange } from "./undo-last-change";
+
+/** Smallest window width, in points at a font scale of 1, that fits the label of Pass turn. */
+const MIN_LABELED_WINDOW_WIDTH = 340;
+
+/** Drops its label where that would hide the active player's name. */
+function PassTurnButton({ onPress }: { onPress: () => void }) {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_LABELED_WINDOW_WIDTH ? (
+    <Button label="Pass turn" variant="tonal" size="small" onPress={onPress} />
+  ) : (
+    <IconButton icon={SkipForward} label="Pass turn" variant="tonal" onPress={onPress} />
+  );
+}
 
 function UndoButton({ gameStore }: { gameStore: GameStore }) {
   const canUndo = useStore(gameStore, (state) => state.events.length > 0);
@@ -36,6 +57,7 @@ export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
   const turnState = useStore(gameStore, (state) => state.session.turnState);
   const turnText = useStore(gameStore, (state) => describeTurn(state.session));
   const { label, guide } = PHASE_TEXTS[turnState.phase];
+  useAnnouncement(`${label}. ${turnText}`);
   return (
     <Panel className="px-1.5 pt-1.5">
       <View className="flex-row items-center gap-1.5">
@@ -48,7 +70,6 @@ export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
         <Pressable
           role="button"
           aria-label={`${label}. ${turnText}. Show all phases`}
-          aria-live="polite"
           onPress={() => onOpenSheet("phases")}
           className="min-h-11 flex-1 justify-center active:opacity-70"
         >
@@ -65,12 +86,7 @@ export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
           size="small"
           onPress={() => dispatch({ type: "nextPhase" })}
         />
-        <Button
-          label="Pass turn"
-          variant="tonal"
-          size="small"
-          onPress={() => dispatch({ type: "passTurn" })}
-        />
+        <PassTurnButton onPress={() => dispatch({ type: "passTurn" })} />
       </View>
       <View className="flex-row items-center">
         <View className="flex-1 gap-1 px-2.5">

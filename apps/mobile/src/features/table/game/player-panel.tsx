@@ -21,7 +21,12 @@ import { Button, Chip, IconButton, showErrorToast, Text } from "../../../compone
 import { PlayerAvatar } from "../player-art";
 import type { GameStore } from "../state/game-store";
 import { useDispatch } from "../state/use-table";
-import { describeLoss, formatCounterValue } from "../table-text";
+import {
+  describeLoss,
+  formatCounterValue,
+  getCommanderLabel,
+  getCounterLabel,
+} from "../table-text";
 import { CounterCell } from "./counter-cell";
 import { CustomCountersSheet } from "./custom-counters-sheet";
 
@@ -33,6 +38,16 @@ function listDamageCounters(session: TableSession, player: TablePlayer): Counter
   return [...opponents, player]
     .flatMap(listPlayerCommanders)
     .map((commander) => ({ kind: "commanderDamage", commander }));
+}
+
+function getCellTitle(session: TableSession, seat: number, counter: Counter): string {
+  if (counter.kind !== "commanderDamage") {
+    return getCounterLabel(session, counter);
+  }
+  if (counter.commander.seat !== seat) {
+    return getCommanderLabel(session, counter.commander);
+  }
+  return counter.commander.commanderIndex === 0 ? "Own commander" : "Own partner";
 }
 
 function PanelHeading({ player, onClose }: { player: TablePlayer; onClose: () => void }) {
@@ -90,7 +105,13 @@ export function PlayerPanel({ gameStore, seat, width, onClose }: PlayerPanelProp
             className="p-1"
             style={{ width: `${100 / columnCount}%` }}
           >
-            <CounterCell session={session} seat={seat} counter={counter} dispatch={dispatch} />
+            <CounterCell
+              session={session}
+              seat={seat}
+              counter={counter}
+              title={getCellTitle(session, seat, counter)}
+              dispatch={dispatch}
+            />
           </View>
         ))}
       </View>
@@ -100,7 +121,7 @@ export function PlayerPanel({ gameStore, seat, width, onClose }: PlayerPanelProp
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={`Counters of ${player.name}`}
       className="shrink overflow-hidden rounded-sheet border border-border bg-background"
     >

@@ -83,7 +83,8 @@ export function TileStatus({ player, mode, tileWidth, onPress }: TileStatusProps
   return (
     <Pressable
       role="button"
-      aria-label={`Counters of ${player.name}${loss ? `. ${describeLoss(loss)}` : ""}`}
+      // This component does not translate `aria-label` for the native view.
+      accessibilityLabel={`Counters of ${player.name}${loss ? `. ${describeLoss(loss)}` : ""}`}
       onPress={onPress}
       style={({ pressed }) => [BUTTON_STYLE, { opacity: pressed ? 0.7 : 1 }]}
     >
