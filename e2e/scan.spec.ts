@@ -1,22 +1,8 @@
-import type { Page } from "@playwright/test";
-
-import { openTab } from "./support/navigation";
+import { getButton, openTab } from "./support/navigation";
+import { enableFakeCamera, scanText } from "./support/scan";
 import { expect, test } from "./support/test";
 
-/** Sets what the preview's stand-in for text recognition reads, and takes a photo. */
-async function scanText(page: Page, text: string, buttonName = "Scan card"): Promise<void> {
-  await page.evaluate((value) => localStorage.setItem("recognizedText", value), text);
-  await getButton(page, buttonName).click();
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-test.use({
-  launchOptions: ({ launchOptions }, provide) =>
-    provide({ ...launchOptions, args: ["--use-fake-device-for-media-stream"] }),
-});
+enableFakeCamera();
 
 test("Acceptance check 1: Fresh install, offline: open Collection → the empty state appears; scan and search entry points are visible", async ({
   page,

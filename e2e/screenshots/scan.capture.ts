@@ -12,6 +12,7 @@ test("Scan without the permission", async ({ page }) => {
 
   await getButton(page, "Search for a card").click();
   await page.getByRole("searchbox").fill("ember");
+  await expect(getButton(page, "Add Emberglass Prism")).toBeVisible();
   await captureScreen(page, "scan/search");
 });
 

@@ -44,6 +44,17 @@ test("getFrameRegion scales fractions to the frame", () => {
 });
 
 test("a portrait photo is tried upright first, and a landscape photo turned first", () => {
-  expect(listPossibleRotations({ width: 3, height: 4 })).toEqual([0, 180]);
-  expect(listPossibleRotations({ width: 4, height: 3 })).toEqual([90, 270, 0]);
+  expect(listPossibleRotations({ photo: { width: 3, height: 4 }, view: VIEW })).toEqual([0, 180]);
+  expect(listPossibleRotations({ photo: { width: 4, height: 3 }, view: VIEW })).toEqual([
+    90, 270, 0,
+  ]);
+});
+
+test.each([
+  ["upright", { width: 3000, height: 2840 }],
+  ["sideways", { width: 2840, height: 3000 }],
+])("a photo cropped to a landscape view and taken %s is tried in every rotation", (_, photo) => {
+  const view = { width: 375, height: 355 };
+
+  expect(listPossibleRotations({ photo, view })).toEqual([0, 90, 270, 180]);
 });

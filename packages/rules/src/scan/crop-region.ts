@@ -28,10 +28,15 @@ export function getFrameRegion(frame: Rectangle, region: Rectangle): Rectangle {
 }
 
 /**
- * Lists the rotations that `photo` can need, the most likely first. The preview is always portrait,
+ * Lists the rotations that `photo` can need, the most likely first. The app is always portrait,
  * but the camera orients a photo by gravity, which is arbitrary when the phone is flat over a table.
  */
-export function listPossibleRotations(photo: Size): Rotation[] {
+export function listPossibleRotations({ photo, view }: { photo: Size; view: Size }): Rotation[] {
+  // iOS crops a photo to the aspect ratio of `view` and Android does not, so an upright photo can be
+  // either portrait or landscape.
+  if (view.width >= view.height) {
+    return [0, 90, 270, 180];
+  }
   // A camera that is mounted in landscape, as in a laptop, needs no rotation.
   return photo.width > photo.height ? [90, 270, 0] : [0, 180];
 }

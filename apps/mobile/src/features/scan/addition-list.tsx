@@ -1,8 +1,9 @@
 import { sumQuantities } from "@cardloft/rules/collection";
 import ScanLine from "lucide-react-native/icons/scan-line";
+import Undo2 from "lucide-react-native/icons/undo-2";
 
 import { formatCount } from "../../components/format";
-import { Button, Divider, EmptyState, Sheet, SheetList } from "../../components/ui";
+import { Divider, EmptyState, IconButton, Sheet, SheetList } from "../../components/ui";
 import { describeCopies } from "../collection";
 import { CopiesItem } from "./copies-item";
 import type { Addition, ScanSession } from "./use-scan-session";
@@ -17,11 +18,10 @@ export function AdditionItem({ addition, onUndo }: AdditionItemProps) {
     <CopiesItem
       copies={addition}
       trailing={
-        <Button
-          label="Undo"
-          accessibilityLabel={`Undo adding ${describeCopies(addition.quantity, addition.card)}`}
+        <IconButton
+          icon={Undo2}
+          label={`Undo adding ${describeCopies(addition.quantity, addition.card)}`}
           variant="tonal"
-          size="small"
           onPress={() => onUndo(addition)}
         />
       }

@@ -1,6 +1,5 @@
 import type { Card } from "@cardloft/rules/cards";
 import Pencil from "lucide-react-native/icons/pencil";
-import ScanLine from "lucide-react-native/icons/scan-line";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -85,7 +84,6 @@ export function CandidatePanel(props: CandidatePanelProps) {
         <Button
           label="Add & next"
           accessibilityLabel="Add and scan next"
-          icon={ScanLine}
           className="flex-1"
           onPress={() => void addCopies(copies, onScanNext)}
         />

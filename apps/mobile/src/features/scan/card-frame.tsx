@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
 import { CARD_ASPECT_RATIO, CARD_RADIUS_RATIO } from "../../components/card";
-import { Text } from "../../components/ui";
+import { Text, useAnnouncement } from "../../components/ui";
 import { usePalette } from "../../theme";
 
 const MAX_FRAME_WIDTH_SHARE = 0.8;
@@ -45,15 +45,16 @@ interface CardFrameProps {
   colorRole: "brand" | "positive" | "warning";
 }
 
-/** Dims the camera picture around the place for the card, and marks its corners and name line. */
+/** Dims the camera picture around the card's area, and marks its corners and name line. */
 export function CardFrame({ view, hint, colorRole }: CardFrameProps) {
   const palette = usePalette();
   const frame = getCardFrame(view);
   const corners = listCornerPaths(frame);
   const color = palette[colorRole].text;
+  useAnnouncement(hint);
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Svg aria-hidden width={view.width} height={view.height}>
+      <Svg width={view.width} height={view.height}>
         <Path
           d={`M 0 0 H ${view.width} V ${view.height} H 0 Z M ${corners.join(" L ")} Z`}
           fill={palette.background}
@@ -83,7 +84,7 @@ export function CardFrame({ view, hint, colorRole }: CardFrameProps) {
         className="absolute inset-x-4 items-center justify-center"
         style={{ top: frame.y + frame.height, height: HINT_HEIGHT }}
       >
-        <Text aria-live="polite" variant="captionStrong" numberOfLines={2} className="text-center">
+        <Text variant="captionStrong" numberOfLines={2} className="text-center">
           {hint}
         </Text>
       </View>

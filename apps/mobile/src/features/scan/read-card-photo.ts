@@ -61,7 +61,7 @@ export async function readCardPhoto(
   try {
     const nameIndex = await getNameIndex();
     let best = { rotation: 0 as Rotation, nameLines: [] as string[], matches: [] as NameMatch[] };
-    for (const rotation of listPossibleRotations(cardPhoto.photo)) {
+    for (const rotation of listPossibleRotations(cardPhoto)) {
       const nameLines = await readRegion(services, cardPhoto, CARD_REGIONS.nameLine, rotation);
       const attempt = { rotation, nameLines, matches: matchNames(nameIndex, nameLines) };
       if (best.nameLines.length === 0 || getBestScore(attempt) > getBestScore(best)) {

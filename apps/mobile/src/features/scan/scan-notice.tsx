@@ -3,9 +3,8 @@ import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Lock from "lucide-react-native/icons/lock";
 import SearchX from "lucide-react-native/icons/search-x";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { View } from "react-native";
 
-import { Banner, Text, type IconComponent } from "../../components/ui";
+import { Banner, Text, useAnnouncement, type IconComponent } from "../../components/ui";
 import type { ScanOutcome } from "./identify-card";
 
 export type ScanProblem = Exclude<ScanOutcome, { kind: "matched" }> | { kind: "failed" };
@@ -45,14 +44,13 @@ function describeProblem(problem: ScanProblem): {
 
 export function ProblemNotice({ problem }: { problem: ScanProblem }) {
   const { icon, title, advice } = describeProblem(problem);
+  useAnnouncement(`${title}. ${advice}`);
   return (
-    <View role="alert">
-      <Banner icon={icon} message={title} colorRole="warning">
-        <Text variant="caption" color="warning">
-          {advice}
-        </Text>
-      </Banner>
-    </View>
+    <Banner icon={icon} message={title} colorRole="warning">
+      <Text variant="caption" color="warning">
+        {advice}
+      </Text>
+    </Banner>
   );
 }
 

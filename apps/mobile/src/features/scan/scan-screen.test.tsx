@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { AppState } from "react-native";
 
@@ -18,6 +18,27 @@ test("explains the camera while the system asks for permission", async () => {
   renderApp(services, "/scan");
 
   expect(await screen.findByText("Scan your cards in")).toBeVisible();
+});
+
+test("an expired one-time permission is requested again", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockResolvedValue("denied");
+  services.camera.requestPermission.mockResolvedValue("granted");
+  renderApp(services, "/scan");
+
+  expect(await screen.findByRole("button", { name: "Scan card" })).toBeVisible();
+});
+
+test("a denied permission is not requested again on return to the foreground", async () => {
+  const services = createTestServices();
+  renderApp(services, "/scan");
+  await screen.findByRole("button", { name: "Open settings" });
+
+  changeAppState("background");
+  changeAppState("active");
+  await waitFor(() => expect(services.camera.getPermission).toHaveBeenCalledTimes(2));
+
+  expect(services.camera.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test("the camera starts on return from the settings", async () => {

@@ -16,6 +16,11 @@ import type { ScanSession } from "./use-scan-session";
 /** Fits the candidate panel with a two-line name, so that the frame stays still between scans. */
 const CONTROLS_HEIGHT = 208;
 const PHOTO_QUALITY = 0.8;
+/**
+ * About 2x on iOS and 15% of the maximum on Android. Without zoom, a card fills the frame at about
+ * 9 cm, which is below the minimum focus distance of many main cameras.
+ */
+const CAMERA_ZOOM = 0.15;
 
 interface ScannerProps {
   scope: ScanScope;
@@ -90,6 +95,7 @@ export function Scanner(props: ScannerProps) {
           ref={cameraRef}
           style={StyleSheet.absoluteFill}
           facing="back"
+          zoom={CAMERA_ZOOM}
           enableTorch={isTorchOn}
           animateShutter={false}
           onCameraReady={() => setIsCameraReady(true)}
