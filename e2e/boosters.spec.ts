@@ -1,7 +1,5 @@
-import { openTab } from "./support/navigation";
+import { getButton, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
-
-const getButton = (page, name) => page.getByRole("button", { name });
 
 async function swipeAcross(page, locator, direction = -1) {
   const box = await locator.boundingBox();
@@ -92,7 +90,7 @@ test("a set found by search shows its odds", async ({ page }) => {
   await page.goto("/boosters");
   await getButton(page, "Find a set").click();
   await page.getByPlaceholder("Search sets").fill("tide");
-  await getButton(page, "Tidewrack").click();
+  await getButton(page, /^Tidewrack/).click();
   await getButton(page, "Odds").click();
   const oddsSheet = page.getByRole("dialog", { name: "Pack odds" });
   await expect(oddsSheet).toContainText("Tidewrack");

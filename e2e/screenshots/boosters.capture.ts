@@ -31,7 +31,12 @@ test("Boosters", async ({ page }) => {
   await page.getByRole("slider").scrollIntoViewIfNeeded();
   await captureScreen(page, "boosters/fresh");
 
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: 'select * from "openedPacks"' });
   await getButton(page, "Open a pack").click();
+  await expect(page.getByText("Couldn't load your pack")).toBeVisible();
+  await captureScreen(page, "boosters/pack-error");
+  await setDatabaseFault(page, null);
+  await getButton(page, "Try again").click();
   await expect(getButton(page, "Tear it open")).toBeVisible();
   await captureScreen(page, "boosters/sealed");
   await getButton(page, "Tear it open").click();
@@ -42,6 +47,7 @@ test("Boosters", async ({ page }) => {
   await getButton(page, /^See all/).click();
   await captureScreen(page, "boosters/summary");
   await getButton(page, "Discard").click();
+  await expect(getButton(page, "Open another")).toBeVisible();
   await captureScreen(page, "boosters/discarded");
   await getButton(page, "Open another").click();
   await expect(getButton(page, "Tear it open")).toBeVisible();
@@ -58,7 +64,14 @@ test("Boosters", async ({ page }) => {
   await captureScreen(page, "boosters/pokemon-rare");
   await getButton(page, /^See all/).click();
   await getButton(page, "Add to collection").click();
+  await expect(getButton(page, "Open another")).toBeVisible();
   await captureScreen(page, "boosters/pokemon-added");
+
+  const flagsJson = JSON.stringify({ sideboard: true, export: true, betaModules: false });
+  await page.evaluate((json) => localStorage.setItem("featureFlags", json), flagsJson);
+  await page.reload();
+  await expect(page.getByText(/coming soon/i).first()).toBeVisible();
+  await captureScreen(page, "boosters/beta-off");
 
   await page.goto("/boosters/missing");
   await expect(page.getByText("Pack not found")).toBeVisible();

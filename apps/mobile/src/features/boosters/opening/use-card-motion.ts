@@ -73,7 +73,11 @@ export function useCardMotion({
         easing: Easing.out(Easing.back(1.2)),
       });
       flip.set(withDelay(FLIP_DELAY_MS, withSequence(turnToEdge, turnToFace)));
-    } else if (phase === "dismissed") {
+    }
+  }, [phase, flipDurationMs, onFaceShown, flip]);
+
+  useEffect(() => {
+    if (phase === "dismissed") {
       offsetX.set(
         withTiming(direction.get() * 2 * width, {
           duration: EXIT_DURATION_MS,
@@ -81,7 +85,7 @@ export function useCardMotion({
         }),
       );
     }
-  }, [phase, width, flipDurationMs, onFaceShown, flip, offsetX, direction]);
+  }, [phase, width, offsetX, direction]);
 
   const isFaceUp = phase === "faceUp";
   const pan = Gesture.Pan()

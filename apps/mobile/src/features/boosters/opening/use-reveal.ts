@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { useAnnouncement } from "../../../components/ui";
 import { useHaptics } from "../../../services";
 import { useSaveRevealedCount } from "../hooks";
 import type { OpenedPack } from "../pack";
@@ -26,9 +26,9 @@ export function useReveal(pack: OpenedPack, onFinish: () => void) {
   useEffect(() => {
     if (shownPull) {
       playHaptic(EFFECTS_BY_RARITY[shownPull.card.rarity].haptic);
-      AccessibilityInfo.announceForAccessibility(describePull(shownPull));
     }
   }, [playHaptic, shownPull]);
+  useAnnouncement(shownPull && describePull(shownPull));
 
   const revealAll = () => {
     saveRevealedCount(pulls.length);

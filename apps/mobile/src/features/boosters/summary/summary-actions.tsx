@@ -6,13 +6,15 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { Button, Icon, Text } from "../../../components/ui";
+import { Button, Icon, Text, useAnnouncement } from "../../../components/ui";
 import { useHaptics } from "../../../services";
 import { useDecidePack, useOpenPack } from "../hooks";
 import type { OpenedPack } from "../pack";
 
 /** The buttons appear where "Next card" was, so they ignore the last taps of a fast reveal. */
 const ENABLE_DELAY_MS = 600;
+
+const OUTCOME_LABELS = { added: "Added as virtual cards", discarded: "Pack discarded" };
 
 /** The status takes the position of the add button, so a double tap on it reaches no other. */
 export function SummaryActions({ pack }: { pack: OpenedPack }) {
@@ -24,17 +26,26 @@ export function SummaryActions({ pack }: { pack: OpenedPack }) {
     const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+  useAnnouncement(pack.outcome ? OUTCOME_LABELS[pack.outcome] : undefined);
+  const pendingDecision = decision.isPending ? decision.variables : null;
 
   if (pack.outcome === null) {
     const addPack = () => decision.mutate("add", { onSuccess: () => playHaptic("success") });
     return (
       <>
-        <Button label="Add to collection" icon={Plus} isDisabled={!isEnabled} onPress={addPack} />
+        <Button
+          label="Add to collection"
+          icon={Plus}
+          isDisabled={!isEnabled}
+          isLoading={pendingDecision === "add"}
+          onPress={addPack}
+        />
         <Button
           label="Discard"
           icon={Trash}
           variant="outlined"
           isDisabled={!isEnabled}
+          isLoading={pendingDecision === "discard"}
           onPress={() => decision.mutate("discard")}
         />
       </>
@@ -43,14 +54,10 @@ export function SummaryActions({ pack }: { pack: OpenedPack }) {
   const isAdded = pack.outcome === "added";
   return (
     <>
-      <View
-        role="status"
-        aria-live="polite"
-        className="min-h-[52px] flex-row items-center justify-center gap-2"
-      >
+      <View className="min-h-[52px] flex-row items-center justify-center gap-2">
         <Icon icon={isAdded ? Check : Trash} color={isAdded ? "positive" : "subtle"} />
         <Text variant="bodyStrong" color={isAdded ? "positive" : "subtle"} className="shrink">
-          {isAdded ? "Added as virtual cards" : "Pack discarded"}
+          {OUTCOME_LABELS[pack.outcome]}
         </Text>
         {!isAdded && (
           <Button
@@ -61,12 +68,7 @@ export function SummaryActions({ pack }: { pack: OpenedPack }) {
           />
         )}
       </View>
-      <Button
-        label="Open another"
-        icon={Sparkles}
-
-        onPress={() => openPack(pack.set)}
-      />
+      <Button label="Open another" icon={Sparkles} onPress={() => openPack(pack.set)} />
     </>
   );
 }
