@@ -38,7 +38,7 @@ export function RevealProgress({
 export function PullBadges({ pull }: { pull: Pull }) {
   return (
     <Animated.View entering={FadeInDown.duration(220)}>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-x-2 gap-y-1">
         {pull.isNew && <Badge label="New to you" icon={Plus} colorRole="positive" />}
         {isFoilVariant(pull.variant) && (
           <Badge

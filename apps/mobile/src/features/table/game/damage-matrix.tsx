@@ -28,7 +28,13 @@ function MatrixHeading({ player, label }: { player: TablePlayer; label: string }
   return (
     <View aria-hidden className="flex-1 items-center px-0.5">
       <PlayerAvatar name={player.name} color={player.color} />
-      <Text variant="tiny" color="subtle" numberOfLines={1} className="max-w-full">
+      <Text
+        variant="tiny"
+        color="subtle"
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="max-w-full"
+      >
         {label}
       </Text>
     </View>
