@@ -7,6 +7,7 @@ import { renderApp } from "../../../test/render-app";
 import { buildEntry } from "../../../test/sync-device";
 import { createTestServices } from "../../../test/test-services";
 import { openAppDatabase } from "../../database";
+import { STARTUP_DELAY_MS } from "./use-price-refresh";
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -23,12 +24,13 @@ async function countPriceRequests(lastRefreshAgeMs) {
 
   renderApp(services, "/about");
   await screen.findByText("A fan project");
+  await act(() => jest.advanceTimersByTimeAsync(STARTUP_DELAY_MS));
   await act(() => jest.advanceTimersByTimeAsync(1000));
   return apiAdapter.mock.calls.filter(([{ url }]) => url === "/prices").length;
 }
 
 describe("the daily price refresh", () => {
-  it("runs at launch when the last one is over a day old", async () => {
+  it("runs after launch when the last one is over a day old", async () => {
     expect(await countPriceRequests(25 * HOUR_MS)).toBe(1);
   });
 

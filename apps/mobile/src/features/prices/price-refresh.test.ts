@@ -65,6 +65,13 @@ describe("refreshPrices", () => {
       expect(await getStoredPrices()).toEqual(CACHED_PRICES);
     });
 
+    it("does not write it again when it is unchanged", async () => {
+      await device.database.deleteFrom("staleCards").execute();
+      server.state.prices = [buildPrice("owned", { foil: 560 })];
+      await refreshPrices(device.database, client);
+      expect(await device.database.selectFrom("staleCards").selectAll().execute()).toEqual([]);
+    });
+
     it("replaces it with a newer one", async () => {
       server.state.prices = [buildPrice("owned", { foil: 600 }, "2027-01-10")];
       await refreshPrices(device.database, client);

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
 import { z } from "zod";
 
 import { useApiClient } from "../../api";
@@ -10,6 +11,8 @@ import { refreshPrices } from "./price-refresh";
 const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 /** How often the daily refresh is checked for being due. */
 const CHECK_INTERVAL_MS = 15 * 60 * 1000;
+/** Leaves the database to the first screen's queries. */
+export const STARTUP_DELAY_MS = 5000;
 
 const LAST_REFRESHED_AT: StoredValue<number> = {
   key: "prices.lastRefreshedAt",
@@ -24,14 +27,18 @@ function useRunRefresh(): () => Promise<void> {
   const queryClient = useQueryClient();
   const { setValue: setLastRefreshedAt } = useStoredValue(LAST_REFRESHED_AT);
   return async () => {
+    let savedBatchCount = 0;
     try {
-      if ((await refreshPrices(database, client)) > 0) {
+      await refreshPrices(database, client, () => (savedBatchCount += 1));
+      if (savedBatchCount > 0) {
         setLastRefreshedAt(now());
       }
     } finally {
       // A failed refresh can have saved its earlier batches.
-      void queryClient.invalidateQueries({ queryKey: ["collection"] });
-      void queryClient.invalidateQueries({ queryKey: ["decks"] });
+      if (savedBatchCount > 0) {
+        void queryClient.invalidateQueries({ queryKey: ["collection"] });
+        void queryClient.invalidateQueries({ queryKey: ["decks"] });
+      }
     }
   };
 }
@@ -45,11 +52,21 @@ export function usePriceRefresh() {
   return { refreshing: isPending, onRefresh: () => mutate() };
 }
 
+function useHasStartupDelayElapsed(): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), STARTUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasElapsed;
+}
+
 /** Refreshes prices silently once the last complete refresh is a day old. */
 export function useDailyPriceRefresh(): void {
   const { now } = useServices();
   const runRefresh = useRunRefresh();
   const { value: lastRefreshedAt, isLoaded } = useStoredValue(LAST_REFRESHED_AT);
+  const hasStartupDelayElapsed = useHasStartupDelayElapsed();
   useQuery({
     queryKey: ["prices", "daily"],
     queryFn: async () => {
@@ -60,7 +77,7 @@ export function useDailyPriceRefresh(): void {
       }
       return isDue;
     },
-    enabled: useCanReachServer() && isLoaded,
+    enabled: useCanReachServer() && isLoaded && hasStartupDelayElapsed,
     staleTime: CHECK_INTERVAL_MS,
     refetchInterval: CHECK_INTERVAL_MS,
   });
