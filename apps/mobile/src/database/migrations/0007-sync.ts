@@ -35,11 +35,13 @@ function buildOutboxTrigger(tableName: string, event: "insert" | "update"): stri
 
 export const syncMigration: Migration = {
   async up(database) {
-    const createTriggers = SYNCED_TABLE_NAMES.flatMap((tableName) => [
+    const perTableStatements = SYNCED_TABLE_NAMES.flatMap((tableName) => [
+      // Every sync looks for rows without a user.
+      `create index ${tableName}WithoutUser on ${tableName} (userId) where userId is null`,
       buildOutboxTrigger(tableName, "insert"),
       buildOutboxTrigger(tableName, "update"),
     ]);
-    for (const statement of [...CREATE_TABLES, ...createTriggers]) {
+    for (const statement of [...CREATE_TABLES, ...perTableStatements]) {
       await sql.raw(statement).execute(database);
     }
   },

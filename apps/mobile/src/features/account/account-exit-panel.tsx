@@ -83,7 +83,9 @@ export function AccountExitPanel({ user }: { user: User }) {
           title="Delete account"
           titleColor="negative"
           leading={<IconBadge icon={UserRoundX} colorRole="negative" size={40} />}
-          trailing={deletion.isPending && <ActivityIndicator aria-label="Deleting account" />}
+          trailing={
+            deletion.isPending && <ActivityIndicator accessibilityLabel="Deleting account" />
+          }
           hasChevron={false}
           onPress={() => void confirmDeletion()}
         />

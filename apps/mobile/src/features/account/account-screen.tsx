@@ -4,7 +4,6 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import MailWarning from "lucide-react-native/icons/mail-warning";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { sendMagicLink, useApiClient, useSession, type User } from "../../api";
 import {
@@ -15,16 +14,15 @@ import {
   IconBadge,
   ListItem,
   ListPanel,
-  Panel,
   Screen,
   ScreenScrollView,
   showToast,
-  Text,
 } from "../../components/ui";
 import { PremiumListItem } from "../access";
 import { SyncPanel } from "../sync";
 import { AccountExitPanel } from "./account-exit-panel";
 import { DisplayNameSheet, PasswordSheet } from "./account-field-sheets";
+import { AccountHero } from "./account-hero";
 import { Avatar } from "./avatar";
 import { RequestErrorBanner } from "./form-parts";
 import { useRequest } from "./use-request";
@@ -54,17 +52,11 @@ function AccountDetails({ user }: { user: User }) {
   const closeSheet = () => setEditedField(undefined);
   return (
     <ScreenScrollView>
-      <Panel className="flex-row items-center gap-4 p-4">
-        <Avatar user={user} size={64} />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {user.displayName || "Your account"}
-          </Text>
-          <Text variant="caption" color="subtle">
-            {user.email}
-          </Text>
-        </View>
-      </Panel>
+      <AccountHero
+        title={user.displayName || "Your account"}
+        message={user.email}
+        avatar={<Avatar user={user} size={52} />}
+      />
       {!user.isEmailVerified && <VerificationBanner email={user.email} />}
       <SyncPanel />
       <ListPanel>

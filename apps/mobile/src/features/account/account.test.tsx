@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createMemoryServer } from "../../../dev/server";
 import { createAccount } from "../../../dev/server/sessions";
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
 
@@ -13,10 +14,6 @@ const PASSWORD = "long enough";
 const OFFLINE_NETWORK = { isOnline: async () => false, subscribe: () => () => {} };
 
 let server, account, services;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function submitCredentials(email = EMAIL, password = PASSWORD) {
   await pressButton(/^Sign in/);
@@ -118,6 +115,25 @@ describe("a session", () => {
     await services.billing.grantPremium();
     await renderSignedInApp();
     await waitFor(() => expect(account.hasPremiumGrant).toBe(true));
+  });
+
+  it("sends a renewed purchase before the account's Premium ends", async () => {
+    const previousEnd = Date.now() + 3_600_000;
+    Object.assign(account, { hasPremiumGrant: true, premiumUntil: previousEnd });
+    await services.billing.grantPremium();
+    await renderSignedInApp();
+    await waitFor(() => expect(account.premiumUntil).toBeGreaterThan(previousEnd));
+  });
+
+  it("makes Reset app warn about the changes that have not synced", async () => {
+    (await renderSignedInApp()).unmount();
+    renderApp({ ...services, network: OFFLINE_NETWORK }, "/settings");
+    await pressButton(/Cardloft Premium/);
+    await pressButton(/unlock hard bots/);
+    await screen.findByText("Unlocked");
+    await pressButton("Back");
+    await pressButton(/Reset app/);
+    expect(await screen.findByText(/^1 change that never reached/)).toBeOnTheScreen();
   });
 
   it("ends when its token expires, and keeps local data", async () => {

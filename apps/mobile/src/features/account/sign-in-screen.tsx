@@ -18,8 +18,8 @@ import {
   SegmentedControl,
 } from "../../components/ui";
 import { useIsOnline, useServices } from "../../services";
+import { AccountHero } from "./account-hero";
 import { RequestErrorBanner, usePasswordFieldProps } from "./form-parts";
-import { SignInHero } from "./sign-in-hero";
 import { useSignInForm } from "./use-sign-in-form";
 
 const MODES = [
@@ -45,7 +45,10 @@ function CredentialsView({ form }: FormProps) {
     >
       <ScreenScrollView>
         {isOnline ? (
-          <SignInHero />
+          <AccountHero
+            title="Your cards, everywhere"
+            message="Sync your collection and decks, and draft online with friends."
+          />
         ) : (
           <Banner
             icon={CloudOff}

@@ -12,8 +12,10 @@ export function useAccountRefresh(user: User): void {
   const { updateUser } = useSessionActions();
   const canReachServer = useCanReachServer();
   const { data: purchase } = usePurchase();
-  const hasActivePurchase = useClockValue(
-    (now) => !!purchase && (purchase.until ?? Infinity) > now,
+  const accountPremiumUntil = user.premium ? (user.premiumUntil ?? Infinity) : 0;
+  // A renewal is sent before the account's period ends, so other devices see no gap.
+  const extendsAccountPremium = useClockValue(
+    (now) => !!purchase && (purchase.until ?? Infinity) > Math.max(now, accountPremiumUntil),
   );
 
   const accountQuery = useQuery({
@@ -33,7 +35,7 @@ export function useAccountRefresh(user: User): void {
       updateUser((client) =>
         redeemReceipt(client, { platform: purchase.platform, receipt: purchase.receipt }),
       ),
-    enabled: canReachServer && accountQuery.isSuccess && hasActivePurchase && !user.premium,
+    enabled: canReachServer && accountQuery.isSuccess && extendsAccountPremium,
     gcTime: 0,
   });
 }

@@ -31,7 +31,9 @@ export function AboutScreen() {
     <Screen header={<BackHeader title="About" />}>
       <ScreenScrollView>
         <View className="items-center py-3">
-          <Image source={appIcon} alt="" style={{ width: 88, height: 88, borderRadius: 24 }} />
+          <View aria-hidden>
+            <Image source={appIcon} style={{ width: 88, height: 88, borderRadius: 24 }} />
+          </View>
           <Text variant="title" className="pt-2">
             Cardloft
           </Text>

@@ -1,11 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { useSession } from "../../api";
-import { Button, Sheet, showErrorToast, Text, useConfirmation } from "../../components/ui";
+import { formatCount } from "../../components/format";
+import { Banner, Button, Sheet, showErrorToast, Text, useConfirmation } from "../../components/ui";
 import { useDatabase } from "../../database";
 import { useServices } from "../../services";
 import { useSessionActions } from "../account";
+import { useUnsyncedRowCount } from "../sync";
 import { ExportOffer } from "./export-offer";
 import { dropUserTables } from "./reset-queries";
 
@@ -28,6 +31,7 @@ export function ResetSheet({ onClose }: { onClose: () => void }) {
   const { session } = useSession();
   const requestConfirmation = useConfirmation();
   const reset = useAppReset();
+  const unsyncedRowCount = useUnsyncedRowCount();
 
   async function confirmReset() {
     const isConfirmed = await requestConfirmation({
@@ -49,6 +53,13 @@ export function ResetSheet({ onClose }: { onClose: () => void }) {
           ? "You'll be signed out. Whatever has already synced stays in your account."
           : "Export anything you want to keep first."}
       </Text>
+      {unsyncedRowCount > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          colorRole="warning"
+          message={`${formatCount(unsyncedRowCount, "change")} that never reached your account will be lost.`}
+        />
+      )}
       <ExportOffer />
       <Button
         label="Erase everything"

@@ -1,13 +1,10 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
 
 let services;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 beforeEach(() => {
   services = createTestServices();

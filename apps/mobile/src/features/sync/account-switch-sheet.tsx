@@ -15,20 +15,27 @@ interface AccountSwitchSheetProps {
   onCancel: () => void;
 }
 
+function describeContents({ cardCount, deckCount }: ForeignData): string {
+  const parts = [
+    cardCount > 0 && formatCount(cardCount, "card"),
+    deckCount > 0 && formatCount(deckCount, "deck"),
+  ];
+  return parts.filter(Boolean).join(" and ") || "changes";
+}
+
 export function AccountSwitchSheet(props: AccountSwitchSheetProps) {
   const { email, foreignData, runningChoice, onChoose, onCancel } = props;
   const requestConfirmation = useConfirmation();
-  const cards = formatCount(foreignData.cardCount, "card");
-  const decks = formatCount(foreignData.deckCount, "deck");
   const unsyncedChanges = formatCount(foreignData.unsyncedRowCount, "change");
 
   async function confirmRemoval() {
+    const unsyncedNote =
+      foreignData.unsyncedRowCount > 0
+        ? `${unsyncedChanges} that never synced will be lost for good. `
+        : "";
     const isConfirmed = await requestConfirmation({
       title: "Remove from this phone?",
-      message:
-        foreignData.unsyncedRowCount > 0
-          ? `${unsyncedChanges} that never synced will be lost for good. The rest stays in ${foreignData.email}.`
-          : `Everything stays in ${foreignData.email}, and comes back when you sign in there.`,
+      message: `${unsyncedNote}What has synced stays in ${foreignData.email}, unless that account has been deleted.`,
       confirmLabel: "Remove",
       isDestructive: true,
     });
@@ -40,7 +47,7 @@ export function AccountSwitchSheet(props: AccountSwitchSheetProps) {
   return (
     <Sheet isOpen title="Switch accounts" subtitle={`Signing in as ${email}`} onClose={onCancel}>
       <Text>
-        This phone holds {cards} and {decks} from{" "}
+        This phone holds {describeContents(foreignData)} from{" "}
         <Text variant="bodyStrong">{foreignData.email}</Text>. Nothing is uploaded until you choose.
       </Text>
       {foreignData.unsyncedRowCount > 0 && (

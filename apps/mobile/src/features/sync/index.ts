@@ -2,3 +2,4 @@ export { releaseDatabase, sealOwnedRows } from "./owner-queries";
 export { SyncHost } from "./sync-host";
 export { SyncPanel } from "./sync-panel";
 export { useSyncStatus } from "./use-sync-status";
+export { useUnsyncedRowCount } from "./use-unsynced-row-count";

@@ -37,12 +37,14 @@ export async function getPendingRows(database: AppDatabase, tableName: SyncedTab
   if (tableName === "decks") {
     properties.push(DECK_CARDS_PROPERTY);
   }
+  // `materialized` builds each row's JSON once, instead of once per result column.
   const { rows } = await sql<{ json: string; byteCount: number }>`
-    select json, octet_length(json) as byteCount from (
+    with pending as materialized (
       select json_object(${sql.join(properties)}) as json
       from syncOutbox join ${sql.table(tableName)} as record on record.id = recordId
       where tableName = ${tableName} and rejection is null
-      limit ${MAX_PUSH_ROW_COUNT})`.execute(database);
+      limit ${MAX_PUSH_ROW_COUNT})
+    select json, octet_length(json) as byteCount from pending`.execute(database);
 
   const pendingRows: SyncedRow[] = [];
   let totalByteCount = 0;
@@ -63,18 +65,20 @@ export async function acknowledgeRows(
   push: { rows: SyncedRow[]; rejectedRows: ApiSchemas["RejectedRow"][] },
 ): Promise<void> {
   const codeByIndex = new Map(push.rejectedRows.map(({ index, code }) => [index, code]));
-  const results = push.rows.map(({ id, updatedAt }, index) => ({
+  const results = push.rows.map(({ id, updatedAt }, index) => [
     id,
     updatedAt,
-    code: codeByIndex.get(index),
-  }));
+    codeByIndex.get(index),
+  ]);
   const withResults = sql`with pushed as materialized (
-    select value ->> 'id' as id, value ->> 'updatedAt' as updatedAt, value ->> 'code' as code
+    select value ->> 0 as id, value ->> 1 as updatedAt, value ->> 2 as code
     from json_each(${JSON.stringify(results)}))`;
 
   await sql`${withResults} delete from syncOutbox
-    where (tableName, recordId) in (select ${tableName}, id from pushed where code is null)
-      and (recordId, updatedAt) in (select id, updatedAt from pushed)`.execute(transaction);
+    where tableName = ${tableName}
+      and (recordId, updatedAt) in (select id, updatedAt from pushed where code is null)`.execute(
+    transaction,
+  );
   await sql`${withResults} update syncOutbox set
       rejection = iif(syncOutbox.updatedAt = pushed.updatedAt, code, null),
       serverUpdatedAt = max(serverUpdatedAt, iif(code is null, pushed.updatedAt, 0))
@@ -110,13 +114,21 @@ export async function getOutboxCounts(database: AppDatabase): Promise<OutboxCoun
   return { pendingCount: totalCount - rejectedCount, rejectedCount };
 }
 
+export type RejectedRow = Awaited<ReturnType<typeof getRejectedRows>>[number];
+
 /** Returns the card or deck name of up to `limit` refused rows, with the reason. */
 export function getRejectedRows(database: AppDatabase, limit: number) {
   return database
     .selectFrom("syncOutbox")
     .leftJoin("collectionEntries", "collectionEntries.id", "recordId")
     .leftJoin("decks", "decks.id", "recordId")
-    .select(({ fn }) => ["recordId", "rejection", fn.coalesce("cardName", "decks.name").as("name")])
+    .select(({ fn }) => [
+      "tableName",
+      "recordId",
+      "rejection",
+      "cardId",
+      fn.coalesce("cardName", "decks.name").as("name"),
+    ])
     .where("rejection", "<>", "future_timestamp")
     .limit(limit)
     .execute();

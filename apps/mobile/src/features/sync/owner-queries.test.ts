@@ -41,6 +41,16 @@ describe("a sign-in to the same account", () => {
   });
 });
 
+describe("a new account with the email of one that was deleted on another device", () => {
+  it("adopts the local rows without a choice", async () => {
+    server.state.accountByEmail.delete(ana.user.email);
+    const recreatedSession = await server.createSession(ana.user.email);
+    expect(await device.signIn(recreatedSession)).toBeNull();
+    await device.sync();
+    expect(getCloudRowKeys(recreatedSession)).toHaveLength(2);
+  });
+});
+
 describe("a sign-in to another account", () => {
   it("describes the previous account's data and its unsynced edits", async () => {
     await device.saveDeck({ name: "Renamed" });

@@ -102,11 +102,13 @@ export function claimDatabase(database: AppDatabase, account: Account) {
   return database.transaction().execute(async (transaction): Promise<ForeignData | null> => {
     const owner = await getOwner(transaction);
     if (owner?.userId !== account.userId) {
-      const foreignData = owner && (await getForeignData(transaction, owner));
+      // An email belongs to one account for its lifetime, so the owner's account was deleted.
+      const isOwnerDeleted = owner?.email === account.email;
+      const foreignData = owner && !isOwnerDeleted && (await getForeignData(transaction, owner));
       if (foreignData && !isEmptyData(foreignData)) {
         return foreignData;
       }
-      await replaceOwner(transaction, account, "remove");
+      await replaceOwner(transaction, account, isOwnerDeleted ? "copy" : "remove");
     }
     await adoptRows(transaction, account.userId);
     return null;

@@ -20,10 +20,11 @@ async function selectWinningRows(
 ): Promise<SyncedRow[]> {
   const updatedAtById = Object.fromEntries(rows.map(({ id, updatedAt }) => [id, updatedAt]));
   const { rows: keptRows } = await sql<{ recordId: string }>`
-    update syncOutbox set serverUpdatedAt = pulled.value
-    from json_each(${JSON.stringify(updatedAtById)}) as pulled
-    where tableName = ${tableName} and recordId = pulled.key and updatedAt >= pulled.value
-      and recordId in ${selectIds(rows)}
+    with pulled as materialized (
+      select key as id, value as pulledUpdatedAt from json_each(${JSON.stringify(updatedAtById)}))
+    update syncOutbox set serverUpdatedAt = pulledUpdatedAt
+    from pulled
+    where tableName = ${tableName} and recordId = pulled.id and updatedAt >= pulledUpdatedAt
     returning recordId`.execute(transaction);
   const keptIds = new Set(keptRows.map(({ recordId }) => recordId));
   return rows.filter(({ id }) => !keptIds.has(id));
@@ -31,14 +32,16 @@ async function selectWinningRows(
 
 async function upsertRows(transaction: AppDatabase, tableName: SyncedTableName, rows: SyncedRow[]) {
   const columns = SYNCED_COLUMNS[tableName];
-  const values = columns.map((column) => sql`value ->> ${sql.lit(column)}`);
+  // Arrays are less than half the size of objects, and need no key lookup.
+  const tuples = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]));
+  const values = columns.map((_column, index) => sql`value ->> ${sql.lit(index)}`);
   const assignments = [...columns.filter((column) => column !== "id"), "userId"].map(
     (column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`,
   );
   // Each row is parsed once, into JSONB, instead of once per column.
   // `where true` resolves SQLite's parsing ambiguity between a join's ON and an upsert's.
   await sql`with pulled as materialized (
-      select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
+      select jsonb(value) as value from json_each(${JSON.stringify(tuples)}))
     insert into ${sql.table(tableName)} (${sql.join(columns.map(sql.ref))}, userId)
     select ${sql.join(values)}, (select userId from syncOwner)
     from pulled where true

@@ -125,7 +125,13 @@ describe("synchronizeDatabase", () => {
     await syncInOrder(phone, tablet);
     expect(await getNotes(tablet)).toEqual(["valid"]);
     expect(await getRejectedRows(phone.database, 5)).toEqual([
-      { recordId: "invalid", name: "Gravebloom", rejection: "invalid_row" },
+      {
+        tableName: "collectionEntries",
+        recordId: "invalid",
+        cardId: "card-1",
+        name: "Gravebloom",
+        rejection: "invalid_row",
+      },
     ]);
   });
 

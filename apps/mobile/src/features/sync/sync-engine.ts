@@ -1,4 +1,4 @@
-import { hasErrorCode, pullRows, pushRows, type ApiClient } from "../../api";
+import { hasErrorCode, pullRows, pushRows, type ApiClient, type ApiSchemas } from "../../api";
 import type { AppDatabase } from "../../database";
 import type { SyncedTableName, SyncOwnerRow } from "../../database/tables/sync";
 import type { Clock } from "../../services/clock";
@@ -78,15 +78,21 @@ async function pushTable(context: SyncContext, tableName: SyncedTableName): Prom
   }
 }
 
-async function pullChanges(context: SyncContext): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    const since = await getCursor(context);
-    const page = await sendAndCorrectClock(context.clock, () => pullRows(context.client, since));
-    if ((await runAsOwner(context, (transaction) => applyPage(transaction, page))) > 0) {
-      context.onRowsPulled?.();
-    }
-    hasMore = page.hasMore;
+async function storePage(context: SyncContext, page: ApiSchemas["SyncPage"]): Promise<void> {
+  if ((await runAsOwner(context, (transaction) => applyPage(transaction, page))) > 0) {
+    context.onRowsPulled?.();
   }
+}
+
+/** Downloads each page while the previous one is being stored. */
+async function pullChanges(context: SyncContext): Promise<void> {
+  const pullPage = (since?: string) =>
+    sendAndCorrectClock(context.clock, () => pullRows(context.client, since));
+  let page = await pullPage(await getCursor(context));
+  while (page.hasMore) {
+    [page] = await Promise.all([pullPage(page.cursor), storePage(context, page)]);
+  }
+  await storePage(context, page);
 }
 
 async function pushAndPull(context: SyncContext): Promise<void> {

@@ -8,8 +8,6 @@ import { AccountSwitchSheet } from "./account-switch-sheet";
 import { claimDatabase, getOwner, switchOwner, type ForeignDataChoice } from "./owner-queries";
 import { useBackgroundSync } from "./use-background-sync";
 
-const CLAIM_RETRY_COUNT = 3;
-
 function BackgroundSync({ userId }: { userId: string }) {
   useBackgroundSync(userId);
   return null;
@@ -38,7 +36,8 @@ export function SyncHost({ user, onSignOut }: SyncHostProps) {
     },
     staleTime: "static",
     gcTime: 0,
-    retry: CLAIM_RETRY_COUNT,
+    // Nothing syncs before the claim, so it is retried with backoff until it succeeds.
+    retry: true,
   });
   const accountSwitch = useMutation({
     mutationFn: (choice: ForeignDataChoice) => switchOwner(database, account, choice),

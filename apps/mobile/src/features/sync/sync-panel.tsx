@@ -5,10 +5,12 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 
-import { IconBadge, IconButton, ListItem, ListPanel } from "../../components/ui";
+import { formatInteger } from "../../components/format";
+import { IconBadge, IconButton, ListItem, ListPanel, Text } from "../../components/ui";
 import { useDatabase } from "../../database";
 import { useClockValue } from "../../services";
 import { clearRejections } from "./outbox-queries";
+import { RejectedRowItem } from "./rejected-row-item";
 import { useSyncStore } from "./sync-store";
 import { formatLastSynced } from "./sync-summary";
 import { useSyncStatus } from "./use-sync-status";
@@ -25,7 +27,8 @@ const APPEARANCE_BY_STATE = {
 export function SyncPanel() {
   const database = useDatabase();
   const scheduler = useSyncStore((state) => state.scheduler);
-  const { state, title, lastSyncedAt, rejectedRows } = useSyncStatus();
+  const { state, title, lastSyncedAt, rejectedCount, rejectedRows } = useSyncStatus();
+  const unlistedCount = rejectedCount - rejectedRows.length;
   const lastSynced = useClockValue((now) => formatLastSynced(lastSyncedAt, now));
   const manualSync = useMutation({
     mutationFn: () => clearRejections(database),
@@ -47,18 +50,15 @@ export function SyncPanel() {
           />
         }
       />
-      {rejectedRows.map(({ recordId, name, rejection }) => (
-        <ListItem
-          key={recordId}
-          title={name ?? "Ad unlock"}
-          titleColor="negative"
-          subtitle={
-            rejection === "quota_exceeded"
-              ? "Your account is full. It stays on this phone."
-              : "Your account didn't accept this. It stays on this phone; edit it to try again."
-          }
-        />
+      {rejectedRows.map((row) => (
+        <RejectedRowItem key={row.recordId} row={row} />
       ))}
+      {rejectedCount > 0 && (
+        <Text variant="caption" color="subtle" className="py-3">
+          {unlistedCount > 0 ? `And ${formatInteger(unlistedCount)} more. ` : ""}
+          Everything is still on this phone. Edit an item, or sync again, to retry.
+        </Text>
+      )}
     </ListPanel>
   );
 }
