@@ -1,7 +1,8 @@
 import { UNLOCK_DURATION_MS } from "@cardloft/rules/access";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { PREMIUM_PERIOD_MS } from "../../../dev/stand-ins/billing";
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
 import { deviceAds } from "../../services/device/ads";
@@ -11,10 +12,6 @@ const WATCH_AD = "Watch ad to unlock hard bots";
 const BUY = /Get Premium · /;
 
 let services;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** Moves the clock forward, and runs one tick of the timers that read it. */
 async function advanceClock(durationMs) {

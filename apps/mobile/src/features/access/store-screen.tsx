@@ -1,5 +1,7 @@
+import { GATED_FEATURES, UNLOCK_DURATION_HOURS } from "@cardloft/rules/access";
 import Check from "lucide-react-native/icons/check";
 import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
+import { View } from "react-native";
 
 import {
   BackHeader,
@@ -11,21 +13,18 @@ import {
   ScreenScrollView,
   Text,
 } from "../../components/ui";
-import { FEATURE_DESCRIPTIONS } from "./feature-descriptions";
+import { AdNotice } from "./ad-notice";
+import { FeatureTile } from "./feature-tile";
 import { formatPremiumPeriod } from "./format-access";
 import { ManageSubscriptionButton } from "./manage-subscription-button";
 import { PremiumHero } from "./premium-hero";
 import { PurchaseActions } from "./purchase-actions";
-import { UnlockList } from "./unlock-list";
+import { useAdUnlock } from "./use-ad-unlock";
 import { useActivePremium } from "./use-entitlements";
-
-const BENEFITS = [
-  ...Object.values(FEATURE_DESCRIPTIONS),
-  { name: "No ads", benefit: "Never watch one to unlock", icon: MegaphoneOff, colorRole: "brand" },
-] as const;
 
 export function StoreScreen() {
   const premium = useActivePremium();
+  const adUnlock = useAdUnlock();
   return (
     <Screen
       header={<BackHeader title="Store" />}
@@ -36,18 +35,24 @@ export function StoreScreen() {
           title={premium ? "You have Premium" : "Cardloft Premium"}
           message={premium ? formatPremiumPeriod(premium) : "Tougher drafts. Room for every brew."}
         />
-        <ListPanel>
-          {BENEFITS.map(({ name, benefit, icon, colorRole }) => (
-            <ListItem
-              key={name}
-              title={name}
-              subtitle={benefit}
-              leading={<IconBadge icon={icon} colorRole={colorRole} size={40} />}
-              trailing={premium && <Icon icon={Check} color="positive" />}
-            />
+        {!premium && <AdNotice outcome={adUnlock.data} />}
+        <View className="flex-row gap-3">
+          {GATED_FEATURES.map((feature) => (
+            <FeatureTile key={feature} feature={feature} adUnlock={adUnlock} />
           ))}
+        </View>
+        <ListPanel>
+          <ListItem
+            title={premium ? "No ads" : "No ads with Premium"}
+            subtitle={
+              premium
+                ? "Everything stays unlocked"
+                : `An ad unlocks one feature for ${UNLOCK_DURATION_HOURS} h`
+            }
+            leading={<IconBadge icon={MegaphoneOff} size={40} />}
+            trailing={premium && <Icon icon={Check} color="positive" />}
+          />
         </ListPanel>
-        {!premium && <UnlockList />}
         <Text variant="caption" color="subtle" className="px-4 text-center">
           {premium
             ? "Thanks for supporting Cardloft."
