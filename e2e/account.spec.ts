@@ -4,12 +4,11 @@ import type { Page } from "@playwright/test";
 
 import { waitForMail } from "../apps/mobile/test/mailbox";
 import { startDevServer, type DevServer } from "../scripts/server-process";
+import { signOut, submitSignInForm, type SignInAction } from "./support/account";
 import { createDeck } from "./support/decks";
-import { openTab } from "./support/navigation";
+import { getButton, openTab } from "./support/navigation";
 import { connectToServer, openProfile } from "./support/server";
 import { expect, test } from "./support/test";
-
-const PASSWORD = "long enough";
 
 let server: DevServer;
 
@@ -25,34 +24,25 @@ function createEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-async function submitCredentials(page: Page, email: string, action: "Sign in" | "Create account") {
+async function submitCredentials(page: Page, email: string, action: SignInAction) {
   await page.goto("/settings");
-  await clickButton(page, /^Sign in/);
-  if (action === "Create account") {
-    await page.getByRole("tab", { name: "I'm new here" }).click();
-  }
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-  await clickButton(page, action);
+  await getButton(page, /^Sign in/).click();
+  await submitSignInForm(page, email, action);
 }
 
 /** Signs in, waits for the first sync and returns to Home. */
-async function signIn(page: Page, email: string, action: "Sign in" | "Create account") {
+async function signIn(page: Page, email: string, action: SignInAction) {
   await submitCredentials(page, email, action);
   await expect(page.getByText("Account · Up to date")).toBeVisible();
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
 }
 
 /** Opens Settings from a tab, waits for `status` and returns to Home. */
 async function waitForSyncStatus(page: Page, status: string) {
   await openTab(page, "Home");
-  await clickButton(page, "Settings");
+  await getButton(page, "Settings").click();
   await expect(page.getByText(`Account · ${status}`)).toBeVisible();
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
 }
 
 async function expectDeck(page: Page, name: string) {
@@ -96,36 +86,45 @@ test("a magic link signs in", async ({ page }) => {
   const email = createEmail();
   await page.goto("/sign-in");
   await page.getByLabel("Email", { exact: true }).fill(email);
-  await clickButton(page, "Email me a link instead");
+  await getButton(page, "Email me a link instead").click();
   await expect(page.getByRole("heading", { name: "Check your email" })).toBeVisible();
 
   await page.goto((await waitForMail(server.url, email)).link);
   const appLink = await page.getByRole("link", { name: "Open Cardloft" }).getAttribute("href");
   await page.goto(appLink.replace("cardloft://", "/"));
-  await clickButton(page, "Continue");
+  await getButton(page, "Continue").click();
 
   await waitForSyncStatus(page, "Up to date");
 });
 
-test("a second account gets the first one's decks only after the user copies them", async ({
-  page,
-  browser,
-  baseURL,
-}) => {
-  await signIn(page, createEmail(), "Create account");
-  await createDeck(page, "Shared brew");
-  await page.goto("/account");
-  await clickButton(page, "Sign out");
-  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
-  await expect(page).not.toHaveURL(/account/);
+test.describe("a second account on a phone with the first one's deck", () => {
+  let secondEmail: string;
 
-  const secondEmail = createEmail();
-  await submitCredentials(page, secondEmail, "Create account");
-  await clickButton(page, "Copy into this account");
-  await expect(page.getByText("Account · Up to date")).toBeVisible();
+  test.beforeEach(async ({ page }) => {
+    await signIn(page, createEmail(), "Create account");
+    await createDeck(page, "Shared brew");
+    await page.goto("/account");
+    await signOut(page);
+    secondEmail = createEmail();
+    await submitCredentials(page, secondEmail, "Create account");
+  });
 
-  const otherPage = await openProfile(browser, server, baseURL);
-  await signIn(otherPage, secondEmail, "Sign in");
-  await expectDeck(otherPage, "Shared brew");
-  await otherPage.context().close();
+  test("receives the deck when the user copies it", async ({ page, browser, baseURL }) => {
+    await getButton(page, "Copy into this account").click();
+    await expect(page.getByText("Account · Up to date")).toBeVisible();
+
+    const otherPage = await openProfile(browser, server, baseURL);
+    await signIn(otherPage, secondEmail, "Sign in");
+    await expectDeck(otherPage, "Shared brew");
+    await otherPage.context().close();
+  });
+
+  test("starts empty when the user removes it", async ({ page }) => {
+    await getButton(page, "Remove from this phone").click();
+    await getButton(page, "Remove").click();
+    await expect(page.getByRole("dialog", { name: "Switch accounts" })).toBeHidden();
+    await getButton(page, "Back").click();
+    await openTab(page, "Decks");
+    await expect(page.getByText("No decks yet")).toBeVisible();
+  });
 });

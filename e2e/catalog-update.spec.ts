@@ -1,20 +1,12 @@
-import { execFileSync } from "node:child_process";
-import path from "node:path";
-
-import { DEV_APP_DIRECTORY } from "../scripts/paths";
-import { startDevServer, type DevServer } from "../scripts/server-process";
+import type { DevServer } from "../scripts/server-process";
+import { startServerWithCatalogUpdate } from "./support/catalog-server";
 import { connectToServer } from "./support/server";
 import { expect, test } from "./support/test";
-
-const SAMPLE_SOURCES_DIRECTORY = path.join(DEV_APP_DIRECTORY, "build/sample-sources");
 
 let server: DevServer;
 
 test.beforeAll(async () => {
-  const catalogDirectory = test.info().outputPath("catalog");
-  const options = ["--output-directory", catalogDirectory, "--price-date", "2027-02-01"];
-  execFileSync("npm", ["run", "build:catalog", "--", SAMPLE_SOURCES_DIRECTORY, ...options]);
-  server = await startDevServer({ catalogDirectory });
+  server = await startServerWithCatalogUpdate(test.info().outputPath("catalog"));
 });
 
 test.afterAll(() => server.stop());

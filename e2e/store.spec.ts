@@ -1,22 +1,7 @@
-import type { Page } from "@playwright/test";
-
+import { operateControlPanel, setNextOutcome } from "./support/control-panel";
 import { createDeck, submitNewDeck } from "./support/decks";
 import { openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
-
-async function operateControlPanel(page: Page, operate: (panel) => Promise<void>) {
-  await page.keyboard.press("F2");
-  const panel = page.getByRole("dialog", { name: "Control panel" });
-  await operate(panel);
-  await panel.getByRole("button", { name: "Close" }).click();
-  await expect(panel).toBeHidden();
-}
-
-function setAdOutcome(page: Page, name: string) {
-  return operateControlPanel(page, (panel) =>
-    panel.getByRole("radiogroup", { name: "Next ad" }).getByRole("radio", { name }).click(),
-  );
-}
 
 test("a free user reaches the deck limit, fails one ad, watches another and saves the sixth deck", async ({
   page,
@@ -29,11 +14,11 @@ test("a free user reaches the deck limit, fails one ad, watches another and save
   const lockSheet = page.getByRole("dialog", { name: "Unlock unlimited decks" });
   await expect(lockSheet).toBeVisible();
 
-  await setAdOutcome(page, "failed");
+  await setNextOutcome(page, "ad", "failed");
   await lockSheet.getByRole("button", { name: "Watch an ad" }).click();
   await expect(lockSheet.getByText("No ad available, try later")).toBeVisible();
 
-  await setAdOutcome(page, "completed");
+  await setNextOutcome(page, "ad", "completed");
   await lockSheet.getByRole("button", { name: "Watch an ad" }).click();
   await expect(page.getByRole("heading", { name: "Brew 6" })).toBeVisible();
 

@@ -1,0 +1,96 @@
+import type { Page } from "@playwright/test";
+
+import type { DatabaseProbe } from "../../apps/mobile/dev/stand-ins/database-probe";
+import { waitForMail } from "../../apps/mobile/test/mailbox";
+import { startDevServer, type DevServer } from "../../scripts/server-process";
+import { signOut, submitSignInForm } from "../support/account";
+import { captureScreen } from "../support/capture";
+import { getButton } from "../support/navigation";
+import { connectToServer } from "../support/server";
+import { expect, test } from "../support/test";
+
+/** The server refuses a `sourceDraftId` of more than 100 characters. */
+const INSERT_INVALID_DECKS = `insert into decks (id, game, name, format, sourceDraftId, updatedAt)
+  select 'deck-' || key, 'mtg', value, 'limited', hex(zeroblob(100)), 1
+  from json_each('["Boros aggro", "Five-colour dragons for Friday night at the shop"]')`;
+
+let server: DevServer;
+
+test.beforeAll(async () => {
+  server = await startDevServer();
+});
+
+test.afterAll(() => server.stop());
+
+test.beforeEach(({ context, baseURL }) => connectToServer(context, server, baseURL));
+
+async function createAccount(page: Page, email: string): Promise<void> {
+  await getButton(page, /^Sign in/).click();
+  await submitSignInForm(page, email, "Create account");
+}
+
+test("Sign-in", async ({ page, context }) => {
+  const email = "linked@example.com";
+  await page.goto("/sign-in");
+  await expect(page.getByText("Your cards, everywhere")).toBeVisible();
+  await captureScreen(page, "account/sign-in");
+
+  await context.setOffline(true);
+  await getButton(page, "Sign in").click();
+  await expect(page.getByText("Enter your password.")).toBeVisible();
+  await captureScreen(page, "account/sign-in-offline-invalid");
+
+  await context.setOffline(false);
+  await submitSignInForm(page, email, "Sign in");
+  await expect(page.getByText("don't match")).toBeVisible();
+  await captureScreen(page, "account/sign-in-refused");
+
+  await getButton(page, "Email me a link instead").click();
+  await expect(page.getByText("Check your email")).toBeVisible();
+  await captureScreen(page, "account/link-sent");
+
+  await page.goto(`/auth/magic?token=${(await waitForMail(server.url, email)).token}`);
+  await expect(page.getByText("Your link worked")).toBeVisible();
+  await captureScreen(page, "account/link-valid");
+
+  await page.reload();
+  await expect(page.getByText("This link has expired")).toBeVisible();
+  await captureScreen(page, "account/link-expired");
+});
+
+test("Account", async ({ page, context }) => {
+  await page.goto("/settings");
+  await createAccount(page, "alexandra.montgomery@example.com");
+  await getButton(page, /Account · Up to date/).click();
+  await captureScreen(page, "account/synced");
+
+  await getButton(page, /^Display name/).click();
+  await page.getByLabel("Name", { exact: true }).fill("Alexandra");
+  await captureScreen(page, "account/display-name");
+  await getButton(page, "Save").click();
+  await expect(page.getByText("Name saved")).toBeVisible();
+
+  await context.setOffline(true);
+  await page.evaluate(
+    (sql) => (globalThis as DatabaseProbe).databaseConnection.executeSql(sql, []),
+    INSERT_INVALID_DECKS,
+  );
+  await expect(page.getByText("Offline · 2 changes waiting", { exact: true })).toBeVisible();
+  await captureScreen(page, "account/offline");
+
+  await context.setOffline(false);
+  await expect(getButton(page, /^Boros aggro/)).toBeVisible();
+  await captureScreen(page, "account/refused-rows");
+
+  await getButton(page, "Delete account").click();
+  await captureScreen(page, "account/delete");
+  await getButton(page, "Cancel").click();
+
+  await signOut(page);
+  await createAccount(page, "ben@example.com");
+  await expect(page.getByRole("dialog", { name: "Switch accounts" })).toBeVisible();
+  await captureScreen(page, "account/switch");
+
+  await getButton(page, "Remove from this phone").click();
+  await captureScreen(page, "account/switch-remove");
+});

@@ -1,0 +1,46 @@
+import { captureScreen } from "../support/capture";
+import { operateControlPanel, setNextOutcome } from "../support/control-panel";
+import { createDeck, submitNewDeck } from "../support/decks";
+import { getButton } from "../support/navigation";
+import { expect, test } from "../support/test";
+
+test("Store", async ({ page }) => {
+  await page.goto("/store");
+  const buyButton = getButton(page, /^Get Premium · /);
+  await expect(buyButton).toBeVisible();
+  await captureScreen(page, "store/free");
+
+  await getButton(page, "Watch ad to unlock hard bots").click();
+  await setNextOutcome(page, "ad", "failed");
+  await setNextOutcome(page, "purchase", "failed");
+  await buyButton.click();
+  await getButton(page, "Watch ad to unlock unlimited decks").click();
+  await expect(page.getByText("No ad available, try later")).toBeVisible();
+  await captureScreen(page, "store/unlocked-and-failed");
+
+  await setNextOutcome(page, "purchase", "pending");
+  await buyButton.click();
+  await expect(page.getByText("waiting for approval")).toBeVisible();
+  await captureScreen(page, "store/pending");
+
+  await setNextOutcome(page, "ad", "unavailable");
+  await setNextOutcome(page, "purchase", "unavailable");
+  await expect(buyButton).toBeHidden();
+  await captureScreen(page, "store/unavailable");
+
+  await operateControlPanel(page, (panel) =>
+    panel.getByRole("switch", { name: "Owns Premium" }).click(),
+  );
+  await expect(getButton(page, "Manage subscription")).toBeVisible();
+  await captureScreen(page, "store/owned");
+});
+
+test("Lock sheet", async ({ page }) => {
+  await page.goto("/");
+  for (let deckNumber = 1; deckNumber <= 5; deckNumber += 1) {
+    await createDeck(page, `Brew ${deckNumber}`);
+  }
+  await submitNewDeck(page, "Brew 6");
+  await expect(page.getByRole("dialog", { name: "Unlock unlimited decks" })).toBeVisible();
+  await captureScreen(page, "store/locked");
+});
