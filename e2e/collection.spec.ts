@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
 
+import { chooseMenuAction, importCards } from "./support/collection";
+import { chooseFile } from "./support/files";
 import { openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
 
@@ -12,26 +14,6 @@ async function openCollection(page) {
   await page.goto("/");
   await openTab(page, "Collection");
   await expect(page.getByText("No cards yet – search or scan to add.")).toBeVisible();
-}
-
-async function chooseMenuAction(page, name) {
-  await getButton(page, "More collection actions").click();
-  await getButton(getSheet(page, "Collection"), name).click();
-}
-
-async function chooseImportFile(page, text) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a file").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "cards.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
-}
-
-async function importCards(page, text) {
-  await chooseMenuAction(page, /^Import/);
-  await chooseImportFile(page, text);
-  await getButton(page, /^Import \d+ cards?$/).click();
-  await getButton(page, "See your collection").click();
 }
 
 test('Acceptance check 8: Add 3 NM copies at €2.00 and 1 unpriced card → the value shows €6.00 and "1 unpriced."', async ({
@@ -101,7 +83,7 @@ test("an import is previewed, warned about when repeated, and undone", async ({ 
   await expect(getButton(page, /^Total value/)).toContainText("€4.00");
 
   await chooseMenuAction(page, /^Import/);
-  await chooseImportFile(page, text);
+  await chooseFile(page, "cards.csv", text);
   await expect(page.getByText(/You imported this file on/)).toBeVisible();
   await expect(page.getByText("Line 3 · Nonsense")).toBeVisible();
   await getButton(page, "Back").click();
@@ -137,4 +119,15 @@ test("virtual cards count only under their filter and are cleared together", asy
   await expect(getButton(page, /^Total value/)).toContainText("€6.00");
   await chooseMenuAction(page, /^Clear virtual cards/);
   await expect(getButton(page, /^Total value/)).toContainText("€2.00");
+});
+
+test("rows are adjacent after a change from the grid to the list", async ({ page }) => {
+  const rows = Array.from({ length: 9 }, (_, index) => `EMB,${index + 1}`);
+  await openCollection(page);
+  await importCards(page, ["Set,Number", ...rows].join("\n"));
+
+  await getButton(page, "Show as list").click();
+
+  await expect(getButton(page, "Show as grid")).toBeVisible();
+  await expect(getButton(page, /1 owned/).nth(4)).toBeInViewport();
 });

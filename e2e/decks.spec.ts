@@ -2,36 +2,11 @@ import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 
-import { openTab } from "./support/navigation";
+import { setDatabaseFault } from "./support/capture";
+import { importList, previewList, submitNewDeck } from "./support/decks";
+import { chooseFile } from "./support/files";
+import { getButton } from "./support/navigation";
 import { expect, test } from "./support/test";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-async function openImport(page: Page): Promise<void> {
-  await page.goto("/");
-  await openTab(page, "Decks");
-  await getButton(page, "Import").click();
-}
-
-async function previewList(page: Page, text: string): Promise<void> {
-  await openImport(page);
-  await page.getByLabel("Or type your list").fill(text);
-  await getButton(page, "Preview").click();
-}
-
-async function importList(page: Page, text: string): Promise<void> {
-  await previewList(page, text);
-  await getButton(page, /^Import \d+ cards$/).click();
-  await expect(getButton(page, "Deck options")).toBeVisible();
-}
-
-async function chooseFile(page: Page, name: string, text: string): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, /^Choose a file/).click();
-  await (await fileChooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
-}
 
 async function downloadExport(page: Page, formatLabel: string): Promise<string> {
   await getButton(page, "Export").click();
@@ -42,6 +17,10 @@ async function downloadExport(page: Page, formatLabel: string): Promise<string> 
   await getButton(page, "Close").click();
   return text;
 }
+
+test.beforeEach(async ({ page }) => {
+  await page.goto("/decks");
+});
 
 test('Acceptance check 7: Commander deck with 99 cards → the validity banner reports "99/100"; adding 1 card clears it', async ({
   page,
@@ -100,7 +79,6 @@ test("an unmarked commander is offered for confirmation", async ({ page }) => {
 test("a new Commander deck offers only commanders, then cards in their colours", async ({
   page,
 }) => {
-  await page.goto("/decks");
   await getButton(page, "New deck").click();
   await page.getByLabel("Deck name").fill("Knights");
   await getButton(page, "Create deck").click();
@@ -118,6 +96,16 @@ test("a new Commander deck offers only commanders, then cards in their colours",
   await getButton(page, "Add Gravebloom").click();
   await getButton(page, "Close").click();
   await expect(page.getByText("Gravebloom is outside your commander's colours.")).toBeVisible();
+});
+
+test("choosing a commander that has no partner moves on to the main deck", async ({ page }) => {
+  await submitNewDeck(page, "Dragons");
+  await getButton(page, "Choose a commander").click();
+  await page.getByRole("searchbox").fill("veyra");
+
+  await getButton(page, "Choose Veyra, Dawn Tyrant").click();
+
+  await expect(page.getByRole("tab", { name: "Main 0", selected: true })).toBeVisible();
 });
 
 test("the banner leads to the card at fault, and the fix survives a restart", async ({ page }) => {
@@ -145,9 +133,37 @@ test("a deleted deck returns with Undo", async ({ page }) => {
 });
 
 test("a file over 1 MB is refused", async ({ page }) => {
-  await openImport(page);
+  await getButton(page, "Import").click();
 
   await chooseFile(page, "collection.txt", "1 Plains\n".repeat(120_000));
 
   await expect(page.getByText(/over 1 MB/)).toBeVisible();
+});
+
+test("an edit that failed to save is kept until a retry succeeds", async ({ page }) => {
+  await importList(page, "// Name: Dunes\n3 Dune Sentinel");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "insert into deckCards" });
+  await getButton(page, "Increase Dune Sentinel").click();
+  await expect(getButton(page, /aren't saved yet/)).toBeVisible();
+  await getButton(page, "Back").click();
+  await getButton(page, "Stay").click();
+
+  await setDatabaseFault(page, null);
+  await getButton(page, /aren't saved yet/).click();
+  await expect(getButton(page, /aren't saved yet/)).toBeHidden();
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, /^Dunes, Standard · 4 cards/)).toBeVisible();
+});
+
+test("deleting the open deck leaves it, even while the deck list loads slowly", async ({
+  page,
+}) => {
+  await importList(page, "4 Dune Sentinel");
+  await setDatabaseFault(page, { kind: "delay", sqlFragment: 'order by "updatedAt" desc' });
+
+  await getButton(page, "Deck options").click();
+  await getButton(page, "Delete").click();
+
+  await expect(getButton(page, "New deck")).toBeVisible();
 });

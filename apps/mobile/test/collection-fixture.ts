@@ -9,9 +9,29 @@ import { createTestDatabase } from "./test-database";
 export const NOW = Date.parse("2027-01-10T12:00:00Z");
 const priceDate = "2027-01-09";
 
-export const BEAR = buildCard({ name: "Bear", collectorNo: "10", priceCentsByVariant: { nonfoil: 200, foil: 560 }, priceDate });
-export const BEAR_REPRINT = { ...BEAR, id: "id:Bear reprint", setId: "mtg:two", setCode: "two", setName: "Second Set", priceCentsByVariant: { nonfoil: 50 } };
-export const BOLT = buildCard({ name: "Æther Bolt", manaCost: "{R}", typeLine: "Instant", rarity: "rare", collectorNo: "10a", priceCentsByVariant: { nonfoil: 900 }, priceDate });
+export const BEAR = buildCard({
+  name: "Bear",
+  collectorNo: "10",
+  priceCentsByVariant: { nonfoil: 200, foil: 560 },
+  priceDate,
+});
+export const BEAR_REPRINT = {
+  ...BEAR,
+  id: "id:Bear reprint",
+  setId: "mtg:two",
+  setCode: "two",
+  setName: "Second Set",
+  priceCentsByVariant: { nonfoil: 50 },
+};
+export const BOLT = buildCard({
+  name: "Æther Bolt",
+  manaCost: "{R}",
+  typeLine: "Instant",
+  rarity: "rare",
+  collectorNo: "10a",
+  priceCentsByVariant: { nonfoil: 900 },
+  priceDate,
+});
 export const UNPRICED_WALL = buildCard({ name: "Wall", manaCost: "{2}", collectorNo: "2" });
 export const SPARKMOUSE = buildCard({
   name: "Sparkmouse",
@@ -25,13 +45,17 @@ export const SPARKMOUSE = buildCard({
 export const CARDS = [BEAR, BEAR_REPRINT, BOLT, UNPRICED_WALL, SPARKMOUSE];
 export const MAGIC_FILTERS = { ...DEFAULT_FILTERS, game: "mtg" };
 
-/** An empty collection over `CARDS`, with shorthands for its common reads and writes. */
-export async function createCollection() {
-  const database = await createTestDatabase({ cards: CARDS });
+/** An empty collection over `cards`, with shorthands for its common reads and writes. */
+export async function createCollection(cards = CARDS) {
+  const database = await createTestDatabase({ cards });
   let idCount = 0;
   const context = { now: () => NOW, createId: () => `entry-${(idCount += 1)}` };
   const listItems = (search = {}, page?) =>
-    listCollectionItems(database, { ...MAGIC_FILTERS, ownership: "owned", sort: DEFAULT_SORT, ...search }, page);
+    listCollectionItems(
+      database,
+      { ...MAGIC_FILTERS, ownership: "owned", sort: DEFAULT_SORT, ...search },
+      page,
+    );
   return {
     database,
     context,
@@ -39,6 +63,7 @@ export async function createCollection() {
     addCard: (card, attributes = {}) => addCopies(database, [{ card, ...attributes }], context),
     listNames: async (search?) => (await listItems(search)).map((item) => item.name),
     listRows: () => database.selectFrom("collectionEntries").selectAll().execute(),
-    getSummary: (filters = {}, now = NOW) => getValueSummary(database, { ...MAGIC_FILTERS, ...filters }, now),
+    getSummary: (filters = {}, now = NOW) =>
+      getValueSummary(database, { ...MAGIC_FILTERS, ...filters }, now),
   };
 }

@@ -4,6 +4,7 @@ export {
   COLORLESS,
   matchAnyColor,
   matchAnyType,
+  matchNamePrefix,
   selectJsonValues,
   selectOracleKeysByName,
   selectVariantPriceCents,

@@ -1,6 +1,14 @@
-import { MANA_COLORS, type GameCode, type ManaColor, type Rarity } from "@cardloft/rules/cards";
+import {
+  LEGALITY_FORMATS,
+  MANA_COLORS,
+  type GameCode,
+  type LegalityFormat,
+  type ManaColor,
+  type Rarity,
+} from "@cardloft/rules/cards";
 import { sql, type RawBuilder, type SqlBool } from "kysely";
 
+import { LEGALITIES } from "../schema";
 import { matchAnyColor, matchAnyType, selectJsonValues } from "./expressions";
 
 /** The highest value of a mana value filter, which also selects every higher mana value. */
@@ -28,6 +36,8 @@ export interface CardFilters {
   withinColorIdentity?: readonly ManaColor[];
   /** Only cards that can be a commander, Backgrounds included. */
   isCommanderCandidate?: boolean;
+  /** Only cards that are legal in this format. */
+  legalIn?: LegalityFormat;
 }
 
 function joinConditions(conditions: (RawBuilder<unknown> | false)[]): RawBuilder<SqlBool> {
@@ -47,6 +57,11 @@ function buildPrintingSource({ setId, rarities = [] }: CardFilters): RawBuilder<
   ])}`;
 }
 
+function matchLegalIn(format: LegalityFormat): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from oracleTexts as texts where texts.oracleKey = oracleCards.oracleKey
+    and substr(texts.legalities, ${LEGALITY_FORMATS.indexOf(format) + 1}, 1) = ${String(LEGALITIES.indexOf("legal"))})`;
+}
+
 /** True when the row in `oracleCards` passes `filters`. */
 export function matchCardFilters(filters: CardFilters): RawBuilder<SqlBool> {
   const { colors = [], types = [], manaValues = [], setId, withinColorIdentity } = filters;
@@ -64,6 +79,7 @@ export function matchCardFilters(filters: CardFilters): RawBuilder<SqlBool> {
       sql`min(cast(oracleCards.manaValue as integer), ${MAX_MANA_VALUE_FILTER})
         in ${selectJsonValues(manaValues)}`,
     ...excludedColors.map((color) => sql`not instr(oracleCards.colorIdentity, ${color})`),
+    filters.legalIn !== undefined && matchLegalIn(filters.legalIn),
     // Redundant with the next condition, but faster. The unary plus stops SQLite from
     // driving the join from this list, which it would then walk once per name block.
     setId !== undefined &&

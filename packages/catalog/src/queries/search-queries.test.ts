@@ -122,3 +122,12 @@ test("pages of any size concatenate to the whole result", async () => {
     { numRuns: 30 },
   );
 });
+
+test.each(["", "card"])("legalIn leaves out banned and rotated cards for text %j", async (text) => {
+  const cards = ["legal", "banned", "not_legal"].map((standard) =>
+    buildCard({ name: `${standard} card`, legalities: { ...buildCard().legalities, standard } }),
+  );
+  const search = { game: "mtg", text, field: "all", legalIn: "standard" };
+  const page = await searchCards(await createTestCatalog({ cards }), search);
+  expect(page.cards.map((card) => card.name)).toEqual(["legal card"]);
+});

@@ -3,7 +3,6 @@ import type { DeckFormat, DeckZone } from "@cardloft/rules/deck";
 export const MAX_DECKLIST_BYTE_COUNT = 1_000_000;
 export const MAX_DECKLIST_LINE_COUNT = 2_000;
 
-export const DECKLIST_ZONES = ["main", "side", "commander", "companion", "excluded"] as const;
 /** The zone as the file marks it. `excluded` is the maybeboard. */
 export type DecklistZone = DeckZone | "companion" | "excluded";
 

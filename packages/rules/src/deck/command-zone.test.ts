@@ -1,5 +1,6 @@
 import { buildCard, buildDeckEntry } from "../testing";
 import { assignCommanders, selectCommander } from "./command-zone";
+import { canHavePartner } from "./commander";
 
 const buildLegend = (name, rulesText = "") =>
   buildCard({ name, rulesText, typeLine: "Legendary Creature — Elf" });
@@ -26,4 +27,15 @@ test("a chosen card joins its partner", () => {
   const partners = [buildLegend("Ada", "Partner"), buildLegend("Bo", "Partner")];
 
   expect(selectCommander([partners[0]], partners[1])).toEqual(partners);
+});
+
+test.each([
+  ["Partner (You can have two commanders if both have partner.)", true],
+  ["Partner with Bo", true],
+  ["Partner—Survivors", true],
+  ["Choose a Background", true],
+  ["Doctor's companion", true],
+  ["Flying", false],
+])("canHavePartner for a legend with %j is %j", (rulesText, expected) => {
+  expect(canHavePartner(buildLegend("Ada", rulesText))).toBe(expected);
 });

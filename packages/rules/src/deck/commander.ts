@@ -43,11 +43,14 @@ function hasPartnerWith(card: CardWithFaces, otherCard: CardWithFaces): boolean 
   return getAbilities(card).includes(`Partner with ${otherCard.faces[0].name}`);
 }
 
+function isDoctor(card: CardWithFaces): boolean {
+  return /^Legendary .*Creature — Time Lord Doctor$/.test(card.faces[0].typeLine);
+}
+
 function acceptsSecondCommander(card: CardWithFaces, secondCard: CardWithFaces): boolean {
-  const isDoctor = /^Legendary .*Creature — Time Lord Doctor$/.test(secondCard.faces[0].typeLine);
   return (
     (hasAbility(card, /^Choose a Background$/) && isLegendaryBackground(secondCard)) ||
-    (hasAbility(card, /^Doctor['’]s companion$/) && isDoctor)
+    (hasAbility(card, /^Doctor['’]s companion$/) && isDoctor(secondCard))
   );
 }
 
@@ -61,6 +64,15 @@ export function canPairCommanders(firstCard: CardWithFaces, secondCard: CardWith
     (hasPartnerWith(firstCard, secondCard) && hasPartnerWith(secondCard, firstCard)) ||
     acceptsSecondCommander(firstCard, secondCard) ||
     acceptsSecondCommander(secondCard, firstCard)
+  );
+}
+
+/** True when some other card can be a commander together with `card`. */
+export function canHavePartner(card: CardWithFaces): boolean {
+  return (
+    hasAbility(card, /^(Partner\b|Choose a Background$|Doctor['’]s companion$)/) ||
+    isLegendaryBackground(card) ||
+    isDoctor(card)
   );
 }
 

@@ -20,7 +20,7 @@ import {
 export const CURVE_MANA_VALUES = [1, 2, 3, 4, 5, 6] as const;
 
 /** Returns the element of `CURVE_MANA_VALUES` that `card` counts towards. */
-export function getCurveManaValue(card: Card): number {
+function getCurveManaValue(card: Card): number {
   return Math.min(Math.max(Math.floor(card.manaValue), 1), CURVE_MANA_VALUES.length);
 }
 

@@ -16,7 +16,7 @@ const TYPE_GROUPS = [...CARD_TYPES, "other", "unavailable"] as const;
 export type TypeGroup = (typeof TYPE_GROUPS)[number];
 
 /** A card with several types is a land if it can be, and otherwise takes its first listed type. */
-export function getTypeGroup({ card }: Pick<DeckEntry, "card">): TypeGroup {
+function getTypeGroup({ card }: Pick<DeckEntry, "card">): TypeGroup {
   if (card === null) {
     return "unavailable";
   }
@@ -24,7 +24,7 @@ export function getTypeGroup({ card }: Pick<DeckEntry, "card">): TypeGroup {
 }
 
 /** Orders by mana value, then name, then printing. */
-export function compareEntries(first: DeckEntry, second: DeckEntry): number {
+function compareEntries(first: DeckEntry, second: DeckEntry): number {
   const getSortKey = ({ card, cardId }: DeckEntry) => `${card?.name ?? ""}\n${cardId}`;
   const manaValueOrder = (first.card?.manaValue ?? 0) - (second.card?.manaValue ?? 0);
   return manaValueOrder || (getSortKey(first) < getSortKey(second) ? -1 : 1);

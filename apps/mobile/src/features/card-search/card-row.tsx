@@ -10,7 +10,7 @@ import type { ContentColor } from "../../theme";
 const NARROW_SCREEN_WIDTH = 380;
 const NARROW_THUMBNAIL_WIDTH = 40;
 
-export interface CardRowProps {
+interface CardRowProps {
   card: Card;
   /** Follows the mana cost. Defaults to the type line. */
   note?: string;

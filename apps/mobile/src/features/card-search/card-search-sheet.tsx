@@ -1,5 +1,5 @@
 import type { CardFilters } from "@cardloft/catalog/queries";
-import type { Card, ManaColor } from "@cardloft/rules/cards";
+import type { Card } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
 import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -7,7 +7,6 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
-import { ManaSymbolRow } from "../../components/card";
 import {
   Button,
   Divider,
@@ -17,9 +16,9 @@ import {
   SearchField,
   Sheet,
   SheetList,
-  SwitchItem,
   type SheetProps,
 } from "../../components/ui";
+import { DeckLimitChips, type DeckLimits } from "./deck-limit-chips";
 import { FilterPanel } from "./filter-panel";
 import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
 import { useCardSearch } from "./use-card-search";
@@ -28,8 +27,7 @@ import { useHasSheetOpened } from "./use-has-sheet-opened";
 interface CardSearchProps {
   /** The filters that the user cannot change. */
   scope: Pick<CardFilters, "game" | "setId" | "includeAllCards" | "isCommanderCandidate">;
-  /** Limits the results to this colour identity, with a switch that lifts the limit. */
-  commanderIdentity?: ManaColor[];
+  deckLimits?: DeckLimits;
   initialText?: string;
   /** Shown between the search field and the results. */
   header?: ReactNode;
@@ -50,7 +48,7 @@ export function CardSearchSheet(props: CardSearchSheetProps) {
 
 function CardSearch({
   scope,
-  commanderIdentity,
+  deckLimits = {},
   initialText = "",
   header,
   renderCard,
@@ -58,9 +56,8 @@ function CardSearch({
   const [text, setText] = useState(initialText);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const [isIdentityApplied, setIsIdentityApplied] = useState(true);
-  const withinColorIdentity = isIdentityApplied ? commanderIdentity : undefined;
-  const query = useCardSearch({ ...scope, ...filters, withinColorIdentity, text });
+  const [appliedLimits, setAppliedLimits] = useState(deckLimits);
+  const query = useCardSearch({ ...scope, ...filters, ...appliedLimits, text });
   const hasSheetOpened = useHasSheetOpened();
   const filterCount = countActiveFilters(filters);
 
@@ -75,9 +72,9 @@ function CardSearch({
   };
   const clearFilters = () => {
     setFilters(DEFAULT_FILTERS);
-    setIsIdentityApplied(false);
+    setAppliedLimits({});
   };
-  const isFiltered = filterCount > 0 || withinColorIdentity !== undefined;
+  const isFiltered = filterCount > 0 || Object.values(appliedLimits).some(Boolean);
 
   return (
     <>
@@ -114,18 +111,11 @@ function CardSearch({
             {isPanelOpen && (
               <FilterPanel game={getGame(scope.game)} filters={filters} onChange={setFilters} />
             )}
-            {commanderIdentity && (
-              <SwitchItem
-                title="Commander's colours only"
-                leading={
-                  <ManaSymbolRow
-                    symbols={commanderIdentity.length > 0 ? commanderIdentity : ["C"]}
-                  />
-                }
-                value={isIdentityApplied}
-                onChange={setIsIdentityApplied}
-              />
-            )}
+            <DeckLimitChips
+              limits={deckLimits}
+              appliedLimits={appliedLimits}
+              onChange={setAppliedLimits}
+            />
           </>
         }
         ListEmptyComponent={

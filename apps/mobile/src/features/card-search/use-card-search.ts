@@ -7,7 +7,7 @@ import { useDatabase } from "../../database";
 const RESULT_CACHE_TIME_MS = 30_000;
 
 /** Pages through the cards that match `search`. The previous results stay while new ones load. */
-export function useCardSearch(search: CardSearch, { isEnabled = true } = {}) {
+export function useCardSearch(search: CardSearch) {
   const database = useDatabase();
   return useInfiniteQuery({
     queryKey: ["catalog", "search", search],
@@ -17,6 +17,5 @@ export function useCardSearch(search: CardSearch, { isEnabled = true } = {}) {
     select: ({ pages }) => pages.flatMap((page) => page.cards),
     placeholderData: keepPreviousData,
     gcTime: RESULT_CACHE_TIME_MS,
-    enabled: isEnabled,
   });
 }

@@ -1,17 +1,34 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { BEAR, CARDS } from "../../../test/collection-fixture";
+import { BEAR, BEAR_REPRINT, CARDS } from "../../../test/collection-fixture";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
+import { openAppDatabase } from "../../database";
+import { addCopies, listEntries } from "./queries/entry-queries";
 
 let services;
-beforeEach(() => {
-  services = createTestServices({ cards: CARDS });
-});
+let database;
+
+const findButton = (name) => screen.findByRole("button", { name });
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  fireEvent.press(await findButton(name));
 }
+
+async function pressTwice(name) {
+  const button = await findButton(name);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+beforeEach(async () => {
+  services = createTestServices({ cards: CARDS });
+  database = await openAppDatabase(
+    await services.openConnection(),
+    await services.catalogStorage.prepareCatalogFile(),
+  );
+});
 
 test("one tap adds a search result to the value", async () => {
   renderApp(services, "/collection");
@@ -34,4 +51,37 @@ test("a file over the size limit is refused with a message", async () => {
   renderApp(services, "/collection/import");
   await pressButton("Choose a file");
   expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen();
+});
+
+test("a double tap on Import adds the file once", async () => {
+  const text = `Count,Scryfall ID\n2,${BEAR.id}`;
+  services.files.pickTextFile.mockResolvedValue({
+    name: "cards.csv",
+    byteCount: text.length,
+    readText: async () => text,
+  });
+  renderApp(services, "/collection/import");
+  await pressButton("Choose a file");
+
+  await pressTwice("Import 2 cards");
+
+  expect(await listEntries(database, [BEAR.id])).toMatchObject([{ quantity: 2 }]);
+});
+
+test("a double tap on Add to collection adds the copies once", async () => {
+  renderApp(services, `/cards/${BEAR.id}`);
+  await pressButton("Add copies");
+
+  await pressTwice("Add to collection");
+
+  expect(await listEntries(database, [BEAR.id])).toMatchObject([{ quantity: 1 }]);
+});
+
+test("Card Detail of a printing without copies leads to the owned printing", async () => {
+  await addCopies(database, [{ card: BEAR_REPRINT, quantity: 3 }], services);
+  renderApp(services, `/cards/${BEAR.id}`);
+
+  await pressButton(/You own 3 copies, but not this printing/);
+
+  expect(await findButton("Increase Near mint")).toBeOnTheScreen();
 });

@@ -1,15 +1,16 @@
 export { ConditionField } from "./entry/condition-field";
-export { PrintingPickerSheet } from "./entry/printing-list";
+export { PrintingPickerSheet } from "./entry/printing-picker-sheet";
 export { VariantField } from "./entry/variant-field";
 export { COLLECTION_QUERY_KEY } from "./hooks/query-keys";
 export {
   useCurrentPrices,
   useOwnedQuantities,
   useSetProgress,
+  useTotalPrice,
   useValueSummary,
 } from "./hooks/use-collection-data";
-export { useAddCopies, useAddCopiesWithUndo, useUndoChanges } from "./hooks/use-entry-mutations";
-export { NotOwnedBanner, useNotOwnedCards } from "./not-owned/not-owned";
+export { useAddCopies, useUndoChanges } from "./hooks/use-entry-mutations";
+export { NotOwnedBanner } from "./not-owned/not-owned";
 export { selectTopSets } from "./sets/set-order";
 export { SetProgressItem } from "./sets/set-progress-item";
 export { useShareCollection } from "./export/use-share-collection";

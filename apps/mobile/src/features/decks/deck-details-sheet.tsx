@@ -11,7 +11,7 @@ const FORMAT_SEGMENTS = DECK_FORMATS.map((value) => ({ value, label: FORMAT_LABE
 const FORMAT_HINTS = {
   standard: "60 or more cards, up to 4 copies of each, and a sideboard of 15.",
   limited: "40 or more cards from a draft or sealed pool.",
-  commander: "Exactly 100 different cards, in your commander's colours.",
+  commander: "100 cards in your commander's colours, one of each except basic lands.",
 };
 
 interface FieldsProps {

@@ -9,7 +9,7 @@ import { z } from "zod";
 
 import type { Deck } from "./deck-queries";
 
-export const MAX_DECK_NAME_LENGTH = 80;
+const MAX_DECK_NAME_LENGTH = 80;
 
 export const FORMAT_LABELS: Record<DeckFormat, string> = {
   standard: "Standard",

@@ -1,10 +1,10 @@
 import { getCardsByIds } from "@cardloft/catalog/queries";
 import { mergeEntries } from "@cardloft/rules/deck";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { useDatabase } from "../../database";
-import { useServices } from "../../services";
+import { useExclusiveMutation, useServices } from "../../services";
 import { FREE_DECK_LIMIT, useFeatureAccess } from "../access";
 import { fitDeckName } from "./deck-details";
 import { countDecks, findDraftDeckId, insertDeck, type NewDeck } from "./deck-queries";
@@ -45,17 +45,11 @@ function useCreationMutation<Input>(
   provideDeck: (input: Input) => Promise<string | null>,
   onSuccess: (deckId: string) => void,
 ) {
-  const queryClient = useQueryClient();
-  const { mutate, isPending } = useMutation({
+  const { mutateOnce, isPending } = useExclusiveMutation({
     mutationKey: CREATION_MUTATION_KEY,
     mutationFn: provideDeck,
     onSuccess: (deckId) => deckId !== null && onSuccess(deckId),
   });
-  const mutateOnce = (input: Input) => {
-    if (queryClient.isMutating({ mutationKey: CREATION_MUTATION_KEY }) === 0) {
-      mutate(input);
-    }
-  };
   return { mutate: mutateOnce, isPending };
 }
 
@@ -64,7 +58,7 @@ export function useCreateDeck(onCreated: (deckId: string) => void) {
   return useCreationMutation(useDeckFactory(), onCreated);
 }
 
-export interface DraftPool {
+interface DraftPool {
   draftId: string;
   /** The name of a newly created deck. */
   name: string;

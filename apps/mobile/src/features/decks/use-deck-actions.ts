@@ -30,7 +30,8 @@ export function useDeckActions() {
       showToast(`Deleted ${deck.name}`, {
         action: { label: "Undo", onPress: () => restoration.mutate(deck) },
       });
-      return invalidateDecks();
+      // Not awaited: the refetch unmounts the Deckbuilder, which would drop its `onSuccess`.
+      void invalidateDecks();
     },
   });
   const duplication = useCreateDeck((deckId) => {

@@ -17,7 +17,7 @@ import {
 } from "../../../components/ui";
 import { useCard } from "../../../database";
 import { AddCopiesSheet } from "../entry/add-copies-sheet";
-import { PrintingPickerSheet } from "../entry/printing-list";
+import { PrintingPickerSheet } from "../entry/printing-picker-sheet";
 import { VariantField } from "../entry/variant-field";
 import { joinDetails } from "../labels";
 import { CardExportSheet } from "./card-export-sheet";
@@ -58,7 +58,7 @@ export function CardDetailSheet({
   };
   const openDeck = (deckId: string) => {
     onClose();
-    router.push(`/decks/${deckId}`);
+    router.navigate({ pathname: "/decks/[deckId]", params: { deckId } });
   };
 
   const ownedCopies = (

@@ -21,7 +21,7 @@ import {
 } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
-import { PrintingItem, usePrintingSummaries } from "../entry/printing-list";
+import { PrintingItem, usePrintingSummaries } from "../entry/printing-item";
 import { useCurrentPrices } from "../hooks/use-collection-data";
 import { listDecksUsingCard } from "../queries/ownership-queries";
 import { isPriceStale } from "../queries/value-queries";
@@ -116,14 +116,11 @@ export function PrintingsSection({ card, onSelect, onShowAll }: PrintingsSection
   if (!printings) {
     return null;
   }
-  const ownedFirst = [...printings].sort(
-    (first, second) => Number(second.quantity > 0) - Number(first.quantity > 0),
-  );
   return (
     <>
       <SectionTitle title="Printings" />
       <ListPanel>
-        {ownedFirst.slice(0, INLINE_PRINTING_COUNT).map((printing) => (
+        {printings.slice(0, INLINE_PRINTING_COUNT).map((printing) => (
           <PrintingItem
             key={printing.card.id}
             printing={printing}

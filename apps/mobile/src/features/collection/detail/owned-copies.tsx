@@ -12,10 +12,11 @@ import { useState } from "react";
 
 import { isFoilVariant } from "../../../components/card";
 import { formatInteger } from "../../../components/format";
-import { Button, ListItem, ListPanel, Panel, Stepper, Text } from "../../../components/ui";
+import { Button, ListItem, ListPanel, Stepper, Text } from "../../../components/ui";
 import type { EntryFormOutput } from "../entry/entry-form";
 import { EntrySheet } from "../entry/entry-sheet";
 import { joinDetails } from "../labels";
+import { NoCopies } from "./no-copies";
 import { useEntryEdits } from "./use-card-entries";
 
 const ROW_BATCH_SIZE = 20;
@@ -111,11 +112,7 @@ export function OwnedCopies({ cardId, card, groups, onPrintingChange }: OwnedCop
   return (
     <>
       {groups.length === 0 ? (
-        <Panel>
-          <Text color="subtle" className="text-center">
-            You have no copies of this printing.
-          </Text>
-        </Panel>
+        card && <NoCopies card={card} onPrintingChange={onPrintingChange} />
       ) : (
         <ListPanel>
           {groups.slice(0, rowLimit).map((group) => (

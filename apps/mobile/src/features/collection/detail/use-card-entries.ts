@@ -39,7 +39,7 @@ export function useEntryEdits(cardId: string) {
   );
   const { mutate: deleteGroup } = useCollectionMutation(
     (database, group: EntryGroup) => deleteEntryGroup(database, group, now()),
-    (changes, group) => showUndoToast(`Removed ${group.cardName}`, changes),
+    { onSuccess: (changes, group) => showUndoToast(`Removed ${group.cardName}`, changes) },
   );
   const { mutate: applyChange } = useCollectionMutation((database, change: QuantityChange) =>
     applyQuantityChanges(database, [change], now()),

@@ -13,7 +13,7 @@ interface AddCopiesSheetProps {
 }
 
 export function AddCopiesSheet({ card, variant, onAdded, onClose }: AddCopiesSheetProps) {
-  const { mutate: addCopies, isPending } = useAddCopiesWithUndo();
+  const { mutateOnce: addCopies, isPending } = useAddCopiesWithUndo();
   return (
     <EntrySheet
       game={card.game}

@@ -28,6 +28,10 @@ import { VariantField } from "./variant-field";
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_LABELS[value] }));
 const BINDER_SUGGESTION_COUNT = 4;
+const FLAG_TEXTS = {
+  isProxy: { title: "Proxy", subtitle: "Adds nothing to the value" },
+  isVirtual: { title: "Virtual", subtitle: "Left out of value and set progress" },
+};
 
 interface FieldProps {
   control: Control<EntryFormInput, unknown, EntryFormOutput>;
@@ -123,6 +127,11 @@ function LanguageItem({ control }: FieldProps) {
   );
 }
 
+function FlagItem({ control, name }: FieldProps & { name: keyof typeof FLAG_TEXTS }) {
+  const { field } = useController({ control, name });
+  return <SwitchItem {...FLAG_TEXTS[name]} value={field.value} onChange={field.onChange} />;
+}
+
 interface EntryFieldsProps extends FieldProps {
   game: GameCode;
   /** Null when the catalog lacks the card, whose variants are then unknown. */
@@ -160,32 +169,8 @@ export function EntryFields({
       <FormTextField control={control} name="notes" label="Notes" multiline />
       <ListPanel>
         <LanguageItem control={control} />
-        <Controller
-          control={control}
-          name="isProxy"
-          render={({ field }) => (
-            <SwitchItem
-              title="Proxy"
-              subtitle="Adds nothing to the value"
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        {hasVirtualSwitch && (
-          <Controller
-            control={control}
-            name="isVirtual"
-            render={({ field }) => (
-              <SwitchItem
-                title="Virtual"
-                subtitle="Left out of value and set progress"
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
+        <FlagItem control={control} name="isProxy" />
+        {hasVirtualSwitch && <FlagItem control={control} name="isVirtual" />}
       </ListPanel>
     </>
   );

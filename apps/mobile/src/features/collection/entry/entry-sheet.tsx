@@ -18,7 +18,7 @@ import {
 import { describePrinting } from "../labels";
 import { EntryFields } from "./entry-fields";
 import { createEntrySchema, type EntryFormOutput } from "./entry-form";
-import { PrintingPickerSheet } from "./printing-list";
+import { PrintingPickerSheet } from "./printing-picker-sheet";
 
 interface EntrySheetProps {
   game: GameCode;

@@ -5,7 +5,7 @@ import { useServices } from "../../../services";
 import { DEFAULT_FILTERS, type VirtualFilter } from "../queries/filters";
 import { listBinders } from "../queries/list-queries";
 import { getOwnedQuantities } from "../queries/ownership-queries";
-import { listCurrentPrices } from "../queries/price-queries";
+import { getTotalPrice, listCurrentPrices } from "../queries/price-queries";
 import { listSetProgress } from "../queries/progress-queries";
 import { getValueSummary } from "../queries/value-queries";
 import { useCollectionQuery } from "./use-collection-query";
@@ -60,6 +60,13 @@ export function useCurrentPrices(cardIds: string[]) {
   return useCollectionQuery(["prices", cardIds], (database) =>
     listCurrentPrices(database, cardIds),
   );
+}
+
+/** The price of `copies` at their cheapest variants. The previous total stays while it loads. */
+export function useTotalPrice(copies: { cardId: string; count: number }[]) {
+  return useCollectionQuery(["totalPrice", copies], (database) => getTotalPrice(database, copies), {
+    keepsPreviousData: true,
+  });
 }
 
 export function useBinders(game: GameCode) {

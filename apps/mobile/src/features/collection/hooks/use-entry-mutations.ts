@@ -1,8 +1,8 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient, type UseMutationOptions } from "@tanstack/react-query";
 
 import { showToast } from "../../../components/ui";
 import { useDatabase, type AppDatabase } from "../../../database";
-import { useHaptics, useServices } from "../../../services";
+import { useExclusiveMutation, useHaptics, useServices } from "../../../services";
 import { describeCopies } from "../labels";
 import {
   addCopies,
@@ -16,13 +16,13 @@ import { COLLECTION_QUERY_KEY } from "./query-keys";
 /** A write that invalidates every collection query when it ends. */
 export function useCollectionMutation<Input, Result>(
   writeData: (database: AppDatabase, input: Input) => Promise<Result>,
-  onSuccess?: (result: Result, input: Input) => void,
+  callbacks: Pick<UseMutationOptions<Result, Error, Input>, "onSuccess" | "onError"> = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (input: Input) => writeData(database, input),
-    onSuccess,
+    ...callbacks,
     onSettled: () => void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY }),
   });
 }
@@ -47,7 +47,7 @@ export function useAddCopies(onSuccess?: (changes: QuantityChange[], copies: New
   const services = useServices();
   return useCollectionMutation(
     (database, copies: NewCopies) => addCopies(database, [copies], services),
-    onSuccess,
+    { onSuccess },
   );
 }
 

@@ -27,9 +27,11 @@ export function UndoImportButton({ label, savedImport, onUndone }: UndoImportBut
   const requestConfirmation = useConfirmation();
   const { mutate, isPending } = useCollectionMutation(
     (database, importId: string) => undoImport(database, importId, now()),
-    () => {
-      showToast("Import undone");
-      onUndone?.();
+    {
+      onSuccess: () => {
+        showToast("Import undone");
+        onUndone?.();
+      },
     },
   );
   const confirmUndo = async () => {

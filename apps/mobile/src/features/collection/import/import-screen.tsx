@@ -74,7 +74,7 @@ export function ImportScreen() {
         <Button
           label={importLabel}
           isDisabled={matchedQuantity === 0}
-          onPress={() => saving.mutate(preview)}
+          onPress={() => saving.mutateOnce(preview)}
         />
       }
     >

@@ -131,6 +131,14 @@ describe("saving", () => {
     expect(await collection.listItems()).toMatchObject([{ cardId: BOLT.id, quantity: 2 }]);
   });
 
+  test("undo does not restore an entry that sync has deleted", async () => {
+    await collection.addCard(BOLT, { quantity: 3 });
+    const { id } = await importText("Count,Name\n2,Aether Bolt");
+    await collection.database.updateTable("collectionEntries").set({ deleted: 1 }).execute();
+    await undoImport(collection.database, id, NOW);
+    expect(await collection.listItems()).toEqual([]);
+  });
+
   test("an undone file is no longer reported as imported", async () => {
     await undoImport(collection.database, (await importText("Name\nWall")).id, NOW);
     expect(await previewText("Name\nWall")).toMatchObject({ previousImportAt: null });

@@ -40,7 +40,7 @@ interface TargetCard extends Pick<ResolvedPrinting, "id" | "game" | "name"> {
   variants: Variant[];
 }
 
-function describePrinting({ setCode, setName, collectorNo }: CardIdentifiers): string {
+function describeStatedPrinting({ setCode, setName, collectorNo }: CardIdentifiers): string {
   return [setName || setCode, collectorNo].filter(Boolean).join(" ");
 }
 
@@ -89,7 +89,7 @@ function describeGuess(
   setNameById: Map<string, string>,
 ) {
   const isContradicted = matchedBy === "name" || identifiers.collectorNo !== "";
-  const statedPrinting = isContradicted ? describePrinting(identifiers) : "";
+  const statedPrinting = isContradicted ? describeStatedPrinting(identifiers) : "";
   const cause = statedPrinting ? `The file says ${statedPrinting}.` : "Several printings fit.";
   return {
     message: `${cause} Imported as ${setNameById.get(card.setId)} ${card.collectorNo}.`,

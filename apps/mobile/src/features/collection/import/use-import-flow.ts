@@ -16,6 +16,9 @@ interface ReadRequest {
   roleOverrides: RoleOverrides;
 }
 
+/** Replaces the default `onError` of a mutation whose error the screen shows. */
+function suppressErrorToast(): void {}
+
 /** The steps of an import: choose a file, read it into a preview, save the preview. */
 export function useImportFlow() {
   const database = useDatabase();
@@ -34,14 +37,16 @@ export function useImportFlow() {
       const options = { activeGame, now: now(), roleOverrides, onProgress: setProgress, signal };
       return { file, roleOverrides, preview: await prepareImport(database, file, options) };
     },
-    // The screen shows the error, so the default toast is not needed.
-    onError: () => {},
+    onError: suppressErrorToast,
     gcTime: 0,
   });
-  const saving = useCollectionMutation((_, preview: ImportPreview) => {
-    setProgress(0);
-    return saveImport(database, preview, { now, createId, onProgress: setProgress });
-  });
+  const saving = useCollectionMutation(
+    (_, preview: ImportPreview) => {
+      setProgress(0);
+      return saveImport(database, preview, { now, createId, onProgress: setProgress });
+    },
+    { onError: suppressErrorToast },
+  );
 
   const resetFlow = () => {
     readController.current?.abort();

@@ -27,7 +27,7 @@ export function CollectionMenu({ game, virtualQuantity }: CollectionMenuProps) {
   const showUndoToast = useUndoToast();
   const { mutate: clearVirtualCards } = useCollectionMutation(
     (database, gameCode: GameCode) => clearVirtualEntries(database, gameCode, now()),
-    (changes) => showUndoToast("Virtual cards cleared", changes),
+    { onSuccess: (changes) => showUndoToast("Virtual cards cleared", changes) },
   );
   const actions: MenuAction[] = [
     { label: "Set progress", icon: ChartPie, onPress: () => router.push("/collection/sets") },

@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { formatCount, formatInteger } from "../../../components/format";
-import { Badge, Banner, IconButton, Screen, SearchField, TabHeader } from "../../../components/ui";
+import { Badge, Banner, IconButton, Screen, TabHeader } from "../../../components/ui";
 import { useServices, useStoredValue } from "../../../services";
 import { useActiveGame } from "../../games";
 import { usePriceRefresh } from "../../prices";
@@ -22,6 +22,7 @@ import { FilterSheet } from "./filter-sheet";
 import { ItemList } from "./item-list";
 import { OwnershipControl } from "./list-controls";
 import { ResultBar } from "./result-bar";
+import { SearchBar, useSearchFocus } from "./search-bar";
 import {
   countActiveFilters,
   LAYOUT_PREFERENCE,
@@ -37,13 +38,14 @@ export function CollectionScreen() {
   const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
   const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  /** A new `key` remounts the search field, which takes the focus once if `autoFocus` is set. */
-  const [searchField, setSearchField] = useState({ key: 0, autoFocus: false });
+  const { requestFocus, focusRequest } = useSearchFocus();
+  // On a small phone, the value panel and the keyboard together would cover every result.
+  const showsValue = !useKeyboardState((keyboard) => keyboard.isVisible);
   const priceRefresh = usePriceRefresh();
 
   const search = { ...state, game: game.code, sort };
   const itemsQuery = useCollectionItems(search);
-  const isPageLoaded = itemsQuery.isSuccess && !itemsQuery.isFetching;
+  const isPageLoaded = !itemsQuery.isPending && !itemsQuery.isFetching;
   const summaryQuery = useValueSummary(game.code, {
     virtual: state.virtual,
     isEnabled: isPageLoaded,
@@ -63,47 +65,39 @@ export function CollectionScreen() {
   const includeVirtualCards = () => updateState({ virtual: "include" });
   const searchAllCards = () => {
     updateState({ ownership: "all" });
-    setSearchField(({ key }) => ({ key: key + 1, autoFocus: true }));
+    requestFocus();
   };
 
   const header = (
     <View className="gap-3 pb-3">
-      <ValuePanel
-        summary={summaryQuery.data}
-        virtual={state.virtual}
-        onPress={() => router.push("/collection/value")}
-      >
-        {summaryQuery.isError ? (
-          <Badge
-            label="Try again"
-            icon={RotateCw}
-            colorRole="negative"
-            onPress={() => void summaryQuery.refetch()}
-          />
-        ) : (
-          <Badge label="Sets" icon={ChartPie} onPress={() => router.push("/collection/sets")} />
-        )}
-      </ValuePanel>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <SearchField
-            key={searchField.key}
-            autoFocus={searchField.autoFocus}
-            onFocus={() => setSearchField(({ key }) => ({ key, autoFocus: false }))}
-            placeholder="Search cards"
-            value={state.text}
-            onChangeText={(text) =>
-              updateState(isCollectionEmpty ? { text, ownership: "all" } : { text })
-            }
-          />
-        </View>
-        <IconButton
-          icon={SlidersHorizontal}
-          label="Filters"
-          badgeCount={filterCount}
-          onPress={() => setIsFilterSheetOpen(true)}
-        />
-      </View>
+      {showsValue && (
+        <ValuePanel
+          summary={summaryQuery.data}
+          hasFailed={summaryQuery.isError}
+          virtual={state.virtual}
+          onPress={() => router.push("/collection/value")}
+        >
+          {summaryQuery.isError ? (
+            <Badge
+              label="Try again"
+              icon={RotateCw}
+              colorRole="negative"
+              onPress={() => void summaryQuery.refetch()}
+            />
+          ) : (
+            <Badge label="Sets" icon={ChartPie} onPress={() => router.push("/collection/sets")} />
+          )}
+        </ValuePanel>
+      )}
+      <SearchBar
+        text={state.text}
+        filterCount={filterCount}
+        focusRequest={focusRequest}
+        onTextChange={(text) =>
+          updateState(isCollectionEmpty ? { text, ownership: "all" } : { text })
+        }
+        onOpenFilters={() => setIsFilterSheetOpen(true)}
+      />
       {!isCollectionEmpty && (
         <OwnershipControl
           value={state.ownership}

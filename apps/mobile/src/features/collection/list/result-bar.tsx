@@ -8,6 +8,10 @@ import { useCollectionQuery } from "../hooks/use-collection-query";
 import type { CollectionSearch, CollectionSort } from "../queries/list-queries";
 import { getValueSummary } from "../queries/value-queries";
 import { LayoutButton, SortButton } from "./list-controls";
+import { useIsSettled } from "./use-is-settled";
+
+/** The totals read every match, which would delay the page of the next keystroke. */
+const TYPING_DEBOUNCE_MS = 500;
 
 interface ResultBarProps {
   search: CollectionSearch;
@@ -29,11 +33,12 @@ export function ResultBar({
 }: ResultBarProps) {
   const { now } = useServices();
   const { sort, ownership, ...filters } = search;
+  const isTextSettled = useIsSettled(filters.text, TYPING_DEBOUNCE_MS);
   const { data: totals } = useCollectionQuery(
     ["totals", filters],
     (database) => getValueSummary(database, filters, now()),
     {
-      isEnabled: hasTotals && isPageLoaded,
+      isEnabled: hasTotals && isPageLoaded && isTextSettled,
       keepsPreviousData: true,
     },
   );

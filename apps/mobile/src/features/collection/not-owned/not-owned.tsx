@@ -1,3 +1,4 @@
+import { sumCounts, type CardCount } from "@cardloft/rules/deck";
 import Copy from "lucide-react-native/icons/copy";
 import Library from "lucide-react-native/icons/library";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
@@ -18,10 +19,10 @@ import {
 import { useServices } from "../../../services";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import { formatPrice, joinDetails } from "../labels";
-import { listNotOwnedCards, type CardCount, type NotOwnedCard } from "../queries/ownership-queries";
+import { listNotOwnedCards, type NotOwnedCard } from "../queries/ownership-queries";
 
 /** The copies of `requiredCards` that the collection lacks. Any printing counts as owned. */
-export function useNotOwnedCards(requiredCards: readonly CardCount[]) {
+function useNotOwnedCards(requiredCards: readonly CardCount[]) {
   return useCollectionQuery(
     ["notOwned", requiredCards.map(({ card, count }) => [card.id, count])],
     (database) => listNotOwnedCards(database, requiredCards),
@@ -30,15 +31,14 @@ export function useNotOwnedCards(requiredCards: readonly CardCount[]) {
 }
 
 function describeNotOwned(cards: NotOwnedCard[]): string {
-  const sumOver = (getAmount: (card: NotOwnedCard) => number) =>
-    cards.reduce((sum, card) => sum + getAmount(card), 0);
-  const unpricedCount = sumOver(({ count, priceCents }) => (priceCents === null ? count : 0));
+  const costCents = cards.reduce(
+    (sum, { count, priceCents }) => sum + count * (priceCents ?? 0),
+    0,
+  );
+  const unpricedCount = sumCounts(cards.filter(({ priceCents }) => priceCents === null));
   return joinDetails([
-    `${formatCount(
-      sumOver(({ count }) => count),
-      "card",
-    )} not owned`,
-    formatEuro(sumOver(({ count, priceCents }) => count * (priceCents ?? 0))),
+    `${formatCount(sumCounts(cards), "card")} not owned`,
+    formatEuro(costCents),
     unpricedCount > 0 && `${formatInteger(unpricedCount)} unpriced`,
   ]);
 }

@@ -52,10 +52,12 @@ export async function applyQuantityChanges(
   changes: QuantityChange[],
   now: number,
 ): Promise<void> {
+  // A tombstone from another device can carry its last quantity.
+  const changedQuantity = sql`iif(deleted, 0, quantity) + change.delta`;
   await sql`
     update collectionEntries
-    set quantity = min(max(quantity + change.delta, 0), ${MAX_ENTRY_QUANTITY}),
-      deleted = quantity + change.delta <= 0,
+    set quantity = min(max(${changedQuantity}, 0), ${MAX_ENTRY_QUANTITY}),
+      deleted = ${changedQuantity} <= 0,
       updatedAt = max(updatedAt + 1, ${now})
     from (
       select value ->> 'entryId' as entryId, value ->> 'delta' as delta

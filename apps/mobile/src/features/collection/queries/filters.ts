@@ -1,4 +1,10 @@
-import { matchAnyColor, matchAnyType, selectOracleKeysByName } from "@cardloft/catalog/queries";
+import {
+  matchAnyColor,
+  matchAnyType,
+  matchNamePrefix,
+  selectOracleKeysByName,
+} from "@cardloft/catalog/queries";
+import { NAME_KIND } from "@cardloft/catalog/schema";
 import type { GameCode, Rarity } from "@cardloft/rules/cards";
 import type { Condition } from "@cardloft/rules/collection";
 import { getNameKey } from "@cardloft/rules/text";
@@ -61,11 +67,15 @@ export function matchCards(filters: GameFilters, table: string): SqlCondition {
   ]);
 }
 
+/** Matches the names by which lists sort, so neither back faces nor alternative printed names. */
+export function selectOracleKeysByPrefix(text: string): RawBuilder<number> {
+  return sql`(select oracleKey from cardNames where ${matchNamePrefix(text)} and kind <= ${NAME_KIND.frontFace})`;
+}
+
 /** A single letter selects the names that start with it, since nearly every name contains it. */
 export function selectMatchingOracleKeys(text: string): RawBuilder<number> {
-  const nameKey = getNameKey(text);
-  return /^[a-z]$/.test(nameKey)
-    ? sql`(select oracleKey from cardNames where nameKey glob ${`${nameKey}*`})`
+  return /^[a-z]$/.test(getNameKey(text))
+    ? selectOracleKeysByPrefix(text)
     : selectOracleKeysByName(text);
 }
 

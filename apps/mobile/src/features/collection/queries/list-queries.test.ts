@@ -1,3 +1,4 @@
+import { buildCard } from "@cardloft/rules/testing";
 import { sql } from "kysely";
 
 import {
@@ -130,4 +131,19 @@ describe("after a catalog update that drops a printing", () => {
   test("the card is no longer listed among all cards", async () => {
     expect(await collection.listNames({ ownership: "all" })).toEqual(["Bear", "Wall"]);
   });
+});
+
+test.each(["owned", "all"])("lists %s names that start with the text first", async (ownership) => {
+  const cards = ["Adopt", "Opt", "Optimist"].map((name) =>
+    buildCard({ name, printedName: `Optimal ${name}` }),
+  );
+  const optCollection = await createCollection(cards);
+  for (const card of cards) {
+    await optCollection.addCard(card);
+  }
+  expect(await optCollection.listNames({ text: "opt", ownership })).toEqual([
+    "Opt",
+    "Optimist",
+    "Adopt",
+  ]);
 });

@@ -11,15 +11,18 @@ import {
   matchCards,
   matchVirtual,
   selectMatchingOracleKeys,
+  selectOracleKeysByPrefix,
   type GameFilters,
 } from "./filters";
 import { selectPricedPrintings } from "./price-queries";
 
 export const PAGE_SIZE = 60;
+/** Ranking sorts every match instead of stopping after one page, and shorter text matches too many. */
+const MIN_RANKED_TEXT_LENGTH = 3;
 
 export type Ownership = "owned" | "missing" | "all";
 export const SORT_FIELDS = ["name", "price", "number", "addedAt"] as const;
-export type SortField = (typeof SORT_FIELDS)[number];
+type SortField = (typeof SORT_FIELDS)[number];
 
 export interface CollectionSort {
   field: SortField;
@@ -56,11 +59,18 @@ interface Page {
   pageSize: number;
 }
 
-/** `nameColumns` give the name order and break ties in every other order. */
-function buildOrder({ field, isDescending }: CollectionSort, nameColumns: string[]) {
+/**
+ * `nameColumns` give the name order and break ties in every other order. In ascending name order,
+ * the names that start with `text` come first.
+ */
+function buildOrder({ field, isDescending }: CollectionSort, text: string, nameColumns: string[]) {
   const direction = isDescending ? sql`desc` : sql`asc`;
   if (field === "name") {
-    return sql.join(nameColumns.map((column) => sql`${sql.ref(column)} ${direction}`));
+    const isRanked = !isDescending && text.trim().length >= MIN_RANKED_TEXT_LENGTH;
+    return sql.join([
+      ...(isRanked ? [sql`oracleKey not in ${selectOracleKeysByPrefix(text)}`] : []),
+      ...nameColumns.map((column) => sql`${sql.ref(column)} ${direction}`),
+    ]);
   }
   const sortKeys = {
     price: [sql`priceCents`],
@@ -81,7 +91,7 @@ function selectOwnedRows(search: CollectionSearch, { offset, pageSize }: Page) {
       sum(quantity * virtual) as virtualQuantity, sum(quantity * proxy) as proxyQuantity
     from indexedEntries where ${matchEntries(search)}
     group by ${sql.join(groupColumns.map(sql.ref))}
-    order by ${buildOrder(search.sort, groupColumns)} limit ${pageSize} offset ${offset}`;
+    order by ${buildOrder(search.sort, search.text, groupColumns)} limit ${pageSize} offset ${offset}`;
 }
 
 /** One row for each printing of the filtered set, or else for the default printing of each card. */
@@ -101,6 +111,7 @@ function selectCatalogRows(search: CollectionSearch, { offset, pageSize }: Page)
   ]);
   const order = buildOrder(
     search.sort.field === "addedAt" ? DEFAULT_SORT : search.sort,
+    text,
     setId === null ? ["oracleKey"] : ["oracleKey", "collectorIndex", "cardId"],
   );
   // The outer statement sums the copies of one page only.

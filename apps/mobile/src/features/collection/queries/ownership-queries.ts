@@ -2,6 +2,7 @@ import { listPrintings, selectJsonValues } from "@cardloft/catalog/queries";
 import { groupBy } from "@cardloft/rules/arrays";
 import type { Card } from "@cardloft/rules/cards";
 import { sumQuantities } from "@cardloft/rules/collection";
+import { sumCounts, type CardCount } from "@cardloft/rules/deck";
 import { sql } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
@@ -9,7 +10,7 @@ import type { CardPriceRow } from "../../../database/tables/collection";
 import { queryEntryIndex } from "./entry-index";
 import { listEntries } from "./entry-queries";
 import { matchVirtual, type VirtualFilter } from "./filters";
-import { listCurrentPrices } from "./price-queries";
+import { getLowestPrices, listCurrentPrices } from "./price-queries";
 
 /** Returns the owned copies of each card over all its printings. A card without any has no entry. */
 export async function getOwnedQuantities(
@@ -35,7 +36,7 @@ export interface PrintingSummary {
   quantity: number;
 }
 
-/** Returns every printing of a card, newest set first. */
+/** Returns every printing of a card: the owned ones, then the others, each newest set first. */
 export async function listPrintingSummaries(
   database: AppDatabase,
   oracleId: string,
@@ -48,16 +49,14 @@ export async function listPrintingSummaries(
   );
   const realEntries = (await listEntries(database, cardIds)).filter((entry) => !entry.isVirtual);
   const entriesByCardId = groupBy(realEntries, (entry) => entry.cardId);
-  return cards.map((card) => ({
+  const summaries = cards.map((card) => ({
     card,
     prices: pricesByCardId.get(card.id) ?? [],
     quantity: sumQuantities(entriesByCardId.get(card.id) ?? []),
   }));
-}
-
-export interface CardCount {
-  card: Card;
-  count: number;
+  return summaries.sort(
+    (first, second) => Number(second.quantity > 0) - Number(first.quantity > 0),
+  );
 }
 
 export interface NotOwnedCard extends CardCount {
@@ -72,29 +71,26 @@ export async function listNotOwnedCards(
 ): Promise<NotOwnedCard[]> {
   const requiredByOracleId = groupBy(requiredCards, ({ card }) => card.oracleId);
   const ownedQuantities = await getOwnedQuantities(database, [...requiredByOracleId.keys()]);
-  const prices = await listCurrentPrices(
+  const priceByCardId = await getLowestPrices(
     database,
     requiredCards.map(({ card }) => card.id),
   );
-  const pricesByCardId = groupBy(prices, (price) => price.cardId);
   const getCost = ({ count, priceCents }: NotOwnedCard) => count * (priceCents ?? 0);
 
   return [...requiredByOracleId.values()]
     .map((group) => {
       const [{ card }] = group;
-      const requiredCount = group.reduce((sum, { count }) => sum + count, 0);
-      const variantPrices = pricesByCardId.get(card.id)?.map((price) => price.priceCents);
       return {
         card,
-        count: requiredCount - (ownedQuantities.get(card.oracleId) ?? 0),
-        priceCents: variantPrices ? Math.min(...variantPrices) : null,
+        count: sumCounts(group) - (ownedQuantities.get(card.oracleId) ?? 0),
+        priceCents: priceByCardId.get(card.id) ?? null,
       };
     })
     .filter(({ count }) => count > 0)
     .sort((first, second) => getCost(second) - getCost(first));
 }
 
-export interface DeckUsage {
+interface DeckUsage {
   deckId: string;
   deckName: string;
   count: number;

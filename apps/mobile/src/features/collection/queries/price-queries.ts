@@ -1,5 +1,7 @@
 import { selectJsonValues, selectVariantPriceCents } from "@cardloft/catalog/queries";
+import { groupBy } from "@cardloft/rules/arrays";
 import { VARIANTS } from "@cardloft/rules/cards";
+import { sumCounts } from "@cardloft/rules/deck";
 import { sql, type Expression } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
@@ -49,4 +51,39 @@ export async function listCurrentPrices(
     from ${selectVariantPrices(sql`printings.id in ${selectJsonValues(cardIds)}`)}
     where priceCents is not null`.execute(database);
   return rows;
+}
+
+/** Returns the price in cents of the cheapest variant of each of `cardIds` that has a price. */
+export async function getLowestPrices(
+  database: AppDatabase,
+  cardIds: string[],
+): Promise<Map<string, number>> {
+  const pricesByCardId = groupBy(
+    await listCurrentPrices(database, cardIds),
+    (price) => price.cardId,
+  );
+  return new Map(
+    [...pricesByCardId].map(([cardId, prices]) => [
+      cardId,
+      Math.min(...prices.map((price) => price.priceCents)),
+    ]),
+  );
+}
+
+/** Sums the cheapest variant of each of `copies`, and counts the copies without a price. */
+export async function getTotalPrice(
+  database: AppDatabase,
+  copies: readonly { cardId: string; count: number }[],
+): Promise<{ priceCents: number; unpricedCount: number }> {
+  const priceByCardId = await getLowestPrices(
+    database,
+    copies.map(({ cardId }) => cardId),
+  );
+  return {
+    priceCents: copies.reduce(
+      (sum, { cardId, count }) => sum + count * (priceByCardId.get(cardId) ?? 0),
+      0,
+    ),
+    unpricedCount: sumCounts(copies.filter(({ cardId }) => !priceByCardId.has(cardId))),
+  };
 }

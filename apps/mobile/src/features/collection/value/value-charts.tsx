@@ -99,7 +99,7 @@ export function SetChart({ values }: { values: SetValue[] }) {
               <Text variant="captionStrong" numberOfLines={1} className="shrink">
                 {setName}
               </Text>
-              <Text variant="tiny" color="subtle" className="grow">
+              <Text variant="tiny" color="subtle" className="shrink-0 grow">
                 {formatCount(quantity, "card")}
               </Text>
               <Text variant="captionStrong" color="premium" isTabular>

@@ -37,16 +37,18 @@ function StaleBadge({ summary: { priceDate, staleQuantity } }: { summary: ValueS
 }
 
 interface ValuePanelProps {
-  /** Undefined while it loads. */
+  /** Undefined while it loads, and when `hasFailed`. */
   summary: ValueSummary | undefined;
+  hasFailed?: boolean;
   virtual: VirtualFilter;
   onPress?: () => void;
   /** Right-aligned links. */
   children?: ReactNode;
 }
 
-export function ValuePanel({ summary, virtual, onPress, children }: ValuePanelProps) {
+export function ValuePanel({ summary, hasFailed, virtual, onPress, children }: ValuePanelProps) {
   const palette = usePalette();
+  const statusText = hasFailed ? "Couldn't count your cards." : "Counting your cards…";
   return (
     <Panel className="overflow-hidden px-4 py-3">
       <GradientFill colors={[palette.panel, palette.premium.container]} />
@@ -75,7 +77,7 @@ export function ValuePanel({ summary, virtual, onPress, children }: ValuePanelPr
         {children}
       </View>
       <Text variant="caption" color="subtle" isTabular>
-        {summary ? describeSummary(summary) : "Counting your cards…"}
+        {summary ? describeSummary(summary) : statusText}
       </Text>
     </Panel>
   );

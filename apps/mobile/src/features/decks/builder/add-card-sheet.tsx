@@ -4,6 +4,7 @@ import {
   getCommanders,
   getZoneEntries,
   hasChosenColor,
+  RULES_BY_FORMAT,
   sumCounts,
 } from "@cardloft/rules/deck";
 import Crown from "lucide-react-native/icons/crown";
@@ -39,6 +40,7 @@ function getSearchIdentity(deck: Deck) {
 export function AddCardSheet({ editor }: { editor: DeckEditor }) {
   const deck = useStore(editor, (state) => state.deck);
   const { zone, closeSheet } = editor.getState();
+  const legalIn = RULES_BY_FORMAT[deck.format].legalityFormat ?? undefined;
 
   if (zone === "commander") {
     const selectCard = (card: Card) => {
@@ -56,6 +58,7 @@ export function AddCardSheet({ editor }: { editor: DeckEditor }) {
             : undefined
         }
         scope={{ game: deck.game, isCommanderCandidate: true }}
+        deckLimits={{ legalIn }}
         renderCard={(card) => (
           <CardRow
             card={card}
@@ -80,7 +83,7 @@ export function AddCardSheet({ editor }: { editor: DeckEditor }) {
       title="Add cards"
       subtitle={`${ZONE_LABELS[zone]} · ${formatCount(sumCounts(getZoneEntries(deck.entries, zone)), "card")}`}
       scope={{ game: deck.game }}
-      commanderIdentity={getSearchIdentity(deck)}
+      deckLimits={{ withinColorIdentity: getSearchIdentity(deck), legalIn }}
       renderCard={(card) => (
         <CardRow
           card={card}

@@ -1,5 +1,5 @@
 import { applySuggestedDeck, getCommanders, getZoneEntries } from "@cardloft/rules/deck";
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Crown from "lucide-react-native/icons/crown";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Search from "lucide-react-native/icons/search";
@@ -53,15 +53,15 @@ function SearchButton({ editor }: { editor: DeckEditor }) {
 export function BuilderFooter({ editor }: { editor: DeckEditor }) {
   const hasPool = useStore(editor, ({ deck }) => isPoolDeck(deck));
   const hasSaveFailed = useStore(editor, (state) => state.hasSaveFailed);
-  const { openSheet, editEntries } = editor.getState();
+  const { openSheet, retrySave } = editor.getState();
   return (
     <>
       {hasSaveFailed && (
         <Banner
-          icon={CloudAlert}
+          icon={CircleAlert}
           colorRole="negative"
           message="Your latest changes aren't saved yet. Tap to try again."
-          onPress={() => editEntries((entries) => entries)}
+          onPress={retrySave}
         />
       )}
       <View className="flex-row items-center gap-2">

@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 
 import { navigateBack } from "../../../components/ui";
+import { CardDetailSheet } from "../../collection";
 import { DeckMenu } from "../deck-menu";
 import { ExportSheet } from "../export/export-sheet";
 import { useDeckActions } from "../use-deck-actions";
@@ -21,6 +22,9 @@ export function BuilderSheets({ editor }: { editor: DeckEditor }) {
     <>
       {sheet?.kind === "search" && <AddCardSheet editor={editor} />}
       {sheet?.kind === "card" && <EntrySheet editor={editor} entryKey={sheet.entryKey} />}
+      {sheet?.kind === "cardDetail" && (
+        <CardDetailSheet cardId={sheet.cardId} onClose={closeSheet} />
+      )}
       {sheet?.kind === "problems" && <ProblemsSheet editor={editor} />}
       {sheet?.kind === "basicLands" && <BasicLandsSheet editor={editor} />}
       {sheet?.kind === "sampleHand" && <SampleHandSheet editor={editor} />}

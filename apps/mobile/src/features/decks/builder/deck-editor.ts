@@ -21,7 +21,8 @@ export interface DeckSection {
 
 export type BuilderSheet =
   | { kind: "search" | "problems" | "basicLands" | "sampleHand" | "export" | "menu" }
-  | { kind: "card"; entryKey: string };
+  | { kind: "card"; entryKey: string }
+  | { kind: "cardDetail"; cardId: string };
 
 export interface DeckEditorState {
   deck: Deck;
@@ -38,6 +39,7 @@ export interface DeckEditorState {
   /** Shows `deck` at once and saves it. */
   updateDeck(deck: Deck): void;
   editEntries(edit: (entries: DeckEntry[]) => DeckEntry[]): void;
+  retrySave(): void;
   /** Adopts a stored version that something else, such as sync, wrote after this editor's last. */
   adoptStoredDeck(deck: Deck): void;
 }
@@ -107,6 +109,7 @@ export function createDeckEditor(
         const { deck, updateDeck } = get();
         updateDeck({ ...deck, entries: edit(deck.entries) });
       },
+      retrySave: () => void persistDeck(get().deck),
       adoptStoredDeck(deck) {
         const hasUnsavedEdits = pendingSaveCount > 0 || get().hasSaveFailed;
         if (deck.updatedAt > storedUpdatedAt && !hasUnsavedEdits) {

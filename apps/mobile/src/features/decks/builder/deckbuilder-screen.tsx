@@ -1,3 +1,4 @@
+import { getDeckSize, RULES_BY_FORMAT } from "@cardloft/rules/deck";
 import { router, useLocalSearchParams } from "expo-router";
 import Hand from "lucide-react-native/icons/hand";
 import Share from "lucide-react-native/icons/share";
@@ -12,7 +13,8 @@ import {
   QueryState,
   Screen,
 } from "../../../components/ui";
-import { FORMAT_LABELS } from "../deck-details";
+import { joinDetails } from "../../collection";
+import { FORMAT_LABELS, isPoolDeck } from "../deck-details";
 import type { Deck } from "../deck-queries";
 import { useDeck } from "../use-decks";
 import { BuilderFooter } from "./builder-footer";
@@ -21,15 +23,19 @@ import type { DeckEditor } from "./deck-editor";
 import { EntryList } from "./entry-list";
 import { useDeckEditor } from "./use-deck-editor";
 import { useDeckPriceLabel } from "./use-deck-value";
+import { useUnsavedEditsGuard } from "./use-unsaved-edits-guard";
 
 function BuilderHeader({ editor }: { editor: DeckEditor }) {
-  const { name, format } = useStore(editor, (state) => state.deck);
+  const deck = useStore(editor, (state) => state.deck);
+  // A draft pool is picked from while the validity banner is scrolled out of view.
+  const sizeLabel =
+    isPoolDeck(deck) && `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT.limited.deckSize}`;
   const priceLabel = useDeckPriceLabel(editor);
   const { openSheet } = editor.getState();
   return (
     <BackHeader
-      title={name}
-      subtitle={[FORMAT_LABELS[format], priceLabel].filter(Boolean).join(" · ")}
+      title={deck.name}
+      subtitle={joinDetails([FORMAT_LABELS[deck.format], sizeLabel, priceLabel])}
     >
       <IconButton
         icon={Hand}
@@ -43,6 +49,7 @@ function BuilderHeader({ editor }: { editor: DeckEditor }) {
 
 function Deckbuilder({ storedDeck }: { storedDeck: Deck }) {
   const editor = useDeckEditor(storedDeck);
+  useUnsavedEditsGuard(editor);
   return (
     <Screen header={<BuilderHeader editor={editor} />} footer={<BuilderFooter editor={editor} />}>
       <EntryList editor={editor} />

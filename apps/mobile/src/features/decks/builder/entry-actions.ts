@@ -4,7 +4,6 @@ import {
   type DeckEntry,
   type DeckZone,
 } from "@cardloft/rules/deck";
-import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Crown from "lucide-react-native/icons/crown";
@@ -52,7 +51,7 @@ export function buildEntryActions(
   entry: DeckEntry,
   isSideboardEnabled: boolean,
 ): MenuAction[] {
-  const { deck } = editor.getState();
+  const { deck, openSheet } = editor.getState();
   const { card } = entry;
   const actions = buildMoveActions(editor, entry, isSideboardEnabled);
   if (card && deck.format === "commander" && entry.zone !== "commander" && canBeCommander(card)) {
@@ -63,7 +62,7 @@ export function buildEntryActions(
     });
   }
   if (card) {
-    const onPress = () => router.push(`/cards/${encodeURIComponent(card.id)}`);
+    const onPress = () => openSheet({ kind: "cardDetail", cardId: card.id });
     actions.push({ label: "Card details", icon: BookOpen, onPress });
   }
   if (!isPoolDeck(deck) || !card) {

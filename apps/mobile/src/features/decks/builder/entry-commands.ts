@@ -2,6 +2,7 @@ import type { Card } from "@cardloft/rules/cards";
 import {
   addFromPool,
   assignCommanders,
+  canHavePartner,
   changeEntryCount,
   createEntryTarget,
   findEntry,
@@ -73,10 +74,24 @@ export function stepEntry(editor: DeckEditor, target: EntryTarget, difference: -
   }
 }
 
-/** Makes `card` a commander, in the printing that the deck already has, if any. */
+/**
+ * Makes `card` a commander, in the printing that the deck already has, if any. A commander that it
+ * replaces joins the main deck. Selects the main deck once the command zone is complete.
+ */
 export function chooseCommander(editor: DeckEditor, card: Card): void {
-  editor.getState().editEntries((entries) => {
-    const printing = entries.find((entry) => entry.card?.name === card.name)?.card ?? card;
-    return assignCommanders(entries, selectCommander(getCommanders(entries), printing));
-  });
+  const { deck, editEntries, selectZone } = editor.getState();
+  const previousCommanders = getCommanders(deck.entries);
+  const printing = deck.entries.find((entry) => entry.card?.name === card.name)?.card ?? card;
+  const commanders = selectCommander(previousCommanders, printing);
+  editEntries((entries) => assignCommanders(entries, commanders));
+
+  const replacedNames = previousCommanders
+    .filter((previous) => !commanders.some(({ id }) => id === previous.id))
+    .map(({ name }) => name);
+  if (replacedNames.length > 0) {
+    showToast(`Moved ${replacedNames.join(" and ")} to the main deck`);
+  }
+  if (commanders.length > 1 || !canHavePartner(card)) {
+    selectZone("main");
+  }
 }

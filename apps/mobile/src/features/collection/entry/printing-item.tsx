@@ -1,25 +1,18 @@
 import { groupBy } from "@cardloft/rules/arrays";
-import type { Card } from "@cardloft/rules/cards";
 import { getVariantLabel } from "@cardloft/rules/games";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 
-import { formatCount, formatDate } from "../../../components/format";
-import {
-  Badge,
-  Divider,
-  Icon,
-  ListItem,
-  QueryState,
-  Sheet,
-  SheetList,
-  Text,
-} from "../../../components/ui";
+import { CardPicture, openCardViewer } from "../../../components/card";
+import { formatDate } from "../../../components/format";
+import { Badge, Icon, ListItem, Text } from "../../../components/ui";
 import { useServices } from "../../../services";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import { describePrinting, formatPrice, joinDetails } from "../labels";
 import { listPrintingSummaries, type PrintingSummary } from "../queries/ownership-queries";
 import { isPriceStale } from "../queries/value-queries";
+
+const PICTURE_WIDTH = 52;
 
 export function usePrintingSummaries(oracleId: string) {
   return useCollectionQuery(["printings", oracleId], (database) =>
@@ -33,7 +26,7 @@ interface PrintingItemProps {
   onPress: () => void;
 }
 
-/** One printing with the price of each variant, the price date and the owned quantity. */
+/** One printing with its picture, the price of each variant, the price date and the owned quantity. */
 export function PrintingItem({
   printing: { card, prices, quantity },
   isSelected,
@@ -50,6 +43,7 @@ export function PrintingItem({
   return (
     <ListItem
       title={card.setName}
+      leading={<CardPicture card={card} width={PICTURE_WIDTH} />}
       subtitle={
         <View>
           <Text variant="caption" color="subtle">
@@ -71,46 +65,7 @@ export function PrintingItem({
         </>
       }
       onPress={onPress}
+      onLongPress={() => openCardViewer(card)}
     />
-  );
-}
-
-interface PrintingPickerSheetProps {
-  /** The selected printing. */
-  card: Card;
-  onClose: () => void;
-  /** Called after `onClose`. */
-  onSelect: (card: Card) => void;
-}
-
-/** Lists every printing of a card. It is open while mounted. */
-export function PrintingPickerSheet({ card, onClose, onSelect }: PrintingPickerSheetProps) {
-  const query = usePrintingSummaries(card.oracleId);
-  const subtitle = joinDetails([
-    card.name,
-    query.data && formatCount(query.data.length, "printing"),
-  ]);
-  return (
-    <Sheet isOpen onClose={onClose} title="Printings" subtitle={subtitle} size="full">
-      <QueryState query={query} subject="the printings">
-        {(printings) => (
-          <SheetList
-            data={printings}
-            keyExtractor={(printing) => printing.card.id}
-            ItemSeparatorComponent={Divider}
-            renderItem={({ item }) => (
-              <PrintingItem
-                printing={item}
-                isSelected={item.card.id === card.id}
-                onPress={() => {
-                  onClose();
-                  onSelect(item.card);
-                }}
-              />
-            )}
-          />
-        )}
-      </QueryState>
-    </Sheet>
   );
 }

@@ -1,0 +1,106 @@
+import type { Card } from "@cardloft/rules/cards";
+import { normalizeSearchText } from "@cardloft/rules/text";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { formatCount } from "../../../components/format";
+import {
+  Divider,
+  EmptyState,
+  QueryState,
+  SearchField,
+  Sheet,
+  SheetList,
+} from "../../../components/ui";
+import { joinDetails } from "../labels";
+import type { PrintingSummary } from "../queries/ownership-queries";
+import { PrintingItem, usePrintingSummaries } from "./printing-item";
+
+/** Fewer printings fit on one screen and need no search field. */
+const MIN_SEARCHABLE_COUNT = 7;
+
+function usePrintingSearch(printings: PrintingSummary[], searchText: string): PrintingSummary[] {
+  const labels = useMemo(
+    () =>
+      printings.map(({ card }) =>
+        normalizeSearchText(`${card.setName} ${card.setCode} ${card.collectorNo}`),
+      ),
+    [printings],
+  );
+  const words = normalizeSearchText(searchText).split(" ");
+  return printings.filter((_, index) => words.every((word) => labels[index]?.includes(word)));
+}
+
+interface PrintingListProps {
+  printings: PrintingSummary[];
+  selectedCardId: string;
+  onSelect: (card: Card) => void;
+}
+
+function PrintingList({ printings, selectedCardId, onSelect }: PrintingListProps) {
+  const [searchText, setSearchText] = useState("");
+  const matchingPrintings = usePrintingSearch(printings, searchText);
+  return (
+    <>
+      {printings.length >= MIN_SEARCHABLE_COUNT && (
+        <View className="px-4 pb-2">
+          <SearchField
+            placeholder="Set or collector number"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
+      <SheetList
+        data={matchingPrintings}
+        keyExtractor={(printing) => printing.card.id}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <PrintingItem
+            printing={item}
+            isSelected={item.card.id === selectedCardId}
+            onPress={() => onSelect(item.card)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No printing found"
+            message="Try the set's name or its code."
+          />
+        }
+      />
+    </>
+  );
+}
+
+interface PrintingPickerSheetProps {
+  /** The selected printing. */
+  card: Card;
+  onClose: () => void;
+  /** Called after `onClose`. */
+  onSelect: (card: Card) => void;
+}
+
+/** Lists every printing of a card, owned ones first. It is open while mounted. */
+export function PrintingPickerSheet({ card, onClose, onSelect }: PrintingPickerSheetProps) {
+  const query = usePrintingSummaries(card.oracleId);
+  const subtitle = joinDetails([
+    card.name,
+    query.data && formatCount(query.data.length, "printing"),
+  ]);
+  const selectPrinting = (printing: Card) => {
+    onClose();
+    onSelect(printing);
+  };
+  return (
+    <Sheet isOpen onClose={onClose} title="Printings" subtitle={subtitle} size="full">
+      <QueryState query={query} subject="the printings">
+        {(printings) => (
+          <PrintingList printings={printings} selectedCardId={card.id} onSelect={selectPrinting} />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
