@@ -1,0 +1,111 @@
+import { captureScreen, setDatabaseFault } from "../support/capture";
+import { chooseMenuAction, importCards } from "../support/collection";
+import { executeSql } from "../support/database";
+import { chooseFile } from "../support/files";
+import { getButton, openTab } from "../support/navigation";
+import { expect, test } from "../support/test";
+
+const CSV_TEXT = [
+  "Count,Name,Set,Number,Foil,Condition,Binder,Notes,Virtual",
+  '3,Gravebloom,EMB,,,NM,Blue binder,"Page 4, signed",',
+  "1,Gravebloom,EMB,,foil,LP,,,",
+  '1,"Quillon, Cartographer of the Endless Sea",,,,NM,Trade,,',
+  "2,Dune Sentinel,EMB,,,Sleeved,,,",
+  "1,Woodcutter's Daughter,,,,NM,,,",
+  "1,Nonsense,EMB,,,NM,,,",
+  "2,Flue Imp,XYZ,7,,NM,,,yes",
+  ...Array.from({ length: 40 }, (_, index) => `${(index % 4) + 1},,EMB,${index * 5 + 1},,NM,,,`),
+].join("\n");
+
+async function captureSheet(page, name) {
+  await captureScreen(page, name);
+  await getButton(page, "Close").last().click();
+}
+
+test("Empty collection and import", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByText("Start a set")).toBeVisible();
+  const sqlFragment = "as virtualQuantity";
+  await setDatabaseFault(page, { kind: "delay", sqlFragment });
+  await openTab(page, "Collection");
+  await captureScreen(page, "collection/loading");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment });
+  await expect(page.getByText("Couldn't load your cards")).toBeVisible();
+  await captureScreen(page, "collection/error");
+  await setDatabaseFault(page, null);
+  await getButton(page, "Try again").click();
+  await captureScreen(page, "collection/empty");
+  await getButton(page, /^Total value/).click();
+  await captureScreen(page, "collection/value-empty");
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Import from another app").click();
+  await chooseFile(page, "bank.csv", "Date,Amount\n2026-01-01,3");
+  await captureScreen(page, "collection/import-error");
+  await chooseFile(page, "cards.csv", CSV_TEXT);
+  await captureScreen(page, "collection/import-preview");
+  await getButton(page, /^Column Binder/).click();
+  await captureSheet(page, "collection/import-column");
+  await setDatabaseFault(page, { kind: "delay", sqlFragment: '"collectionImports"' });
+  await getButton(page, /^Import \d+ cards$/).click();
+  await captureScreen(page, "collection/import-saving");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: '"collectionImports"' });
+  await captureScreen(page, "collection/import-failed");
+  await setDatabaseFault(page, null);
+  await getButton(page, /^Import \d+ cards$/).click();
+  await captureScreen(page, "collection/import-done");
+});
+
+test("Filled collection", async ({ page, context }) => {
+  await page.goto("/collection");
+  await importCards(page, CSV_TEXT);
+  await executeSql(
+    page,
+    "update collectionEntries set cardId = 'removed' where cardName like 'Woodcutter%'",
+  );
+  await page.reload();
+  await expect(getButton(page, "Show 2 virtual")).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, "collection/grid");
+  await getButton(page, "Filters").click();
+  await captureSheet(page, "collection/filters");
+  await getButton(page, "Name A–Z").click();
+  await captureSheet(page, "collection/sort");
+  await getButton(page, "More collection actions").click();
+  await captureSheet(page, "collection/menu");
+  await chooseMenuAction(page, /^Export/);
+  await captureSheet(page, "collection/export");
+
+  await getButton(page, /^Total value/).click();
+  await expect(page.getByText("By rarity")).toBeVisible();
+  await captureScreen(page, "collection/value");
+  await getButton(page, "Back").click();
+  await getButton(page, "Sets").click();
+  await captureScreen(page, "collection/sets");
+  await getButton(page, /^Emberfall, \d+ of/).click();
+  await expect(page.getByText(/to complete/)).toBeVisible();
+  await captureScreen(page, "collection/binder");
+  await getButton(page, "Back").click();
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Show as list").click();
+  await captureScreen(page, "collection/list");
+  const searchField = page.getByRole("searchbox", { name: "Search cards" });
+  await searchField.fill("zzz");
+  await captureScreen(page, "collection/no-match");
+  await searchField.fill("woodcutter");
+  await getButton(page, /^Woodcutter.*unavailable/).click();
+  await captureSheet(page, "collection/card-unavailable");
+  await searchField.fill("gravebloom");
+  await getButton(page, /^Gravebloom, .*3 owned/).click();
+  await expect(getButton(page, "2 printings")).toBeVisible();
+  await captureScreen(page, "collection/card");
+  await page.getByText("Legality").scrollIntoViewIfNeeded();
+  await captureScreen(page, "collection/card-text");
+  await getButton(page, /^Near mint/).click();
+  await page.getByRole("textbox", { name: "Quantity" }).fill("many");
+  await getButton(page, "Save").click();
+  await captureScreen(page, "collection/entry-invalid");
+  await getButton(page, /^Printing: /).click();
+  await captureScreen(page, "collection/printings");
+});
