@@ -84,6 +84,7 @@ test("Filled collection", async ({ page, context }) => {
   await captureScreen(page, "collection/sets");
   await getButton(page, /^Emberfall, \d+ of/).click();
   await expect(page.getByText(/to complete/)).toBeVisible();
+  await expect(getButton(page, "Add Dune Sentinel")).toBeVisible();
   await captureScreen(page, "collection/binder");
   await getButton(page, "Back").click();
   await getButton(page, "Back").click();
