@@ -47,6 +47,8 @@ module.exports = defineConfig([
         "error",
         { groups: ["builtin", ["external", "internal"], ["parent", "sibling", "index"]] },
       ],
+      // Catalog assets are build output, which a fresh clone lacks.
+      "import/no-unresolved": ["error", { ignore: ["\\.db$"] }],
       // The type checker covers these, faster.
       "import/namespace": "off",
       "import/no-named-as-default-member": "off",
