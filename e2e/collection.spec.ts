@@ -2,10 +2,9 @@ import { readFileSync } from "node:fs";
 
 import { chooseMenuAction, importCards } from "./support/collection";
 import { chooseFile } from "./support/files";
-import { openTab } from "./support/navigation";
+import { getButton, openTab } from "./support/navigation";
 import { expect, test } from "./support/test";
 
-const getButton = (scope, name) => scope.getByRole("button", { name, exact: true });
 const getSheet = (page, name) => page.getByRole("dialog", { name });
 const searchCards = (page, text) =>
   page.getByRole("searchbox", { name: "Search cards" }).fill(text);

@@ -4,6 +4,6 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole("tablist", { name: "Sections" }).getByRole("tab", { name }).click();
 }
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole("button", { name, exact: true });
 }

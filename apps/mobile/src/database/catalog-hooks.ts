@@ -1,11 +1,4 @@
-import {
-  getCard,
-  getCardsByIds,
-  getCatalogInfo,
-  getSet,
-  listPrintings,
-  listSets,
-} from "@cardloft/catalog/queries";
+import { getCard, getCatalogInfo, getSet, listSets } from "@cardloft/catalog/queries";
 import type { GameCode } from "@cardloft/rules/cards";
 import { useQuery } from "@tanstack/react-query";
 
@@ -36,21 +29,5 @@ export function useCard(cardId: string) {
   return useQuery({
     queryKey: ["catalog", "card", cardId],
     queryFn: async () => (await getCard(database, cardId)) ?? null,
-  });
-}
-
-export function useCardsByIds(cardIds: string[]) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["catalog", "cards", cardIds],
-    queryFn: () => getCardsByIds(database, cardIds),
-  });
-}
-
-export function usePrintings(oracleId: string) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["catalog", "printings", oracleId],
-    queryFn: () => listPrintings(database, oracleId),
   });
 }

@@ -1,5 +1,17 @@
 import type { Card } from "./card";
 
+/** Magic's card types, in display order. */
+export const CARD_TYPES = [
+  "Creature",
+  "Planeswalker",
+  "Battle",
+  "Instant",
+  "Sorcery",
+  "Artifact",
+  "Enchantment",
+  "Land",
+] as const;
+
 type CardWithFaces = Pick<Card, "faces">;
 
 /** Tests the front face for a supertype, type or subtype, such as `Legendary` or `Land`. */

@@ -1,17 +1,6 @@
-import { hasType } from "../cards";
+import { CARD_TYPES, hasType } from "../cards";
 import type { DeckEntry } from "./deck";
 
-/** In display order. */
-const CARD_TYPES = [
-  "Creature",
-  "Planeswalker",
-  "Battle",
-  "Instant",
-  "Sorcery",
-  "Artifact",
-  "Enchantment",
-  "Land",
-] as const;
 const TYPE_GROUPS = [...CARD_TYPES, "other", "unavailable"] as const;
 export type TypeGroup = (typeof TYPE_GROUPS)[number];
 

@@ -1,4 +1,5 @@
 import { PLAY_BOOSTER_SLOTS } from "../booster";
+import { CARD_TYPES } from "../cards";
 import type { GameDefinition } from "./game-definition";
 
 export const MAGIC: GameDefinition = {
@@ -25,16 +26,7 @@ export const MAGIC: GameDefinition = {
   },
   typeFilter: {
     label: "Type",
-    options: [
-      "Creature",
-      "Planeswalker",
-      "Battle",
-      "Instant",
-      "Sorcery",
-      "Artifact",
-      "Enchantment",
-      "Land",
-    ],
+    options: [...CARD_TYPES],
   },
   rarityLabels: {
     common: "Common",

@@ -71,8 +71,6 @@ export const ART_PALETTES = {
   },
 } as const satisfies Record<string, ArtPalette>;
 
-export type ArtPaletteName = keyof typeof ART_PALETTES;
-
 /** Keys are the values of `Card.colors`: Magic colour codes and Pokémon energy types. */
 const PALETTE_BY_COLOR: Record<string, ArtPalette> = {
   ...ART_PALETTES,

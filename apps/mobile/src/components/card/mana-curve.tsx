@@ -1,20 +1,25 @@
+import { CURVE_MANA_VALUES } from "@cardloft/rules/deck";
 import { View } from "react-native";
 
 import { usePalette } from "../../theme";
 import { GradientFill, Text } from "../ui";
 
-export interface CurveBar {
-  /** The mana value, such as "2" or "6+". */
-  label: string;
-  count: number;
+interface ManaCurveProps {
+  /** The result of `getManaCurve`. */
+  counts: readonly number[];
+  height?: number;
 }
 
 const MINIMUM_BAR_HEIGHT = 3;
 
 /** A bar chart of card counts by mana value. Fills the width of its parent. */
-export function ManaCurve({ bars, height = 52 }: { bars: readonly CurveBar[]; height?: number }) {
+export function ManaCurve({ counts, height = 52 }: ManaCurveProps) {
   const palette = usePalette();
-  const maximumCount = Math.max(1, ...bars.map((bar) => bar.count));
+  const bars = counts.map((count, index) => ({
+    count,
+    label: `${CURVE_MANA_VALUES[index]}${index === counts.length - 1 ? "+" : ""}`,
+  }));
+  const maximumCount = Math.max(1, ...counts);
   const description = bars.map((bar) => `${bar.count} at ${bar.label} mana`).join(", ");
   return (
     <View

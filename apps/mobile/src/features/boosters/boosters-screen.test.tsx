@@ -1,6 +1,7 @@
 import { buildCard } from "@cardloft/rules/testing";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
 
@@ -14,10 +15,6 @@ const CATALOG = {
   ],
 };
 const ANIMATION_DURATION_MS = 2000;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
 

@@ -2,7 +2,6 @@ import { MANA_COLORS } from "@cardloft/rules/cards";
 import {
   countLands,
   countManaSymbols,
-  CURVE_MANA_VALUES,
   getManaCurve,
   getZoneEntries,
   isAvailableEntry,
@@ -21,14 +20,10 @@ export function DeckStatistics({ editor }: { editor: DeckEditor }) {
   const cardCounts = getZoneEntries(entries, "main", "commander").filter(isAvailableEntry);
   const symbolCountByColor = countManaSymbols(cardCounts);
   const colors = MANA_COLORS.filter((color) => symbolCountByColor[color] > 0);
-  const bars = getManaCurve(cardCounts).map((count, index) => ({
-    count,
-    label: `${CURVE_MANA_VALUES[index]}${index === CURVE_MANA_VALUES.length - 1 ? "+" : ""}`,
-  }));
   return (
     <Panel className="flex-row items-end gap-4 px-4 py-3">
       <View className="flex-1">
-        <ManaCurve bars={bars} />
+        <ManaCurve counts={getManaCurve(cardCounts)} />
       </View>
       <View className="gap-1">
         <View className={`flex-row flex-wrap gap-y-1 ${colors.length > 3 ? "w-24" : "w-12"}`}>

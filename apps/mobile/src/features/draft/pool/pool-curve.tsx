@@ -1,5 +1,5 @@
 import { isCreature, isLand, type Card } from "@cardloft/rules/cards";
-import { countCards, CURVE_MANA_VALUES, getManaCurve } from "@cardloft/rules/deck";
+import { countCards, getManaCurve } from "@cardloft/rules/deck";
 import { View } from "react-native";
 
 import { ManaCurve } from "../../../components/card";
@@ -7,10 +7,6 @@ import { formatCount } from "../../../components/format";
 import { Panel, Text } from "../../../components/ui";
 
 export function PoolCurve({ cards }: { cards: Card[] }) {
-  const bars = getManaCurve(countCards(cards)).map((count, index) => ({
-    label: `${CURVE_MANA_VALUES[index]}${index === CURVE_MANA_VALUES.length - 1 ? "+" : ""}`,
-    count,
-  }));
   const spells = cards.filter((card) => !isLand(card));
   const creatureCount = spells.filter(isCreature).length;
   return (
@@ -22,7 +18,7 @@ export function PoolCurve({ cards }: { cards: Card[] }) {
           {formatCount(spells.length - creatureCount, "other spell")}
         </Text>
       </View>
-      <ManaCurve bars={bars} height={40} />
+      <ManaCurve counts={getManaCurve(countCards(cards))} height={40} />
     </Panel>
   );
 }
