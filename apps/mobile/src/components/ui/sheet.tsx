@@ -8,6 +8,7 @@ import {
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, ThemeScope, usePalette, useScopedColorScheme } from "../../theme";
@@ -35,6 +36,8 @@ export interface SheetProps {
 
 const FULL_SNAP_POINTS = ["100%"];
 const TOP_MARGIN = 20;
+/** The library's default spring takes about a second to rest. */
+const SLIDE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 /**
  * A modal bottom sheet. Its children render in a portal above the navigator: they see no route
@@ -70,6 +73,7 @@ function OpenSheet(props: SheetProps) {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      animationConfigs={SLIDE_ANIMATION}
       topInset={topInset}
       enableDynamicSizing={size === "content"}
       maxDynamicContentSize={maximumHeight}
