@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 import type { DatabaseFault } from "../../apps/mobile/dev/stand-ins/database-probe";
+import { scaleText } from "./large-text";
 import { expect } from "./test";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
@@ -10,6 +11,7 @@ const VIEWPORTS = [
   { width: 360, height: 640 },
 ];
 const COLOR_SCHEMES = ["dark", "light"] as const;
+const LARGE_FONT_SCALE = 1.3;
 /** Time for layout and sheet animations to end after a change of viewport or colour scheme. */
 const SETTLE_DURATION_MS = 500;
 
@@ -27,7 +29,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /**
  * Saves the current screen as `<name>.<scheme>-<width>.png` in both sizes and colour schemes, and
- * fails softly on serious accessibility violations. Leaves the page at 360 x 640, light.
+ * as `<name>.large-text-360.png`. Fails softly on serious accessibility violations. Leaves the
+ * page at 360 x 640, light.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const viewport of VIEWPORTS) {
@@ -41,6 +44,12 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   expect.soft(await listSeriousViolations(page), `axe findings on ${name}`).toEqual([]);
+
+  const restoreText = await scaleText(page, LARGE_FONT_SCALE);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.large-text-360.png` });
+  await restoreText();
+  await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
 /** Sets or clears the fault that produces a loading or an error state, until the next reload. */

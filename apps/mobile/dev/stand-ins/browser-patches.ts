@@ -1,12 +1,13 @@
 import { TextInput } from "react-native";
 
+// No selector uses `:has()`, which would restyle every covered screen on each DOM insertion.
 const PHONE_BEHAVIOR_STYLES = `
   /* A covered screen keeps its size. At size 0, FlashList would render all of its rows. */
-  #root div[style*="display: none"]:has(div) { display: flex !important; visibility: hidden; }
+  #root div[style*="display: none"]:not(:empty) { display: flex !important; content-visibility: hidden; }
   /* Focus must not scroll the clipped container of a sheet that is still sliding in. */
   #root div[style*="bottom: 0px; overflow: hidden"] { overflow: clip !important; }
   /* react-native-web ignores thumbColor on a switch that is on. */
-  #root div:has(> input[role="switch"]) > div:nth-child(2) { background-color: #fff !important; }
+  #root div[style*="margin-left: -20px"] { background-color: #fff !important; }
 `;
 
 /** Makes react-native-web behave as React Native does on a phone, where the app relies on it. */
