@@ -1,5 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import Download from "lucide-react-native/icons/download";
 import Info from "lucide-react-native/icons/info";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -16,6 +17,7 @@ import {
   Sheet,
   Text,
 } from "../../components/ui";
+import { useIsOnline, useServices } from "../../services";
 import type { CatalogRelease } from "./install-catalog";
 import type { useCatalogDownload } from "./use-catalog-download";
 import { useCatalogRelease } from "./use-catalog-release";
@@ -40,6 +42,9 @@ function UpdateOffer(props: { release: CatalogRelease; download: CatalogDownload
               : "Installing…"}
           </Text>
           <ProgressBar label="Download progress" fraction={fraction} />
+          <Text variant="caption" color="subtle">
+            You can close this and keep using Cardloft.
+          </Text>
         </Panel>
         <Button
           label="Cancel download"
@@ -56,7 +61,7 @@ function UpdateOffer(props: { release: CatalogRelease; download: CatalogDownload
         <Banner
           icon={CircleAlert}
           colorRole="negative"
-          message="The update didn't arrive in one piece, so nothing was changed. Please try again."
+          message="The update failed, so nothing was changed. Check your connection and free space, then try again."
         />
       ) : (
         <Banner
@@ -98,10 +103,32 @@ function UpdateCheck() {
   );
 }
 
+function UpdateSection({ download }: { download: CatalogDownloadState }) {
+  const { apiUrl } = useServices();
+  const isOnline = useIsOnline();
+  const { release, status } = useCatalogRelease();
+  if (apiUrl === null) {
+    return <Banner icon={Info} message="New cards arrive with updates of Cardloft." />;
+  }
+  if (!isOnline && !download.isRunning) {
+    return (
+      <Banner
+        icon={CloudOff}
+        colorRole="warning"
+        message="You're offline. Connect to get new cards."
+      />
+    );
+  }
+  if (release && status === "available") {
+    return <UpdateOffer release={release} download={download} />;
+  }
+  return <UpdateCheck />;
+}
+
 export function CatalogSheet(props: { download: CatalogDownloadState; onClose: () => void }) {
-  const { installedInfo, release, status } = useCatalogRelease();
+  const { installedInfo } = useCatalogRelease();
   const facts = installedInfo && {
-    Version: `${formatDate(installedInfo.builtAt)} · ${installedInfo.contentVersion.slice(0, 7)}`,
+    Version: formatDate(installedInfo.builtAt),
     Printings: formatInteger(installedInfo.printingCount),
     "Prices from": installedInfo.priceDate ? formatDate(installedInfo.priceDate) : "None",
   };
@@ -112,11 +139,7 @@ export function CatalogSheet(props: { download: CatalogDownloadState; onClose: (
           <ListItem key={label} title={label} trailing={<Text color="subtle">{value}</Text>} />
         ))}
       </ListPanel>
-      {release && status === "available" ? (
-        <UpdateOffer release={release} download={props.download} />
-      ) : (
-        <UpdateCheck />
-      )}
+      <UpdateSection download={props.download} />
     </Sheet>
   );
 }

@@ -1,2 +1,3 @@
 export { CatalogListItem } from "./catalog-list-item";
-export { useCatalogUpdateNotice } from "./use-catalog-release";
+export { CatalogUpdateHost } from "./catalog-update-host";
+export { useRefreshCatalogRelease } from "./use-catalog-release";

@@ -1,48 +1,64 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import { useIsMutating, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 
-import { showToast } from "../../components/ui";
+import { showErrorToast, showToast } from "../../components/ui";
 import { useDatabase } from "../../database";
-import { useServices } from "../../services";
+import { useExclusiveMutation, useServices } from "../../services";
+import { useCatalogSheetStore } from "./catalog-sheet-store";
 import { installCatalog, type CatalogRelease } from "./install-catalog";
+import { useRefreshCatalogRelease } from "./use-catalog-release";
 
-/** Downloads and installs a release. Unmounting the caller aborts an unfinished download. */
+const DOWNLOAD_MUTATION_KEY = ["catalogDownload"];
+
+interface DownloadRequest {
+  release: CatalogRelease;
+  abortController: AbortController;
+}
+
+export function useIsCatalogDownloading(): boolean {
+  return useIsMutating({ mutationKey: DOWNLOAD_MUTATION_KEY }) > 0;
+}
+
+/** Downloads and installs a release. Downloads share one temporary file, so only one runs. */
 export function useCatalogDownload() {
   const { apiUrl, catalogStorage } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const abortControllerRef = useRef<AbortController>(null);
+  const refreshRelease = useRefreshCatalogRelease();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
-  const mutation = useMutation({
-    // Downloads share one temporary file, so they run in sequence.
-    scope: { id: "catalogDownload" },
-    mutationFn: async ({ release, signal }: { release: CatalogRelease; signal: AbortSignal }) => {
-      const url = `${apiUrl}${release.path}`;
-      const onProgress = setReceivedByteCount;
-      const download = await catalogStorage.downloadCatalog({ url, onProgress, signal });
+  const mutation = useExclusiveMutation({
+    mutationKey: DOWNLOAD_MUTATION_KEY,
+    mutationFn: async ({ release, abortController }: DownloadRequest) => {
+      const download = await catalogStorage.downloadCatalog({
+        url: `${apiUrl}${release.path}`,
+        onProgress: setReceivedByteCount,
+        signal: abortController.signal,
+      });
       await installCatalog(database, download, release);
     },
     onSuccess: async () => {
       showToast("Card catalogue updated");
       await queryClient.invalidateQueries();
     },
-    // The server may have replaced the release since the last check.
-    onError: () => void queryClient.invalidateQueries({ queryKey: ["catalogRelease"] }),
+    onError: (_error, { abortController }) => {
+      // The server may have replaced the release since the last check.
+      refreshRelease();
+      if (!abortController.signal.aborted && !useCatalogSheetStore.getState().isOpen) {
+        showErrorToast("The card catalogue couldn't be updated. Try again from Settings.");
+      }
+    },
   });
-
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {
     receivedByteCount,
     isRunning: mutation.isPending,
     hasFailed: mutation.isError,
     startDownload(release: CatalogRelease) {
-      abortControllerRef.current = new AbortController();
       setReceivedByteCount(0);
-      mutation.mutate({ release, signal: abortControllerRef.current.signal });
+      mutation.mutateOnce({ release, abortController: new AbortController() });
     },
     cancelDownload() {
-      abortControllerRef.current?.abort();
+      mutation.variables?.abortController.abort();
       mutation.reset();
     },
   };

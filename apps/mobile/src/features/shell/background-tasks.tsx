@@ -1,12 +1,16 @@
 import { AccountHost } from "../account";
-import { useCatalogUpdateNotice } from "../catalog-update";
+import { CatalogUpdateHost } from "../catalog-update";
 import { useDraftRejoin } from "../draft";
 import { useDailyPriceRefresh } from "../prices";
 
 /** The work with the server that runs whichever screen is open. */
 export function BackgroundTasks() {
   useDailyPriceRefresh();
-  useCatalogUpdateNotice();
   useDraftRejoin();
-  return <AccountHost />;
+  return (
+    <>
+      <AccountHost />
+      <CatalogUpdateHost />
+    </>
+  );
 }
