@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createMemoryServer } from "../dev/server";
 import { createApiClient, signUp } from "../src/api";
 import { claimDatabase } from "../src/features/sync/owner-queries";
-import { synchronizeDatabase } from "../src/features/sync/sync-engine";
+import { pushPendingUnlocks, synchronizeDatabase } from "../src/features/sync/sync-engine";
 import { createClock } from "../src/services/clock";
 import { createTestDatabase } from "./test-database";
 
@@ -79,6 +79,7 @@ export async function createDevice(server, { skewMs = 0 } = {}) {
       return claimDatabase(database, { userId: user.id, email: user.email });
     },
     sync: () => synchronizeDatabase(context),
+    pushUnlocks: () => pushPendingUnlocks(context),
     saveEntry: (overrides) => upsertRow("collectionEntries", buildEntry(overrides)),
     saveUnlock: (values) => upsertRow("unlocks", { id: "unlock-1", deleted: 0, ...values }),
     async saveDeck({ id = "deck-1", name = "Burn", deleted = 0, cards = [] } = {}) {

@@ -1,14 +1,27 @@
-import { useEffect, useState } from "react";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { useServices } from "./services-context";
+import { useIsForeground } from "./use-is-foreground";
 
-/** True while the device has a network connection, and until the first reading arrives. */
+const IS_ONLINE_QUERY_KEY = ["isOnline"];
+
+/**
+ * True while the device has a network connection, and until the app's first reading arrives.
+ * Reads again on return to the foreground, since a suspended app receives no change events.
+ */
 export function useIsOnline(): boolean {
   const { network } = useServices();
-  const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => {
-    network.isOnline().then(setIsOnline, () => setIsOnline(false));
-    return network.subscribe(setIsOnline);
-  }, [network]);
+  const queryClient = useQueryClient();
+  const { data: isOnline = true } = useQuery({
+    queryKey: IS_ONLINE_QUERY_KEY,
+    queryFn: () => network.isOnline().catch(() => false),
+    enabled: useIsForeground(),
+    staleTime: 0,
+  });
+  useEffect(
+    () => network.subscribe((value) => queryClient.setQueryData(IS_ONLINE_QUERY_KEY, value)),
+    [network, queryClient],
+  );
   return isOnline;
 }

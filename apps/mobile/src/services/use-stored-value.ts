@@ -23,6 +23,8 @@ export function useStoredValue<Value>({ key, schema, defaultValue }: StoredValue
       const result = schema.safeParse(json === null ? defaultValue : JSON.parse(json));
       return { value: result.success ? result.data : defaultValue };
     },
+    // A refetch could return the previous value of a write in progress.
+    staleTime: "static",
     gcTime: Infinity,
   });
   const { mutate: writeValue } = useMutation({

@@ -50,7 +50,7 @@ function WatchAdButton({ feature, adUnlock }: FeatureTileProps) {
       size="small"
       isLoading={isPlaying}
       isDisabled={!ads.isAvailable() || (adUnlock.isPending && !isPlaying)}
-      onPress={() => adUnlock.mutate(feature)}
+      onPress={() => adUnlock.mutateOnce(feature)}
     />
   );
 }

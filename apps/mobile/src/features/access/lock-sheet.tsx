@@ -42,7 +42,7 @@ export function LockSheet({ feature }: { feature: GatedFeature }) {
           icon={Play}
           variant="tonal"
           isLoading={adUnlock.isPending}
-          onPress={() => adUnlock.mutate(feature)}
+          onPress={() => adUnlock.mutateOnce(feature)}
         />
       )}
       <View className="gap-2">

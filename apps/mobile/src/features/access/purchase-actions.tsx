@@ -1,9 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import Crown from "lucide-react-native/icons/crown";
 import Info from "lucide-react-native/icons/info";
 
 import { Banner, Button, showToast } from "../../components/ui";
-import { useServices } from "../../services";
+import { useExclusiveMutation, useServices } from "../../services";
 import type { PurchaseOutcome, RestoreOutcome } from "../../services/billing";
 import type { ColorRole } from "../../theme";
 import { ACCESS_QUERY_KEY } from "./use-entitlements";
@@ -30,7 +30,7 @@ const NOTICES: Partial<Record<BillingOutcome, { message: string; colorRole: Colo
 function useBillingAction() {
   const { billing } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (action: "buy" | "restore"): Promise<BillingOutcome> => {
       const outcome = await billing[action]().catch(() => "failed" as const);
       await queryClient.invalidateQueries({ queryKey: ACCESS_QUERY_KEY });
@@ -65,7 +65,7 @@ export function PurchaseActions() {
             colorRole="premium"
             isLoading={offer.isPending || runningAction === "buy"}
             isDisabled={outcome === "pending" || runningAction === "restore"}
-            onPress={() => action.mutate("buy")}
+            onPress={() => action.mutateOnce("buy")}
           />
           <Button
             label="Restore purchase"
@@ -73,7 +73,7 @@ export function PurchaseActions() {
             size="small"
             isLoading={runningAction === "restore"}
             isDisabled={runningAction === "buy"}
-            onPress={() => action.mutate("restore")}
+            onPress={() => action.mutateOnce("restore")}
           />
         </>
       )}

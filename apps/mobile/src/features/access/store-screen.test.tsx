@@ -1,5 +1,5 @@
 import { UNLOCK_DURATION_MS } from "@cardloft/rules/access";
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { PREMIUM_PERIOD_MS } from "../../../dev/stand-ins/billing";
 import { pressButton } from "../../../test/press-button";
@@ -78,6 +78,16 @@ describe("a purchase in the Store", () => {
     await pressButton(BUY);
     await screen.findByText(expectedNotice);
     expect(screen.queryByText("You have Premium")).toBeNull();
+  });
+
+  it("starts once on a double tap", async () => {
+    const buy = jest.spyOn(services.billing, "buy");
+    renderApp(services, "/store");
+    const buyButton = await screen.findByRole("button", { name: BUY });
+    fireEvent.press(buyButton);
+    fireEvent.press(buyButton);
+    await screen.findByText("You have Premium");
+    expect(buy).toHaveBeenCalledTimes(1);
   });
 
   it("is restored from the app store", async () => {

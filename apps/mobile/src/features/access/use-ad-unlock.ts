@@ -1,9 +1,9 @@
 import { UNLOCK_DURATION_HOURS, type GatedFeature } from "@cardloft/rules/access";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 
 import { showToast } from "../../components/ui";
 import { useDatabase } from "../../database";
-import { useServices } from "../../services";
+import { useExclusiveMutation, useServices } from "../../services";
 import type { AdOutcome, Ads } from "../../services/ads";
 import { FEATURE_DESCRIPTIONS } from "./feature-descriptions";
 import { saveUnlock } from "./unlock-queries";
@@ -22,7 +22,7 @@ export function useAdUnlock() {
   const { ads, createId, now } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (feature: GatedFeature) => {
       const outcome = await playAd(ads);
       if (outcome === "completed") {

@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
-import { ActivityIndicator } from "react-native";
 
 import { deleteAccount, useApiClient, useSessionStorage, type User } from "../../api";
 import { formatCount } from "../../components/format";
@@ -65,7 +64,7 @@ export function AccountExitPanel({ user }: { user: User }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate();
+      deletion.mutateOnce();
     }
   }
 
@@ -83,9 +82,7 @@ export function AccountExitPanel({ user }: { user: User }) {
           title="Delete account"
           titleColor="negative"
           leading={<IconBadge icon={UserRoundX} colorRole="negative" size={40} />}
-          trailing={
-            deletion.isPending && <ActivityIndicator accessibilityLabel="Deleting account" />
-          }
+          subtitle={deletion.isPending ? "Deleting…" : undefined}
           hasChevron={false}
           onPress={() => void confirmDeletion()}
         />

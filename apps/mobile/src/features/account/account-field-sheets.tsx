@@ -41,7 +41,7 @@ function FieldSheet(props: FieldSheetProps) {
       onClose();
     },
   );
-  const submitForm = () => void handleSubmit(({ value }) => request.mutate(value))();
+  const submitForm = () => void handleSubmit(({ value }) => request.mutateOnce(value))();
   return (
     <Sheet isOpen title={title} subtitle={subtitle} onClose={onClose}>
       <FormTextField control={control} name="value" onSubmitEditing={submitForm} {...fieldProps} />

@@ -9,7 +9,7 @@ import { useSessionActions } from "./use-session-actions";
 
 function SessionHost({ user }: { user: User }) {
   const { mutate: signOut } = useMutation({ mutationFn: useSessionActions().signOut });
-  useAccountRefresh(user);
+  useAccountRefresh(user.id);
   return <SyncHost user={user} onSignOut={() => signOut()} />;
 }
 

@@ -39,7 +39,7 @@ function VerificationBanner({ email }: { email: string }) {
         icon={MailWarning}
         colorRole="warning"
         message={request.isPending ? "Sending…" : "Send a link to confirm your email"}
-        onPress={() => !request.isPending && request.mutate()}
+        onPress={() => request.mutateOnce()}
       />
       <RequestErrorBanner error={request.error} />
     </>

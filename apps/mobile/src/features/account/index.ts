@@ -3,4 +3,5 @@ export { AccountListItem } from "./account-list-item";
 export { AccountScreen } from "./account-screen";
 export { MagicLinkScreen } from "./magic-link-screen";
 export { SignInScreen } from "./sign-in-screen";
+export { useEntitlementUpload } from "./use-entitlement-upload";
 export { useSessionActions } from "./use-session-actions";

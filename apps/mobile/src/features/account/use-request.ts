@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useExclusiveMutation } from "../../services";
 
 /** A mutation whose caller shows `error` inline, so the default error toast is switched off. */
 export function useRequest<Result, Input = void>(
@@ -6,5 +6,5 @@ export function useRequest<Result, Input = void>(
   onSuccess?: (result: Result, input: Input) => void,
 ) {
   // `gcTime: 0` drops the input, which can be a password, once the caller unmounts.
-  return useMutation({ mutationFn, onSuccess, onError: () => {}, gcTime: 0 });
+  return useExclusiveMutation({ mutationFn, onSuccess, onError: () => {}, gcTime: 0 });
 }

@@ -16,7 +16,7 @@ import { showToast } from "../../components/ui";
 import { useRequest } from "./use-request";
 import { useSessionActions } from "./use-session-actions";
 
-export type SignInMode = "signIn" | "signUp";
+type SignInMode = "signIn" | "signUp";
 
 const SCHEMA_BY_MODE = {
   signIn: z.object({ email: emailSchema, password: z.string().min(1, "Enter your password.") }),
@@ -63,13 +63,13 @@ export function useSignInForm() {
     submitPassword() {
       if (!passwordRequest.isPending) {
         clearErrors();
-        void form.handleSubmit((credentials) => passwordRequest.mutate(credentials))();
+        void form.handleSubmit((credentials) => passwordRequest.mutateOnce(credentials))();
       }
     },
     async sendLink() {
       clearErrors();
       if (await form.trigger("email")) {
-        linkRequest.mutate(emailSchema.parse(form.getValues("email")), {
+        linkRequest.mutateOnce(emailSchema.parse(form.getValues("email")), {
           onSuccess: () => linkRecipient !== null && showToast("A new link is on its way"),
         });
       }

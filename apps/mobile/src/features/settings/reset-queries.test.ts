@@ -19,6 +19,11 @@ describe("dropUserTables", () => {
     expect((await query.execute(database)).rows).toEqual([]);
   });
 
+  it("leaves no free page that holds dropped rows", async () => {
+    const { rows } = await sql`pragma main.freelist_count`.execute(database);
+    expect(rows).toEqual([{ freelist_count: 0 }]);
+  });
+
   it("keeps the catalog", async () => {
     expect(await database.selectFrom("catalogInfo").selectAll().execute()).toHaveLength(1);
   });

@@ -15,4 +15,7 @@ export async function dropUserTables(database: AppDatabase): Promise<void> {
       await sql`drop table main.${sql.table(name)}`.execute(transaction);
     }
   });
+  // Dropped rows stay readable in free pages and in the write-ahead log until these statements.
+  await sql`vacuum main`.execute(database);
+  await sql`pragma main.wal_checkpoint(truncate)`.execute(database);
 }

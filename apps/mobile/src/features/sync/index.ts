@@ -1,4 +1,5 @@
 export { releaseDatabase, sealOwnedRows } from "./owner-queries";
+export { pushPendingUnlocks } from "./sync-engine";
 export { SyncHost } from "./sync-host";
 export { SyncPanel } from "./sync-panel";
 export { useSyncStatus } from "./use-sync-status";

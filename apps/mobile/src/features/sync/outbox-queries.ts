@@ -32,7 +32,10 @@ function buildJsonProperty(column: string) {
 }
 
 /** Returns the next pending rows of `tableName` that fit in one push. */
-export async function getPendingRows(database: AppDatabase, tableName: SyncedTableName) {
+export async function getPendingRows<Name extends SyncedTableName>(
+  database: AppDatabase,
+  tableName: Name,
+) {
   const properties = SYNCED_COLUMNS[tableName].map(buildJsonProperty);
   if (tableName === "decks") {
     properties.push(DECK_CARDS_PROPERTY);
@@ -46,14 +49,14 @@ export async function getPendingRows(database: AppDatabase, tableName: SyncedTab
       limit ${MAX_PUSH_ROW_COUNT})
     select json, octet_length(json) as byteCount from pending`.execute(database);
 
-  const pendingRows: SyncedRow[] = [];
+  const pendingRows: SyncedRow<Name>[] = [];
   let totalByteCount = 0;
   for (const { json, byteCount } of rows) {
     totalByteCount += byteCount;
     if (totalByteCount > MAX_PUSH_BYTE_COUNT && pendingRows.length > 0) {
       break;
     }
-    pendingRows.push(JSON.parse(json) as SyncedRow);
+    pendingRows.push(JSON.parse(json) as SyncedRow<Name>);
   }
   return pendingRows;
 }
@@ -112,6 +115,17 @@ export async function getOutboxCounts(database: AppDatabase): Promise<OutboxCoun
     ])
     .executeTakeFirstOrThrow();
   return { pendingCount: totalCount - rejectedCount, rejectedCount };
+}
+
+/** Stops at the first pending row, unlike `getOutboxCounts`. */
+export async function hasPendingRows(database: AppDatabase): Promise<boolean> {
+  const pendingRow = await database
+    .selectFrom("syncOutbox")
+    .select("recordId")
+    .where(sql<boolean>`rejection is null or rejection = 'future_timestamp'`)
+    .limit(1)
+    .executeTakeFirst();
+  return pendingRow !== undefined;
 }
 
 export type RejectedRow = Awaited<ReturnType<typeof getRejectedRows>>[number];

@@ -172,6 +172,26 @@ describe("synchronizeDatabase", () => {
   });
 });
 
+describe("pushPendingUnlocks", () => {
+  beforeEach(async () => {
+    await setUpDevices();
+    await phone.saveEntry();
+    await phone.saveUnlock({ feature: "hardBots", until: START_TIME + UNLOCK_DURATION_MS });
+    await phone.pushUnlocks();
+  });
+
+  it("uploads the unlocks ahead of the other rows", async () => {
+    await tablet.sync();
+    expect(await tablet.getRows("unlocks")).toHaveLength(1);
+    expect(await tablet.getRows("collectionEntries")).toEqual([]);
+  });
+
+  it("leaves the acknowledgement to the next sync", async () => {
+    await phone.sync();
+    expect(await getOutboxCounts(phone.database)).toEqual({ pendingCount: 0, rejectedCount: 0 });
+  });
+});
+
 describe("synchronizeDatabase with a skewed clock", () => {
   it("dates a row from a fast clock again in server time", async () => {
     await setUpDevices([DAY_MS, 0]);

@@ -4,8 +4,8 @@ import type { SyncedTableName, SyncOwnerRow } from "../../database/tables/sync";
 import type { Clock } from "../../services/clock";
 import {
   acknowledgeRows,
-  getOutboxCounts,
   getPendingRows,
+  hasPendingRows,
   redateFutureRows,
 } from "./outbox-queries";
 import { adoptRows, enqueueAllRows, getOwner } from "./owner-queries";
@@ -15,11 +15,14 @@ import { SYNCED_TABLE_NAMES } from "./synced-tables";
 /** A smaller difference between the clock and the server's time is left alone. */
 export const CLOCK_TOLERANCE_MS = 5000;
 
-export interface SyncContext {
+interface AccountContext {
   database: AppDatabase;
   /** Authenticated as `userId`. */
   client: ApiClient;
   userId: string;
+}
+
+export interface SyncContext extends AccountContext {
   clock: Clock;
   /** Called after each pulled page that changed local rows. */
   onRowsPulled?: () => void;
@@ -27,7 +30,7 @@ export interface SyncContext {
 
 /** Runs `operation` in a transaction, and rejects when the database has changed its owner. */
 function runAsOwner<Result>(
-  { database, userId }: SyncContext,
+  { database, userId }: AccountContext,
   operation: (transaction: AppDatabase, owner: SyncOwnerRow) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
@@ -109,9 +112,19 @@ async function exchangeRows(context: SyncContext): Promise<void> {
     await pullChanges(context);
   }
   await pushAndPull(context);
-  if ((await getOutboxCounts(context.database)).pendingCount > 0) {
+  if (await hasPendingRows(context.database)) {
     await runAsOwner(context, (transaction) => redateFutureRows(transaction, context.clock.now()));
     await pushAndPull(context);
+  }
+}
+
+/** Leaves the rows pending and the cursor unchanged, so it may overlap `synchronizeDatabase`. */
+export async function pushPendingUnlocks(context: AccountContext): Promise<void> {
+  const unlocks = await runAsOwner(context, (transaction) =>
+    getPendingRows(transaction, "unlocks"),
+  );
+  if (unlocks.length > 0) {
+    await pushRows(context.client, { unlocks });
   }
 }
 

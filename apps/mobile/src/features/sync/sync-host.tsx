@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import type { User } from "../../api";
 import { useDatabase } from "../../database";
 import { useServices } from "../../services";
+import { ACCESS_QUERY_KEY } from "../access";
 import { AccountSwitchSheet } from "./account-switch-sheet";
 import { claimDatabase, getOwner, switchOwner, type ForeignDataChoice } from "./owner-queries";
 import { useBackgroundSync } from "./use-background-sync";
@@ -31,7 +32,7 @@ export function SyncHost({ user, onSignOut }: SyncHostProps) {
       const result = await claimDatabase(database, account);
       clock.setOffsetMs((await getOwner(database))?.clockOffsetMs ?? 0);
       // A claim can remove the previous owner's unlocks.
-      void queryClient.invalidateQueries({ queryKey: ["access"] });
+      void queryClient.invalidateQueries({ queryKey: ACCESS_QUERY_KEY });
       return result;
     },
     staleTime: "static",

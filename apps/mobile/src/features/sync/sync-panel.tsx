@@ -4,6 +4,7 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
 
 import { formatInteger } from "../../components/format";
 import { IconBadge, IconButton, ListItem, ListPanel, Text } from "../../components/ui";
@@ -23,11 +24,19 @@ const APPEARANCE_BY_STATE = {
   failed: { icon: CloudAlert, colorRole: "negative" },
 } as const;
 
+function Note({ children }: { children: ReactNode }) {
+  return (
+    <Text variant="caption" color="subtle" className="py-3">
+      {children}
+    </Text>
+  );
+}
+
 /** The sync state, a button that syncs at once, and the rows that the server refused. */
 export function SyncPanel() {
   const database = useDatabase();
   const scheduler = useSyncStore((state) => state.scheduler);
-  const { state, title, lastSyncedAt, rejectedCount, rejectedRows } = useSyncStatus();
+  const { state, phase, title, lastSyncedAt, rejectedCount, rejectedRows } = useSyncStatus();
   const unlistedCount = rejectedCount - rejectedRows.length;
   const lastSynced = useClockValue((now) => formatLastSynced(lastSyncedAt, now));
   const manualSync = useMutation({
@@ -50,14 +59,17 @@ export function SyncPanel() {
           />
         }
       />
+      {state === "failed" && phase === "failed" && (
+        <Note>Everything is still on this phone. Cardloft keeps trying.</Note>
+      )}
       {rejectedRows.map((row) => (
         <RejectedRowItem key={row.recordId} row={row} />
       ))}
       {rejectedCount > 0 && (
-        <Text variant="caption" color="subtle" className="py-3">
+        <Note>
           {unlistedCount > 0 ? `And ${formatInteger(unlistedCount)} more. ` : ""}
           Everything is still on this phone. Edit an item, or sync again, to retry.
-        </Text>
+        </Note>
       )}
     </ListPanel>
   );

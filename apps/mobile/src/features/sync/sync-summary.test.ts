@@ -13,6 +13,7 @@ describe("summarizeSync", () => {
     [{}, "Up to date"],
     [{ pendingCount: 1 }, "1 change waiting"],
     [{ phase: "syncing", pendingCount: 1 }, "Syncing…"],
+    [{ phase: "syncing", pendingCount: 48_000 }, "Syncing · 48,000 changes left"],
     [{ phase: "failed", pendingCount: 2 }, "Sync failed · 2 changes waiting"],
     [{ phase: "failed", isOnline: false }, "Offline"],
     [{ rejectedCount: 1 }, "1 item couldn't sync"],

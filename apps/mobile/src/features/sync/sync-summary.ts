@@ -4,6 +4,9 @@ import { formatCount } from "../../components/format";
 import type { OutboxCounts } from "./outbox-queries";
 import type { SyncPhase } from "./sync-scheduler";
 
+/** Fewer changes sync before their count could be read. */
+const MIN_PROGRESS_COUNT = 100;
+
 export interface SyncFacts extends OutboxCounts {
   phase: SyncPhase;
   isOnline: boolean;
@@ -29,7 +32,8 @@ export function summarizeSync(facts: SyncFacts): SyncSummary {
     return { state: "failed", title };
   }
   if (phase === "syncing" || lastSyncedAt === null) {
-    return { state: "syncing", title: "Syncing…" };
+    const progress = `Syncing · ${formatCount(pendingCount, "change")} left`;
+    return { state: "syncing", title: pendingCount >= MIN_PROGRESS_COUNT ? progress : "Syncing…" };
   }
   if (pendingCount > 0) {
     return { state: "pending", title: waitingChanges };

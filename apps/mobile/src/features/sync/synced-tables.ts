@@ -1,7 +1,8 @@
 import type { ApiSchemas } from "../../api";
 import type { SyncedTableName } from "../../database/tables/sync";
 
-export type SyncedRow = ApiSchemas["CollectionEntry"] | ApiSchemas["Deck"] | ApiSchemas["Unlock"];
+export type SyncedRow<Name extends SyncedTableName = SyncedTableName> =
+  ApiSchemas["SyncPage"][Name][number];
 
 /** The columns that travel between devices. Each has the same name in the API. */
 export const SYNCED_COLUMNS = {
@@ -24,7 +25,7 @@ export const SYNCED_COLUMNS = {
     "updatedAt",
     "deleted",
   ],
-} as const satisfies { [Name in SyncedTableName]: (keyof ApiSchemas["SyncPage"][Name][number])[] };
+} as const satisfies { [Name in SyncedTableName]: (keyof SyncedRow<Name>)[] };
 
 /** Columns that are 0 or 1 in SQLite and booleans in the API. */
 export const BOOLEAN_COLUMNS: readonly string[] = ["proxy", "virtual", "deleted"];

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useApiClient } from "../../api";
 import { useDatabase } from "../../database";
 import { useCanReachServer, useServices } from "../../services";
-import { getOutboxCounts } from "./outbox-queries";
+import { hasPendingRows } from "./outbox-queries";
 import { synchronizeDatabase, type SyncContext } from "./sync-engine";
 import { createSyncScheduler } from "./sync-scheduler";
 import { SYNC_STATUS_QUERY_KEY, useSyncStore } from "./sync-store";
@@ -39,7 +39,7 @@ export function useBackgroundSync(userId: string): void {
       );
     const scheduler = createSyncScheduler({
       synchronize: () => runSync({ database, client, userId, clock, onRowsPulled }),
-      hasPendingRows: async () => (await getOutboxCounts(database)).pendingCount > 0,
+      hasPendingRows: () => hasPendingRows(database),
       onPhaseChange: (phase) => useSyncStore.setState({ phase }),
     });
     useSyncStore.setState({ scheduler });

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { useDatabase } from "../../database";
+import { useDatabase, type AppDatabase } from "../../database";
 import { useIsOnline } from "../../services";
 import { getOutboxCounts, getRejectedRows } from "./outbox-queries";
 import { getOwner } from "./owner-queries";
@@ -12,6 +12,16 @@ const LISTED_REJECTION_COUNT = 5;
 
 const INITIAL_STATUS = { pendingCount: 0, rejectedCount: 0, rejectedRows: [], lastSyncedAt: null };
 
+async function getStoredStatus(database: AppDatabase) {
+  const counts = await getOutboxCounts(database);
+  return {
+    ...counts,
+    rejectedRows:
+      counts.rejectedCount > 0 ? await getRejectedRows(database, LISTED_REJECTION_COUNT) : [],
+    lastSyncedAt: (await getOwner(database))?.lastSyncedAt ?? null,
+  };
+}
+
 /** The sync state for display. Polls the outbox while the caller is mounted. */
 export function useSyncStatus() {
   const database = useDatabase();
@@ -19,13 +29,9 @@ export function useSyncStatus() {
   const isOnline = useIsOnline();
   const { data: status = INITIAL_STATUS } = useQuery({
     queryKey: SYNC_STATUS_QUERY_KEY,
-    queryFn: async () => ({
-      ...(await getOutboxCounts(database)),
-      rejectedRows: await getRejectedRows(database, LISTED_REJECTION_COUNT),
-      lastSyncedAt: (await getOwner(database))?.lastSyncedAt ?? null,
-    }),
+    queryFn: () => getStoredStatus(database),
     gcTime: 0,
     refetchInterval: OUTBOX_POLL_INTERVAL_MS,
   });
-  return { ...status, ...summarizeSync({ ...status, phase, isOnline }) };
+  return { ...status, phase, ...summarizeSync({ ...status, phase, isOnline }) };
 }
