@@ -1,23 +1,19 @@
 import type { Page } from "@playwright/test";
 
+import { FAKE_CAMERA_ARGS, showTextToCamera } from "./fake-camera";
 import { getButton } from "./navigation";
-import { expect, test } from "./test";
-
-/** The highest `readyState` of a media element. */
-const HAVE_ENOUGH_DATA = 4;
+import { test } from "./test";
 
 /** Gives the browser of the calling test file a camera with a generated picture. */
 export function enableFakeCamera(): void {
   test.use({
     launchOptions: ({ launchOptions }, provide) =>
-      provide({ ...launchOptions, args: ["--use-fake-device-for-media-stream"] }),
+      provide({ ...launchOptions, args: FAKE_CAMERA_ARGS }),
   });
 }
 
-/** Sets what the preview's stand-in for text recognition reads, and takes a photo. */
+/** Takes a photo in which the preview's stand-in for text recognition reads `text`. */
 export async function scanText(page: Page, text: string, buttonName = "Scan card"): Promise<void> {
-  await page.evaluate((value) => localStorage.setItem("recognizedText", value), text);
-  // On the web, expo-camera reports that it is ready before its video has a frame.
-  await expect(page.locator("video")).toHaveJSProperty("readyState", HAVE_ENOUGH_DATA);
+  await showTextToCamera(page, text);
   await getButton(page, buttonName).click();
 }
