@@ -68,7 +68,7 @@ test("Acceptance check 3: Mid-draft, pack 1: confirm a pick → the next pack ar
   await expect(getPackCards(page)).toHaveCount(13);
 });
 
-test("Acceptance check 6: Pack 3 finished → Draft Result shows a score from 0 to 100; Build deck opens the Deckbuilder with 42 pool cards", async ({
+test('Acceptance check 6: Pack 3 finished → Draft Result shows a score from 0 to 100; "Build deck" opens the Deckbuilder with 42 pool cards', async ({
   page,
 }) => {
   await startDraft(page);

@@ -1,42 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { DEV_CATALOG_DIRECTORY } from "../scripts/paths";
-import { startDevServer, type DevServer } from "../scripts/server-process";
-import {
-  createPod,
-  getPackCards,
-  getPickHeading,
-  joinPodByLink,
-  openOnlineSetup,
-  playPicks,
-  redirectDraftSocket,
-} from "./support/draft";
+import { getPackCards, getPickHeading, playPicks } from "./support/draft";
 import { getButton, openTab } from "./support/navigation";
-import { connectToServer, openProfile } from "./support/server";
-import { expect, test as base } from "./support/test";
-
-let server: DevServer;
-
-const test = base.extend<{ guestPage: Page }>({
-  guestPage: async ({ browser, baseURL }, provide) => {
-    const guestPage = await openProfile(browser, server, baseURL);
-    await redirectDraftSocket(guestPage, server);
-    await provide(guestPage);
-    await guestPage.context().close();
-  },
-});
-
-test.beforeAll(async () => {
-  server = await startDevServer({ catalogDirectory: DEV_CATALOG_DIRECTORY });
-});
-
-test.afterAll(() => server.stop());
-
-test.beforeEach(async ({ page, context, baseURL }) => {
-  await connectToServer(context, server, baseURL);
-  await redirectDraftSocket(page, server);
-  await openOnlineSetup(page);
-});
+import { createPod, joinPodByLink, test } from "./support/online-draft";
+import { expect } from "./support/test";
 
 function getSeats(page: Page, name: RegExp) {
   return page.getByRole("img", { name });

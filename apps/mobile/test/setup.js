@@ -16,5 +16,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
   createBottomSheetScrollableComponent: () => require("react-native").ScrollView,
   SCROLLABLE_TYPE: {},
-  useBottomSheetScrollableCreator: () => require("react-native").ScrollView,
+  useBottomSheetScrollableCreator: () => (props) =>
+    require("react").createElement(require("react-native").ScrollView, props),
 }));

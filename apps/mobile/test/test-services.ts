@@ -53,6 +53,7 @@ export function createTestServices(catalog: CatalogContent = { cards: [] }) {
     textRecognizer: { recognizeLines: jest.fn(async () => []) },
     createId: randomUUID,
     now: clock.now,
+    getMonotonicTime: () => performance.now(),
     random: createSeededRandom(1),
     async openConnection() {
       const attachments = await connection.executeSql("pragma database_list", []);
@@ -62,5 +63,6 @@ export function createTestServices(catalog: CatalogContent = { cards: [] }) {
       return connection;
     },
     restartApp: jest.fn(async () => {}),
+    shareMessage: jest.fn(async () => {}),
   } satisfies Services;
 }

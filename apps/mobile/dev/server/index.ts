@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 
-import type { OpenSocket } from "../../src/features/draft/online/draft-socket";
+import type { OpenSocket } from "../../src/api";
 import { createAccountRoutes } from "./account-routes";
 import { createAuthRoutes } from "./auth-routes";
 import { createDraftRoutes } from "./draft/draft-routes";

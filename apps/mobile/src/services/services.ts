@@ -2,6 +2,7 @@ import type { SqlConnection } from "@cardloft/catalog/sqlite";
 import type { RandomSource } from "@cardloft/rules/random";
 import type { AxiosAdapter } from "axios";
 
+import type { OpenSocket } from "../api/draft-socket";
 import type { Ads } from "./ads";
 import type { Billing } from "./billing";
 import type { Camera } from "./camera";
@@ -23,6 +24,8 @@ export interface Services {
   apiUrl: string | null;
   /** Replaces the HTTP transport, so that tests can answer from the in-memory server. */
   apiAdapter?: AxiosAdapter;
+  /** Replaces the WebSocket transport of online drafts, for the same purpose. */
+  draftSocketAdapter?: OpenSocket;
   ads: Ads;
   billing: Billing;
   camera: Camera;
@@ -41,10 +44,14 @@ export interface Services {
   createId: () => string;
   /** Returns `clock.now()`. */
   now: () => number;
+  /** Returns milliseconds from an arbitrary origin, unaffected by the device's date and time. */
+  getMonotonicTime: () => number;
   /** Cryptographically secure on a device. */
   random: RandomSource;
   /** Opens the user's database. */
   openConnection: () => Promise<SqlConnection>;
   /** Reloads the JavaScript bundle, which discards all in-memory state. */
   restartApp: () => Promise<void>;
+  /** Opens the system share sheet with `message`. */
+  shareMessage: (message: string) => Promise<void>;
 }

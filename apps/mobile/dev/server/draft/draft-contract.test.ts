@@ -10,9 +10,8 @@ import WebSocket from "ws";
 
 import { createMemoryServer } from "..";
 import { startDevServer } from "../../../../../scripts/server-process";
-import { createApiClient, signUp, updateAccount } from "../../../src/api";
+import { createApiClient, openDraftSocket, signUp, updateAccount } from "../../../src/api";
 import * as api from "../../../src/features/draft/online/draft-endpoints";
-import { openDraftSocket } from "../../../src/features/draft/online/draft-socket";
 import { writeSampleSources } from "../../sample-sets";
 
 const SET_ID = "mtg:emb";

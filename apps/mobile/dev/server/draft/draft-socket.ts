@@ -1,9 +1,4 @@
-import type { ApiSchemas } from "../../../src/api";
-import type {
-  ClientMessage,
-  OpenSocket,
-  ServerMessage,
-} from "../../../src/features/draft/online/draft-socket";
+import type { ApiSchemas, ClientMessage, OpenSocket, ServerMessage } from "../../../src/api";
 import { HttpError } from "../routing";
 import { authenticateRequest, type ServerState } from "../state";
 import {

@@ -37,6 +37,13 @@ function assignBot(pod: Pod, seat: Seat): void {
   broadcastMessage(pod, { type: "seat-bot", seatNo: seat.seatNo });
 }
 
+function broadcastWaitingSeats(pod: Pod): void {
+  const seatNos = listWaitingSeats(pod).map(({ seatNo }) => seatNo);
+  if (seatNos.length > 0) {
+    broadcastMessage(pod, { type: "waiting", seatNos });
+  }
+}
+
 function startRound(pod: Pod): void {
   const durationMs = pod.pickSeconds * 1000;
   pod.deadline = pod.now() + durationMs;
@@ -113,10 +120,7 @@ export function handlePickCommand(pod: Pod, seat: Seat, command: ApiSchemas["Pic
     return;
   }
   recordPick(seat, { cardId: command.cardId, auto: false });
-  const seatNos = listWaitingSeats(pod).map(({ seatNo }) => seatNo);
-  if (seatNos.length > 0) {
-    broadcastMessage(pod, { type: "waiting", seatNos });
-  }
+  broadcastWaitingSeats(pod);
   completeRounds(pod);
 }
 
@@ -137,5 +141,6 @@ export function vacateSeat(pod: Pod, seat: Seat): void {
     assignBot(pod, seat);
   }
   broadcastSeats(pod);
+  broadcastWaitingSeats(pod);
   completeRounds(pod);
 }

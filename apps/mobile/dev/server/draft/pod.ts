@@ -2,8 +2,7 @@ import type { BotDifficulty } from "@cardloft/rules/bots";
 import type { BoosterSlot, Card } from "@cardloft/rules/cards";
 import { getSeatView, type Draft } from "@cardloft/rules/draft";
 
-import type { ApiSchemas } from "../../../src/api";
-import type { ServerMessage } from "../../../src/features/draft/online/draft-socket";
+import type { ApiSchemas, ServerMessage } from "../../../src/api";
 import { HttpError } from "../routing";
 import type { Account } from "../state";
 

@@ -22,6 +22,19 @@ test("Start draft asks for access when hard bots were chosen before it expired",
   expect(screen).toHavePathname("/draft");
 });
 
+test("a double tap on Start draft creates one draft", async () => {
+  const services = createTestServices(CATALOG);
+  const connection = await services.openConnection();
+  renderApp(services, "/draft");
+  const startButton = await screen.findByRole("button", { name: "Start draft" });
+
+  fireEvent.press(startButton);
+  fireEvent.press(startButton);
+
+  await screen.findByText("Pack 1 · Pick 1");
+  expect(await connection.executeSql("select id from drafts", [])).toHaveLength(1);
+});
+
 test("a pick that cannot be saved is reported and stays selected", async () => {
   const services = createTestServices(CATALOG);
   const connection = await services.openConnection();

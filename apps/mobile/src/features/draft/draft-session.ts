@@ -25,7 +25,7 @@ interface SessionBase {
 
 /** What an online draft adds to the current pick. */
 export interface OnlineRound {
-  /** On the `performance.now()` time line, which the device's date and time do not affect. */
+  /** On the time line of `getMonotonicTime`. */
   deadline: number;
   ownSeatNo: number;
   waitingSeatNos: number[];

@@ -1,4 +1,4 @@
-export { DraftHero } from "./draft-hero";
+export { DraftHero } from "./hero/draft-hero";
 export { StoredDraftScreen } from "./history/stored-draft-screen";
 export { LobbyScreen } from "./lobby/lobby-screen";
 export { JoinScreen } from "./online/join-screen";

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NativeClipboard from "@react-native-clipboard/clipboard";
 import { reloadAppAsync } from "expo";
 import { randomUUID } from "expo-crypto";
+import { Share } from "react-native";
 
 import { createClock } from "../clock";
 import type { Services } from "../services";
@@ -23,8 +24,10 @@ export function createPortableServices() {
     network: deviceNetwork,
     createId: randomUUID,
     now: clock.now,
+    getMonotonicTime: () => performance.now(),
     random: createSecureRandom(),
     openConnection: openDeviceConnection,
     restartApp: () => reloadAppAsync(),
+    shareMessage: async (message) => void (await Share.share({ message })),
   } satisfies Partial<Services>;
 }

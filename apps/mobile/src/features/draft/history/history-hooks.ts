@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useCallback } from "react";
 
 import { useDatabase } from "../../../database";
 import { deleteDraft, listDraftSummaries } from "./history-queries";
@@ -34,13 +35,23 @@ export function useStoredDraft(draftId: string) {
   });
 }
 
-/** Returns a function that publishes a committed change of `storedDraft` to all screens. */
+/** Returns a function that replaces the cached draft with the committed `storedDraft`. */
 export function useCacheDraft(): (storedDraft: StoredDraft) => void {
   const queryClient = useQueryClient();
   return (storedDraft) => {
-    queryClient.setQueryData(getDraftKey(storedDraft.id), storedDraft);
-    void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+    const queryKey = getDraftKey(storedDraft.id);
+    // A read that began before the commit would otherwise restore the previous pick.
+    void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, storedDraft);
   };
+}
+
+export function useRefreshHistory(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => void queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
+    [queryClient],
+  );
 }
 
 export function useDeleteDraft() {

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
+import { useFocusEffect, useLocalSearchParams } from "expo-router";
 import Layers from "lucide-react-native/icons/layers";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import {
   BackHeader,
@@ -13,7 +13,7 @@ import {
 import { useConfirmPick } from "../offline/offline-hooks";
 import { PickScreen } from "../pick/pick-screen";
 import { ResultScreen } from "../result/result-screen";
-import { useStoredDraft } from "./history-hooks";
+import { useRefreshHistory, useStoredDraft } from "./history-hooks";
 import type { StoredDraft } from "./stored-draft-queries";
 import { toDraftSession } from "./stored-session";
 
@@ -28,6 +28,9 @@ const UNAVAILABLE_TEXTS = {
 export function StoredDraftSession({ storedDraft }: { storedDraft: StoredDraft }) {
   const session = useMemo(() => toDraftSession(storedDraft), [storedDraft]);
   const { mutate: confirmPick } = useConfirmPick(storedDraft);
+  const refreshHistory = useRefreshHistory();
+  // The screens that list drafts are covered until this one loses focus.
+  useFocusEffect(useCallback(() => refreshHistory, [refreshHistory]));
   return session.status === "picking" ? (
     <PickScreen session={session} onPick={confirmPick} />
   ) : (

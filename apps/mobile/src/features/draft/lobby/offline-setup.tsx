@@ -26,7 +26,7 @@ export function OfflineActions({ set }: { set: CardSet }) {
 
   async function startDraft() {
     if (await requestAccess()) {
-      startMutation.mutate({ set, difficulty });
+      startMutation.mutateOnce({ set, difficulty });
     }
   }
 

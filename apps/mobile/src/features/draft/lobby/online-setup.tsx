@@ -2,12 +2,12 @@ import type { CardSet } from "@cardloft/rules/cards";
 import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import LogIn from "lucide-react-native/icons/log-in";
-import UserRound from "lucide-react-native/icons/user-round";
 import { View } from "react-native";
 
 import { useSession } from "../../../api";
 import { Banner, Button, SectionTitle, SegmentedControl, Text } from "../../../components/ui";
 import { useIsOnline, useStoredValue } from "../../../services";
+import { DisplayNameBanner } from "../online/display-name-banner";
 import { useCreatePod } from "../online/pod-hooks";
 import { PICK_SECONDS_PREFERENCE } from "./lobby-preferences";
 import { useDifficultyChoice } from "./use-difficulty-choice";
@@ -39,15 +39,7 @@ function ReadinessBanner() {
       />
     );
   }
-  return (
-    session.user.displayName === "" && (
-      <Banner
-        icon={UserRound}
-        message="Choose the name your friends will see"
-        onPress={() => router.navigate("/account")}
-      />
-    )
-  );
+  return <DisplayNameBanner />;
 }
 
 export function OnlineOptions() {
@@ -79,7 +71,7 @@ export function OnlineActions({ set }: { set: CardSet }) {
     if (session === null) {
       router.navigate("/sign-in");
     } else if (await requestAccess()) {
-      createMutation.mutate({ setId: set.id, difficulty, pickSeconds });
+      createMutation.mutateOnce({ setId: set.id, difficulty, pickSeconds });
     }
   }
 

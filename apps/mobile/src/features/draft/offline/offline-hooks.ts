@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
-import { useServices } from "../../../services";
+import { useExclusiveMutation, useServices } from "../../../services";
 import type { PickRequest } from "../draft-session";
 import { getDraftKey, openStoredDraft, useCacheDraft } from "../history/history-hooks";
 import type { StoredDraft } from "../history/stored-draft-queries";
@@ -15,7 +15,7 @@ export function useStartDraft() {
   const database = useDatabase();
   const { createId, now, random } = useServices();
   const cacheDraft = useCacheDraft();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (options: { set: CardSet; difficulty: BotDifficulty }) =>
       createOfflineDraft(database, { ...options, id: createId(), createdAt: now() }, random),
     onSuccess: (offlineDraft) => {

@@ -112,6 +112,12 @@ test("a socket that answers a ping is kept", () => {
   expect(sockets).toHaveLength(1);
 });
 
+test("a pong leaves the state unchanged", () => {
+  const expectedState = getState();
+  receiveMessage({ type: "pong" });
+  expect(getState()).toBe(expectedState);
+});
+
 test("a second Confirm for the same pick is not sent", () => {
   connection.confirmPick(FIRST_PICK);
   connection.confirmPick({ ...FIRST_PICK, cardId: "b" });

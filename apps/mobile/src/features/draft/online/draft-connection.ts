@@ -1,8 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import type { ApiErrorCode } from "../../../api";
+import type { ApiErrorCode, DraftSocket, OpenSocket, ServerMessage } from "../../../api";
 import type { PickRequest } from "../draft-session";
-import type { DraftSocket, OpenSocket, ServerMessage } from "./draft-socket";
 import { applyMessage, isPickOpen, type PodState } from "./pod-state";
 
 export const RETRY_INTERVAL_MS = 5_000;
@@ -116,6 +115,9 @@ export function createDraftConnection(options: ConnectionOptions) {
 
   function handleMessage(message: ServerMessage): void {
     setTimer(sendPing, PING_INTERVAL_MS);
+    if (message.type === "pong") {
+      return;
+    }
     if (message.type === "error") {
       handleError(message.code);
       return;

@@ -61,15 +61,12 @@ export function JoinScreen() {
     onError: (error) => setError("code", { message: describeDraftError(error) }),
   });
 
-  const submitCode = handleSubmit(({ code }) => {
-    if (session === null) {
-      router.navigate("/sign-in");
-      return;
-    }
+  const joinWithCode = handleSubmit(({ code }) =>
     joinMutation.mutate(code, {
       onSuccess: ({ pod }) => pod && router.replace(getPodRoute(pod.id)),
-    });
-  });
+    }),
+  );
+  const submitForm = () => (session ? void joinWithCode() : router.navigate("/sign-in"));
 
   return (
     <Screen
@@ -79,7 +76,7 @@ export function JoinScreen() {
           label={session ? "Join pod" : "Sign in to join"}
           icon={LogIn}
           isLoading={joinMutation.isPending}
-          onPress={() => void submitCode()}
+          onPress={submitForm}
         />
       }
     >
@@ -105,7 +102,7 @@ export function JoinScreen() {
           autoCorrect={false}
           autoFocus={linkedCode === ""}
           returnKeyType="join"
-          onSubmitEditing={() => void submitCode()}
+          onSubmitEditing={submitForm}
         />
         {joinMutation.data && <MissingSetOffer preview={joinMutation.data.preview} />}
       </ScreenScrollView>

@@ -1,32 +1,43 @@
 import { useMutation } from "@tanstack/react-query";
+import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import Share2 from "lucide-react-native/icons/share-2";
-import { Share, View } from "react-native";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
 
-import { IconButton, Panel, showErrorToast, showToast, Text } from "../../../components/ui";
+import { IconButton, Panel, showErrorToast, Text, useAnnouncement } from "../../../components/ui";
 import { useServices } from "../../../services";
 import type { Pod } from "./draft-endpoints";
 
+const COPIED_DURATION_MS = 2500;
+
+/** Confirms a copy inside the panel, because a toast would cover the code. */
 export function PodCodePanel({ pod, setName }: { pod: Pod; setName: string }) {
-  const { clipboard } = useServices();
+  const { clipboard, shareMessage } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
   const { mutate: shareLink } = useMutation({
     mutationFn: () =>
-      Share.share({
-        message: `Draft ${setName} with me on Cardloft. Pod code ${pod.code}: ${pod.shareUrl}`,
-      }),
+      shareMessage(`Draft ${setName} with me on Cardloft. Pod code ${pod.code}: ${pod.shareUrl}`),
     onError: () => showErrorToast("The link couldn't be shared. Copy the code instead."),
   });
+  useAnnouncement(isCopied ? "Code copied" : undefined);
+  useEffect(() => {
+    if (isCopied) {
+      const timer = setTimeout(() => setIsCopied(false), COPIED_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isCopied]);
 
   function copyCode() {
     clipboard.setString(pod.code);
-    showToast("Code copied");
+    setIsCopied(true);
   }
 
   return (
     <Panel className="flex-row items-center gap-2 px-4 py-3">
       <View className="flex-1">
-        <Text variant="caption" color="subtle">
-          Pod code
+        <Text variant="caption" color={isCopied ? "positive" : "subtle"}>
+          {isCopied ? "Code copied" : "Pod code"}
         </Text>
         <Text
           selectable
@@ -38,7 +49,12 @@ export function PodCodePanel({ pod, setName }: { pod: Pod; setName: string }) {
           {pod.code}
         </Text>
       </View>
-      <IconButton icon={Copy} label="Copy code" onPress={copyCode} />
+      <IconButton
+        icon={isCopied ? Check : Copy}
+        color={isCopied ? "positive" : "brand"}
+        label="Copy code"
+        onPress={copyCode}
+      />
       <IconButton icon={Share2} label="Share link" onPress={() => shareLink()} />
     </Panel>
   );

@@ -5,7 +5,7 @@ import { useCallback } from "react";
 import { useApiClient, useSession, type ApiSchemas } from "../../../api";
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
-import { useCanReachServer } from "../../../services";
+import { useCanReachServer, useExclusiveMutation } from "../../../services";
 import { createPod, describeDraftError, leavePod, startPod } from "./draft-endpoints";
 import { listPodSummaries, type PodSummary } from "./online-draft-queries";
 
@@ -55,7 +55,7 @@ export function useRefreshPods(): () => void {
 /** Creates a pod and opens its lobby. */
 export function useCreatePod() {
   const client = useApiClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (settings: ApiSchemas["DraftSettings"]) => createPod(client, settings),
     onSuccess: (pod) => openPod(pod.id),
     onError: showDraftError,

@@ -1,8 +1,7 @@
 import { PACK_SIZE, type PickPosition } from "@cardloft/rules/draft";
 
-import type { ApiSchemas } from "../../../api";
+import type { ApiSchemas, ServerMessage } from "../../../api";
 import type { Pod } from "./draft-endpoints";
-import type { ServerMessage } from "./draft-socket";
 
 interface Round extends PickPosition {
   cardIds: string[];

@@ -4,7 +4,7 @@ import { useApiClient } from "../../../api";
 import { ErrorState, LoadingState } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useCanReachServer } from "../../../services";
-import { useCacheDraft } from "../history/history-hooks";
+import { useCacheDraft, useRefreshHistory } from "../history/history-hooks";
 import { CatalogOffer } from "./catalog-offer";
 import { downloadDraftResult } from "./online-draft-queries";
 import { StatusScreen } from "./status-screen";
@@ -14,6 +14,7 @@ export function ResultDownload({ draftId }: { draftId: string }) {
   const database = useDatabase();
   const client = useApiClient();
   const cacheDraft = useCacheDraft();
+  const refreshHistory = useRefreshHistory();
   // As a query, the download runs again after a reconnect and after a catalog update.
   const query = useQuery({
     queryKey: ["drafts", "resultDownload", draftId],
@@ -23,6 +24,7 @@ export function ResultDownload({ draftId }: { draftId: string }) {
         return result;
       }
       cacheDraft(result);
+      refreshHistory();
       return "stored";
     },
     enabled: useCanReachServer(),

@@ -1,11 +1,10 @@
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
-import { useSessionStorage } from "../../../api";
+import { openDraftSocket, useSession, useSessionStorage } from "../../../api";
 import { showToast } from "../../../components/ui";
-import { useIsForeground, useIsOnline } from "../../../services";
+import { useIsForeground, useIsOnline, useServices } from "../../../services";
 import { createDraftConnection } from "./draft-connection";
-import { openDraftSocket } from "./draft-socket";
 import { listPodSeats } from "./online-session";
 import { useRefreshPods } from "./pod-hooks";
 import type { PodState } from "./pod-state";
@@ -14,10 +13,6 @@ export interface SeatAddress {
   apiUrl: string;
   token: string;
   draftId: string;
-}
-
-function getMonotonicTime(): number {
-  return performance.now();
 }
 
 function announceSeatBot(seatNo: number, { pod }: PodState): void {
@@ -29,29 +24,32 @@ function announceSeatBot(seatNo: number, { pod }: PodState): void {
 
 /** Keeps the user's seat connected for as long as the caller is mounted. */
 export function useDraftConnection({ apiUrl, token, draftId }: SeatAddress) {
+  const { draftSocketAdapter, getMonotonicTime } = useServices();
   const connection = useMemo(
     () =>
       createDraftConnection({
         draftId,
         token,
-        openSocket: (listeners) => openDraftSocket(apiUrl, listeners),
+        openSocket: draftSocketAdapter ?? ((listeners) => openDraftSocket(apiUrl, listeners)),
         now: getMonotonicTime,
         onSeatBot: announceSeatBot,
       }),
-    [apiUrl, draftId, token],
+    [apiUrl, draftId, token, draftSocketAdapter, getMonotonicTime],
   );
   const state = useStore(connection.store);
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
+  const displayName = useSession().session?.user.displayName;
   const refreshPods = useRefreshPods();
   const { isCurrentToken, clearSession } = useSessionStorage();
 
-  // A socket can look open after a suspension or a network change, so both replace it.
+  // A socket can look open after a suspension or a network change, so both replace it. So does a
+  // new `displayName`, which the server reads at `join`.
   useEffect(() => {
     if (isForeground) {
       connection.connect();
     }
-  }, [connection, isForeground, isOnline]);
+  }, [connection, isForeground, isOnline, displayName]);
 
   useEffect(
     () => () => {

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from "react";
 import { View } from "react-native";
 
 import { Badge } from "../../../components/ui";
-import { useHaptics } from "../../../services";
+import { useHaptics, useServices } from "../../../services";
 
 const TICK_INTERVAL_MS = 200;
 const WARNING_SECONDS = 10;
@@ -14,15 +14,16 @@ function subscribeToTicks(listener: () => void): () => void {
 }
 
 interface CountdownProps {
-  /** On the `performance.now()` time line. */
+  /** On the time line of `getMonotonicTime`. */
   deadline: number;
   /** Whether the last `WARNING_SECONDS` change the colour and play haptics. */
   isUrgencyEnabled: boolean;
 }
 
 export function Countdown({ deadline, isUrgencyEnabled }: CountdownProps) {
+  const { getMonotonicTime } = useServices();
   const seconds = useSyncExternalStore(subscribeToTicks, () =>
-    Math.max(0, Math.ceil((deadline - performance.now()) / 1000)),
+    Math.max(0, Math.ceil((deadline - getMonotonicTime()) / 1000)),
   );
   const isUrgent = isUrgencyEnabled && seconds <= WARNING_SECONDS;
   const playHaptic = useHaptics();

@@ -21,26 +21,12 @@ import type { PickingSession, PickRequest } from "../draft-session";
 import { formatPickPosition } from "../labels";
 import { useLeaveConfirmation } from "../use-leave-confirmation";
 import { Countdown } from "./countdown";
+import { getLeaveRequest } from "./leave-requests";
 import { OnlineStatus } from "./online-status";
 import { PackGrid } from "./pack-grid";
 import { PoolBar } from "./pool-bar";
 
 const DIRECTION_LABELS = { left: "Left", right: "Right" };
-
-const LEAVE_OFFLINE_REQUEST = {
-  title: "Leave the draft?",
-  message: "Your picks are saved. You can resume at this pack from Home or Draft.",
-  confirmLabel: "Leave draft",
-  cancelLabel: "Keep drafting",
-};
-
-const LEAVE_ONLINE_REQUEST = {
-  title: "Step away from the draft?",
-  message:
-    "The timer keeps running, and a bot picks for you after two picks. Rejoin from Home or Draft to take your seat back.",
-  confirmLabel: "Step away",
-  cancelLabel: "Keep drafting",
-};
 
 function describePackOrigin({ seats, view }: PickingSession): string {
   const passer = seats.find((seat) => seat.seatNo === view.passerSeatNo);
@@ -81,7 +67,7 @@ export function PickScreen({ session, onPick }: PickScreenProps) {
   const confirmedCard = view.pack.find((card) => card.id === onlineRound?.confirmedCardId);
   const playHaptic = useHaptics();
   const direction = getPassDirection(view.packNo);
-  useLeaveConfirmation(onlineRound ? LEAVE_ONLINE_REQUEST : LEAVE_OFFLINE_REQUEST);
+  useLeaveConfirmation(getLeaveRequest(session));
 
   function confirmPick() {
     if (selectedCard) {

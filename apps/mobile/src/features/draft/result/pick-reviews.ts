@@ -25,13 +25,13 @@ export function matchesHardBot({ pickedCard, botCard }: PickReview): boolean {
 }
 
 /** Formats the score, the notes and every pick as plain text for sharing. */
-export function formatDraftLog(session: FinishedSession, reviews: PickReview[]): string {
+export function formatDraftLog(session: FinishedSession): string {
   const { score, notes } = session.ownSeat.evaluation;
   return [
     `${session.setName} draft: ${score} of 100`,
     ...notes.map((note) => note.text),
     "",
-    ...reviews.map(
+    ...listPickReviews(session).map(
       (review) =>
         `${formatPickPosition(review)}: ${review.pickedCard.name}${review.isAutomatic ? " (auto)" : ""}`,
     ),

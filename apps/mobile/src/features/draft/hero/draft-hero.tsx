@@ -1,19 +1,18 @@
-import { listBoosterCards } from "@cardloft/catalog/queries";
-import { groupBy } from "@cardloft/rules/arrays";
 import { getPickPosition } from "@cardloft/rules/draft";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Play from "lucide-react-native/icons/play";
 import { View } from "react-native";
 
-import { CardPicture } from "../../components/card";
-import { Button, GradientFill, Text } from "../../components/ui";
-import { useDatabase, type AppDatabase } from "../../database";
-import { openStoredDraft, useUnfinishedDraft } from "./history/history-hooks";
-import type { DraftSummary } from "./history/history-queries";
-import { formatPickPosition, POD_STATUS_LABELS } from "./labels";
-import { useDraftSetChoice } from "./lobby/lobby-preferences";
-import { openPod, useActivePod, type PodSummary } from "./online/pod-hooks";
+import { CardPicture } from "../../../components/card";
+import { Button, GradientFill, Text } from "../../../components/ui";
+import { useDatabase } from "../../../database";
+import { openStoredDraft, useUnfinishedDraft } from "../history/history-hooks";
+import type { DraftSummary } from "../history/history-queries";
+import { formatPickPosition, POD_STATUS_LABELS } from "../labels";
+import { useDraftSetChoice } from "../lobby/lobby-preferences";
+import { openPod, useActivePod, type PodSummary } from "../online/pod-hooks";
+import { listShowcaseCards } from "./showcase-queries";
 
 const HERO_GRADIENT = ["#6234D6", "#5A2DC9", "#A23AB0"] as const;
 const CARD_WIDTH = 84;
@@ -24,21 +23,12 @@ const FAN_STYLES = [
   { transform: [{ translateX: 26 }, { translateY: 8 }, { rotate: "12deg" }] },
 ];
 
-/** Returns the best rated cards of `setId`, each in different colours. */
-async function listShowcaseCards(database: AppDatabase, setId: string) {
-  const rankedCards = (await listBoosterCards(database, setId)).sort(
-    (first, second) => second.draftRating - first.draftRating,
-  );
-  return [...groupBy(rankedCards, (card) => card.colors.join()).values()]
-    .slice(0, FAN_STYLES.length)
-    .map(([card]) => card);
-}
-
 function CardFan({ setId }: { setId: string | undefined }) {
   const database = useDatabase();
   const { data: cards = [] } = useQuery({
     queryKey: ["catalog", "showcase", setId],
-    queryFn: setId === undefined ? skipToken : () => listShowcaseCards(database, setId),
+    queryFn:
+      setId === undefined ? skipToken : () => listShowcaseCards(database, setId, FAN_STYLES.length),
   });
   return (
     <View aria-hidden className="w-[140px] items-center justify-center">

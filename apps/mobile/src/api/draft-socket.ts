@@ -1,4 +1,4 @@
-import type { ApiSchemas } from "../../../api";
+import type { ApiSchemas } from "./types";
 
 export type ClientMessage = ApiSchemas["DraftClientMessage"];
 export type ServerMessage = ApiSchemas["DraftServerMessage"];
