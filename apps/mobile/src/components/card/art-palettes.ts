@@ -85,7 +85,7 @@ const PALETTE_BY_COLOR: Record<string, ArtPalette> = {
   Dragon: ART_PALETTES.multicolor,
 };
 
-export function getColorsPalette(colors: readonly string[]): ArtPalette {
+function getColorsPalette(colors: readonly string[]): ArtPalette {
   if (colors.length > 1) {
     return ART_PALETTES.multicolor;
   }

@@ -1,7 +1,8 @@
+/** @jsxImportSource react */
 import type { Card, Variant } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
 import { Image } from "expo-image";
-import { memo, useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../services";
@@ -45,10 +46,12 @@ function useImageUrl({ card, width, side }: CardPictureProps): string | null {
  * The drawn face of a card, with its image faded in above it once loaded. The image is never
  * tinted or cropped, so a foil image gets a border instead of the sheen. Not interactive.
  */
-export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
+export function CardPicture(props: CardPictureProps) {
   const { card, width, side = "front", variant, faceOverlay } = props;
   const Face = FACE_COMPONENTS[getGame(card.game).cardFace];
   const imageUrl = useImageUrl(props);
+  // Deferred, so that the drawn faces of a grid appear before its image views mount.
+  const deferredImageUrl = useDeferredValue(imageUrl, null);
   const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
   const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
   const isFoil = isFoilVariant(variant);
@@ -66,7 +69,7 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
         />
       )}
       {faceOverlay}
-      {imageUrl !== null && imageUrl !== failedImageUrl && (
+      {imageUrl !== null && imageUrl === deferredImageUrl && imageUrl !== failedImageUrl && (
         <Image
           source={imageUrl}
           alt=""
@@ -81,4 +84,4 @@ export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
       )}
     </View>
   );
-});
+}

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { Text, type TextProps } from "react-native";
 
 import { FONT_FAMILIES } from "../../theme";

@@ -1,24 +1,37 @@
+/** @jsxImportSource react */
 import { parseManaSymbols } from "@cardloft/rules/cards";
-import { LinearGradient } from "expo-linear-gradient";
-import { Fragment } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { Fragment, type ReactNode } from "react";
+import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from "react-native";
 
 import { FONT_FAMILIES } from "../../theme";
+import { GradientView } from "../ui/gradient-fill";
 import { CARD_INK } from "./art-palettes";
 import { describeSymbol, getSymbolParts, type SymbolPart } from "./mana-glyphs";
 
-function Glyph({ part, size, offset = 0 }: { part: SymbolPart; size: number; offset?: number }) {
+/** Where a hybrid symbol's two colours meet. */
+const HYBRID_STOPS = [0.5, 0.5] as const;
+
+interface GlyphProps {
+  part: SymbolPart;
+  /** The diameter of the symbol, in which the glyph is centred. */
+  size: number;
+  /** The font size, as a share of `size`. */
+  scale: number;
+  style: TextStyle;
+}
+
+function Glyph({ part, size, scale, style }: GlyphProps) {
+  const fontSize = (size * scale) / (part.isGlyph ? 1 : Math.max(1, part.text.length * 0.6));
   return (
     <Text
+      aria-hidden
       allowFontScaling={false}
-      style={{
-        position: "absolute",
-        fontFamily: part.isGlyph ? FONT_FAMILIES.mana : FONT_FAMILIES.extraBold,
-        fontSize: part.isGlyph ? size : size / Math.max(1, part.text.length * 0.6),
-        color: CARD_INK,
-        includeFontPadding: false,
-        transform: [{ translateX: offset }, { translateY: offset }],
-      }}
+      style={[
+        styles.glyph,
+        part.isGlyph ? styles.manaFont : styles.textFont,
+        { width: size, height: size, lineHeight: size, fontSize },
+        style,
+      ]}
     >
       {part.text}
     </Text>
@@ -37,45 +50,36 @@ export function ManaSymbol({ symbol, size = 18 }: ManaSymbolProps) {
   if (!first) {
     return null;
   }
+  if (!second) {
+    return (
+      <Glyph part={first} size={size} scale={0.74} style={{ backgroundColor: first.background }} />
+    );
+  }
+  const getOffsetStyle = (offset: number): TextStyle => ({
+    position: "absolute",
+    left: size * offset,
+    top: size * offset,
+  });
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: first.background,
-        alignItems: "center",
-        justifyContent: "center",
-        overflow: "hidden",
-      }}
+    <GradientView
+      colors={[first.background, second.background]}
+      locations={HYBRID_STOPS}
+      style={{ width: size, height: size, borderRadius: size / 2 }}
     >
-      {second ? (
-        <>
-          <LinearGradient
-            colors={[first.background, second.background]}
-            locations={[0.5, 0.5]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 1 }}
-            style={StyleSheet.absoluteFill}
-          />
-          <Glyph part={first} size={size * 0.42} offset={-size * 0.17} />
-          <Glyph part={second} size={size * 0.42} offset={size * 0.17} />
-        </>
-      ) : (
-        <Glyph part={first} size={size * 0.74} />
-      )}
-    </View>
+      <Glyph part={first} size={size} scale={0.42} style={getOffsetStyle(-0.17)} />
+      <Glyph part={second} size={size} scale={0.42} style={getOffsetStyle(0.17)} />
+    </GradientView>
   );
 }
 
 interface ManaSymbolRowProps {
   symbols: readonly string[];
   size?: number;
+  style?: ViewStyle;
 }
 
 /** A row of symbols with one accessible name, such as a deck's colours. */
-export function ManaSymbolRow({ symbols, size = 18 }: ManaSymbolRowProps) {
+export function ManaSymbolRow({ symbols, size = 18, style }: ManaSymbolRowProps) {
   if (symbols.length === 0) {
     return null;
   }
@@ -84,7 +88,7 @@ export function ManaSymbolRow({ symbols, size = 18 }: ManaSymbolRowProps) {
       accessible
       role="img"
       aria-label={symbols.map(describeSymbol).join(", ")}
-      style={{ flexDirection: "row", gap: size * 0.08 }}
+      style={[styles.row, { gap: size * 0.08 }, style]}
     >
       {symbols.map((symbol, index) => (
         <ManaSymbol key={index} symbol={symbol} size={size} />
@@ -97,21 +101,50 @@ export function ManaCost({ manaCost, size }: { manaCost: string; size?: number }
   return <ManaSymbolRow symbols={parseManaSymbols(manaCost)} size={size} />;
 }
 
+/** Returns the segments of `text`, with each `{…}` symbol passed through `renderSymbol`. */
+function replaceSymbols(text: string, renderSymbol: (symbol: string) => ReactNode): ReactNode[] {
+  // With a capture group, `split` puts the symbols at the odd indexes.
+  return text
+    .split(/\{([^{}]+)\}/)
+    .map((segment, index) =>
+      index % 2 === 0 ? segment : <Fragment key={index}>{renderSymbol(segment)}</Fragment>,
+    );
+}
+
 /** Renders `text` with its `{…}` symbols drawn inline. Use it inside a `Text` of `fontSize`. */
 export function SymbolText({ text, fontSize }: { text: string; fontSize: number }) {
-  // With a capture group, `split` puts the symbols at the odd indexes.
-  return text.split(/\{([^{}]+)\}/).map((segment, index) =>
-    index % 2 === 0 ? (
-      <Fragment key={index}>{segment}</Fragment>
-    ) : (
-      <View
-        key={index}
-        role="img"
-        aria-label={describeSymbol(segment)}
-        style={{ paddingHorizontal: 0.5, transform: [{ translateY: fontSize * 0.14 }] }}
-      >
-        <ManaSymbol symbol={segment} size={fontSize * 0.95} />
-      </View>
-    ),
+  return replaceSymbols(text, (symbol) => (
+    <View
+      role="img"
+      aria-label={describeSymbol(symbol)}
+      style={{ paddingHorizontal: 0.5, transform: [{ translateY: fontSize * 0.14 }] }}
+    >
+      <ManaSymbol symbol={symbol} size={fontSize * 0.95} />
+    </View>
+  ));
+}
+
+/** Like `SymbolText`, for small print: a symbol is a bare glyph, which needs no native view. */
+export function GlyphText({ text }: { text: string }) {
+  return replaceSymbols(text, (symbol) =>
+    getSymbolParts(symbol).map((part, index) => (
+      <Fragment key={index}>
+        {index > 0 && "/"}
+        {part.isGlyph ? <Text style={styles.manaFont}>{part.text}</Text> : part.text}
+      </Fragment>
+    )),
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  glyph: {
+    borderRadius: 999,
+    overflow: "hidden",
+    color: CARD_INK,
+    textAlign: "center",
+    includeFontPadding: false,
+  },
+  manaFont: { fontFamily: FONT_FAMILIES.mana },
+  textFont: { fontFamily: FONT_FAMILIES.extraBold },
+});

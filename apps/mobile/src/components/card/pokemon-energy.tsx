@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import Cog from "lucide-react-native/icons/cog";
 import Droplet from "lucide-react-native/icons/droplet";
 import Eye from "lucide-react-native/icons/eye";

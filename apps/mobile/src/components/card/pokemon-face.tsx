@@ -1,8 +1,9 @@
+/** @jsxImportSource react */
 import type { Attack, CardFace } from "@cardloft/rules/cards";
 import { getRarityLabel } from "@cardloft/rules/games";
 import { View, type ViewStyle } from "react-native";
 
-import { GradientFill } from "../ui/gradient-fill";
+import { GradientView } from "../ui/gradient-fill";
 import { getCardPalette } from "./art-palettes";
 import { CardArt } from "./card-art";
 import { COMPACT_CARD_WIDTH, fitFontSize, RULES_LINE_HEIGHT } from "./card-layout";
@@ -28,13 +29,16 @@ export function PokemonFace({ card, width }: DrawnFaceProps) {
     ? metrics.name
     : Math.max(4.2, Math.min(metrics.name, 100 / face.name.length));
   return (
-    <View style={{ flex: 1, padding: metrics.border * unit }}>
-      <GradientFill colors={BORDER_GRADIENT} />
-      <View style={{ flex: 1, padding: metrics.padding * unit, gap: 1.6 * unit }}>
-        <GradientFill
-          colors={getEnergyStyle(face.colors[0]).background}
-          borderRadius={2.4 * unit}
-        />
+    <GradientView colors={BORDER_GRADIENT} style={{ flex: 1, padding: metrics.border * unit }}>
+      <GradientView
+        colors={getEnergyStyle(face.colors[0]).background}
+        style={{
+          flex: 1,
+          padding: metrics.padding * unit,
+          gap: 1.6 * unit,
+          borderRadius: 2.4 * unit,
+        }}
+      >
         <View style={[ROW, { height: (metrics.symbol + 1.6) * unit, gap: unit }]}>
           <FaceText font="extraBold" fontSize={nameSize * unit} style={{ flex: 1 }}>
             {face.name}
@@ -87,8 +91,8 @@ export function PokemonFace({ card, width }: DrawnFaceProps) {
             <FaceText fontSize={3.2 * unit}>{getRarityLabel(card)}</FaceText>
           </View>
         )}
-      </View>
-    </View>
+      </GradientView>
+    </GradientView>
   );
 }
 

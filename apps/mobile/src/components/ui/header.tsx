@@ -23,11 +23,17 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
-/** The large title of a tab's root screen. */
+/** The title of a tab's root screen. It is large already, so it ignores the system font size. */
 export function TabHeader({ title, children }: TabHeaderProps) {
   return (
     <View className={HEADER_CLASSES}>
-      <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="flex-1"
+      >
         {title}
       </Text>
       {children}

@@ -9,6 +9,7 @@ export * from "./header";
 export * from "./icon-button";
 export * from "./icon";
 export * from "./list-item";
+export * from "./list";
 export * from "./menu-sheet";
 export * from "./panel";
 export * from "./progress";

@@ -31,7 +31,7 @@ export function ListItem({
   trailing,
   onPress,
   onLongPress,
-  hasChevron = onPress !== undefined && !trailing,
+  hasChevron,
   accessibilityLabel,
 }: ListItemProps) {
   const content = (
@@ -49,7 +49,9 @@ export function ListItem({
           subtitle
         )}
       </View>
-      {hasChevron && <Icon icon={ChevronRight} color="subtle" />}
+      {(hasChevron ?? (onPress !== undefined && !trailing)) && (
+        <Icon icon={ChevronRight} color="subtle" />
+      )}
     </>
   );
   return (

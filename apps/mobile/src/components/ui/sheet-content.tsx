@@ -4,8 +4,7 @@ import {
   type BottomSheetScrollViewMethods,
   useBottomSheetScrollableCreator,
 } from "@gorhom/bottom-sheet";
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
@@ -13,6 +12,7 @@ import {
 import Animated from "react-native-reanimated";
 
 import { GAP } from "../../theme";
+import { List, type ListProps } from "./list";
 import { KEYBOARD_CLEARANCE, useListPadding } from "./screen";
 
 const KeyboardAwareSheetScrollView = createBottomSheetScrollableComponent<
@@ -35,17 +35,6 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
 }
 
 /** A virtualised list that fills a full `Sheet` and shares its drag gesture. */
-export function SheetList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
-  const padding = useListPadding();
-  const scrollComponent = useBottomSheetScrollableCreator();
-  return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={padding}
-      renderScrollComponent={scrollComponent}
-      {...props}
-    />
-  );
+export function SheetList<Item>(props: ListProps<Item>) {
+  return <List renderScrollComponent={useBottomSheetScrollableCreator()} {...props} />;
 }

@@ -1,8 +1,13 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
 import { FONT_FAMILIES, getContentColor, usePalette, type ContentColor } from "../../theme";
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 36 },
   heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 22, lineHeight: 28 },
@@ -13,7 +18,9 @@ export const TEXT_STYLES = {
   captionStrong: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 16 },
   tiny: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 15 },
-} as const;
+});
+
+const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -39,7 +46,7 @@ export function Text({
       style={[
         TEXT_STYLES[variant],
         { color: getContentColor(palette, color) },
-        isTabular && { fontVariant: ["tabular-nums"] },
+        isTabular && TABULAR_STYLE,
         style,
       ]}
       {...props}

@@ -1,0 +1,25 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { Ref } from "react";
+
+import { useListPadding } from "./screen";
+
+/** Rows are mounted ahead of the viewport up to twice this distance, in points. */
+const DRAW_DISTANCE = 150;
+const SCROLL_ANCHORING = { disabled: true };
+
+export type ListRef<Item> = FlashListRef<Item>;
+export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> };
+
+/** A virtualised list that fills a `Screen`, with gutters and room for the tab bar. */
+export function List<Item>(props: ListProps<Item>) {
+  return (
+    <FlashList
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={useListPadding()}
+      {...props}
+    />
+  );
+}
