@@ -1,4 +1,4 @@
-import { TextInput } from "react-native";
+import { Appearance, TextInput } from "react-native";
 
 // No selector uses `:has()`, which would restyle every covered screen on each DOM insertion.
 const PHONE_BEHAVIOR_STYLES = `
@@ -14,6 +14,8 @@ const PHONE_BEHAVIOR_STYLES = `
 export function applyBrowserPatches(): void {
   // The bottom sheet's text input calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no native views to recolour, so react-native-web lacks this method too.
+  Object.assign(Appearance, { setColorScheme: () => {} });
 
   const styleElement = document.createElement("style");
   styleElement.textContent = PHONE_BEHAVIOR_STYLES;

@@ -1,6 +1,6 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance, useColorScheme } from "react-native";
 
 import { THEME_PREFERENCE, useStoredValue } from "../../services";
 import { PALETTES, ThemeScope } from "../../theme";
@@ -10,6 +10,10 @@ export function AppTheme({ children }: { children: ReactNode }) {
   const { value: preference } = useStoredValue(THEME_PREFERENCE);
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = preference === "system" ? systemColorScheme : preference;
+  useEffect(() => {
+    // The keyboard, the share sheet and the system bars follow this setting.
+    Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);
+  }, [preference]);
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[colorScheme].background);
   }, [colorScheme]);
