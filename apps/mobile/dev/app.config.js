@@ -1,4 +1,5 @@
-const { name, slug, version, scheme, userInterfaceStyle } = require("../app.json").expo;
+const { name, slug, version, scheme, userInterfaceStyle, experiments } =
+  require("../app.json").expo;
 
 module.exports = {
   name,
@@ -9,4 +10,5 @@ module.exports = {
   platforms: ["ios", "android", "web"],
   web: { output: "single" },
   plugins: ["expo-router"],
+  experiments,
 };

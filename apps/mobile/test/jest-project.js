@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 /** Returns the Jest project that renders screens under jest-expo's preset for `platform`. */
 module.exports = function createScreensProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = preset.transform["\\.[jt]sx?$"];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -23,7 +24,11 @@ module.exports = function createScreensProject(platform) {
     fakeTimers: { enableGlobally: true },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["<rootDir>/test/setup.js"],
-    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: {
+      // Metro applies React Compiler to the app's own code, so the tests do too.
+      "mobile.src.+\\.tsx?$": [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
+      "\\.mjs$": [transformer, { caller }],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   };
 };

@@ -16,7 +16,8 @@ import { SampleHandSheet } from "./sample-hand-sheet";
 /** Renders the editor's open sheet. */
 export function BuilderSheets({ editor }: { editor: DeckEditor }) {
   const sheet = useStore(editor, (state) => state.sheet);
-  const { deck, closeSheet, updateDeck } = editor.getState();
+  const deck = useStore(editor, (state) => state.deck);
+  const { closeSheet, updateDeck } = editor.getState();
   const { duplicateDeck, deleteDeck } = useDeckActions();
   return (
     <>
