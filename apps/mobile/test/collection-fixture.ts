@@ -1,5 +1,6 @@
 import { buildCard } from "@cardloft/rules/testing";
 
+import { openAppDatabase } from "../src/database/app-database";
 import { addCopies } from "../src/features/collection/queries/entry-queries";
 import { DEFAULT_FILTERS } from "../src/features/collection/queries/filters";
 import { DEFAULT_SORT, listCollectionItems } from "../src/features/collection/queries/list-queries";
@@ -66,4 +67,10 @@ export async function createCollection(cards = CARDS) {
     getSummary: (filters = {}, now = NOW) =>
       getValueSummary(database, { ...MAGIC_FILTERS, ...filters }, now),
   };
+}
+
+/** Opens the database that the app will open on `services`, so that a test can seed and read it. */
+export async function openServicesDatabase(services) {
+  const catalogPath = await services.catalogStorage.prepareCatalogFile();
+  return openAppDatabase(await services.openConnection(), catalogPath);
 }

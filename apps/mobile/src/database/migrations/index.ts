@@ -7,6 +7,7 @@ import { boostersMigration } from "./0004-boosters";
 import { tableMigration } from "./0005-table";
 import { unlocksMigration } from "./0006-unlocks";
 import { syncMigration } from "./0007-sync";
+import { collectionTotalsMigration } from "./0008-collection-totals";
 
 /** Applied in key order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0005-table": tableMigration,
   "0006-unlocks": unlocksMigration,
   "0007-sync": syncMigration,
+  "0008-collection-totals": collectionTotalsMigration,
 };

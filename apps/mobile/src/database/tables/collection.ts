@@ -80,6 +80,32 @@ export type IndexedCardRow = Pick<
   "oracleKey" | "game" | "priceCents" | "setId" | "collectorIndex" | "rarity" | "cardId" | "variant"
 >;
 
+/** Sums over `indexedEntries`, which triggers on that table keep current. */
+export interface ValueTotalRow {
+  game: GameCode;
+  virtual: 0 | 1;
+  /** Empty for unavailable cards. */
+  rarity: Rarity | "";
+  /** Empty for proxies and unpriced copies. */
+  priceDate: string;
+  quantity: number;
+  /** Copies without a price. Proxies are not among them. */
+  unpricedQuantity: number;
+  valueCents: number;
+}
+
+/** Sums over the entries of one set that pass `virtualFilter`. Maintained like `ValueTotalRow`. */
+export interface SetTotalRow {
+  game: GameCode;
+  virtualFilter: "exclude" | "include" | "only";
+  /** Empty for unavailable cards. */
+  setId: string;
+  /** Distinct collector numbers with at least one copy. */
+  ownedCount: number;
+  quantity: number;
+  valueCents: number;
+}
+
 export interface CollectionTables {
   collectionEntries: CollectionEntryRow;
   collectionImports: CollectionImportRow;
@@ -87,6 +113,8 @@ export interface CollectionTables {
   cardPrices: CardPriceRow;
   indexedEntries: IndexedEntryRow;
   indexedCards: IndexedCardRow;
+  valueTotals: ValueTotalRow;
+  setTotals: SetTotalRow;
   /** Has one row: the version of the catalog from which the indexed rows were derived. */
   indexedCatalog: { contentVersion: string };
   /** Cards whose indexed rows are out of date. Triggers insert them. */

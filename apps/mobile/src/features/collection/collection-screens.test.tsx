@@ -1,19 +1,15 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { BEAR, BEAR_REPRINT, CARDS } from "../../../test/collection-fixture";
+import { BEAR, BEAR_REPRINT, CARDS, openServicesDatabase } from "../../../test/collection-fixture";
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
-import { openAppDatabase } from "../../database";
 import { addCopies, listEntries } from "./queries/entry-queries";
 
 let services;
 let database;
 
 const findButton = (name) => screen.findByRole("button", { name });
-
-async function pressButton(name) {
-  fireEvent.press(await findButton(name));
-}
 
 async function pressTwice(name) {
   const button = await findButton(name);
@@ -24,10 +20,7 @@ async function pressTwice(name) {
 
 beforeEach(async () => {
   services = createTestServices({ cards: CARDS });
-  database = await openAppDatabase(
-    await services.openConnection(),
-    await services.catalogStorage.prepareCatalogFile(),
-  );
+  database = await openServicesDatabase(services);
 });
 
 test("one tap adds a search result to the value", async () => {

@@ -5,13 +5,13 @@ export { COLLECTION_QUERY_KEY } from "./hooks/query-keys";
 export {
   useCurrentPrices,
   useOwnedQuantities,
-  useSetProgress,
+  useTopSets,
   useTotalPrice,
   useValueSummary,
 } from "./hooks/use-collection-data";
 export { useAddCopies, useUndoChanges } from "./hooks/use-entry-mutations";
 export { NotOwnedBanner } from "./not-owned/not-owned";
-export { selectTopSets } from "./sets/set-order";
+export { useDailyPriceRefresh } from "./prices/use-price-refresh";
 export { SetProgressItem } from "./sets/set-progress-item";
 export { useShareCollection } from "./export/use-share-collection";
 export * from "./queries";

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { BEAR, CARDS, openServicesDatabase } from "../../../test/collection-fixture";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
+import { addCopies, getOwnedQuantities } from "../collection/queries";
 
 test("shows the offline badge without a network", async () => {
   renderApp(createTestServices());
@@ -34,4 +36,20 @@ test("a beta game is coming soon while its flag is off", async () => {
   fireEvent.press(await screen.findByRole("radio", { name: "Pokémon, Beta" }));
 
   expect(await screen.findByText("Coming soon")).toBeVisible();
+});
+
+test("shows the collection's totals at start-up without a statement on its entries", async () => {
+  const services = createTestServices({ cards: CARDS });
+  const database = await openServicesDatabase(services);
+  await addCopies(database, [{ card: BEAR, quantity: 3 }], services);
+  // Any read brings the entry index up to date, as the screen that added the copies would.
+  await getOwnedQuantities(database, []);
+  const executeSql = jest.spyOn(await services.openConnection(), "executeSql");
+
+  renderApp(services);
+  await screen.findByText("3 cards · €6.00");
+  await screen.findByRole("button", { name: /^Test Set, 1 of 3 owned/ });
+
+  const statements = executeSql.mock.calls.map(([statement]) => statement);
+  expect(statements).not.toContainEqual(expect.stringMatching(/(collection|indexed)Entries/));
 });

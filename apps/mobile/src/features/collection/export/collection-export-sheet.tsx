@@ -6,13 +6,12 @@ import { useState } from "react";
 import { formatCount } from "../../../components/format";
 import { EmptyState, SegmentedControl } from "../../../components/ui";
 import { useDatabase } from "../../../database";
-import { useServices } from "../../../services";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import { joinDetails } from "../labels";
 import { countActiveFilters, useSearchState } from "../list/search-store";
 import { exportCollection } from "../queries/export-queries";
 import { DEFAULT_FILTERS, type GameFilters } from "../queries/filters";
-import { getValueSummary } from "../queries/value-queries";
+import { getFilteredTotal } from "../queries/value-queries";
 import { ExportSheet } from "./export-sheet";
 
 const SCOPE_SEGMENTS = [
@@ -23,7 +22,6 @@ const SCOPE_SEGMENTS = [
 /** Exports a game's whole collection, or the owned cards that the current filters show. */
 export function CollectionExportSheet({ game, onClose }: { game: GameCode; onClose: () => void }) {
   const database = useDatabase();
-  const { now } = useServices();
   const { state } = useSearchState(game);
   const isNarrowed =
     state.ownership === "owned" && (countActiveFilters(state) > 0 || state.text.trim() !== "");
@@ -31,7 +29,7 @@ export function CollectionExportSheet({ game, onClose }: { game: GameCode; onClo
   const filters: GameFilters =
     scope === "filtered" ? { ...state, game } : { ...DEFAULT_FILTERS, game, virtual: "include" };
   const { data: totals } = useCollectionQuery(["totals", filters], () =>
-    getValueSummary(database, filters, now()),
+    getFilteredTotal(database, filters),
   );
   const isEmpty = totals?.quantity === 0;
   return (

@@ -1,46 +1,36 @@
 import type { GameCode } from "@cardloft/rules/cards";
-import { useIsFocused } from "expo-router";
+import { useQuery } from "@tanstack/react-query";
 
+import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
-import { DEFAULT_FILTERS, type VirtualFilter } from "../queries/filters";
+import type { VirtualFilter } from "../queries/filters";
 import { listBinders } from "../queries/list-queries";
 import { getOwnedQuantities } from "../queries/ownership-queries";
 import { getTotalPrice, listCurrentPrices } from "../queries/price-queries";
-import { listSetProgress } from "../queries/progress-queries";
+import { listSetProgress, listTopSets } from "../queries/progress-queries";
 import { getValueSummary } from "../queries/value-queries";
-import { useCollectionQuery } from "./use-collection-query";
+import { PRICES_QUERY_KEY } from "./query-keys";
+import { useCollectionQuery, useScreenQuery } from "./use-collection-query";
 
-interface TotalsOptions {
-  virtual?: VirtualFilter;
-  isEnabled?: boolean;
-}
-
-/** The quantity and value of a game's collection. For screens only: it waits for their focus. */
-export function useValueSummary(
-  game: GameCode,
-  { virtual = "exclude", isEnabled = true }: TotalsOptions = {},
-) {
+/** The quantity and value of a game's collection. */
+export function useValueSummary(game: GameCode, virtual: VirtualFilter = "exclude") {
   const { now } = useServices();
-  const isFocused = useIsFocused();
-  return useCollectionQuery(
-    ["summary", game, virtual],
-    (database) => getValueSummary(database, { ...DEFAULT_FILTERS, game, virtual }, now()),
-    { isEnabled: isEnabled && isFocused },
+  return useScreenQuery(["summary", game, virtual], (database) =>
+    getValueSummary(database, { game, virtual }, now()),
   );
 }
 
-/** The progress of every set of a game. For screens only: it waits for their focus. */
-export function useSetProgress(
-  game: GameCode,
-  { virtual = "exclude", isEnabled = true }: TotalsOptions = {},
-) {
-  const isFocused = useIsFocused();
-  return useCollectionQuery(
-    ["progress", game, virtual],
-    (database) => listSetProgress(database, game, virtual),
-    {
-      isEnabled: isEnabled && isFocused,
-    },
+/** The progress of every set of a game. */
+export function useSetProgress(game: GameCode, virtual: VirtualFilter) {
+  return useScreenQuery(["progress", game, virtual], (database) =>
+    listSetProgress(database, { game, virtual }),
+  );
+}
+
+/** The `limit` sets with the most owned cards, or the newest sets when none is started. */
+export function useTopSets(game: GameCode, limit: number) {
+  return useScreenQuery(["topSets", game, limit], (database) =>
+    listTopSets(database, { game, virtual: "exclude" }, limit),
   );
 }
 
@@ -57,9 +47,11 @@ export function useOwnedQuantities(oracleIds: readonly string[]) {
 
 /** The current price of each priced variant of `cardIds`, refreshed prices included. */
 export function useCurrentPrices(cardIds: string[]) {
-  return useCollectionQuery(["prices", cardIds], (database) =>
-    listCurrentPrices(database, cardIds),
-  );
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [...PRICES_QUERY_KEY, "current", cardIds],
+    queryFn: () => listCurrentPrices(database, cardIds),
+  });
 }
 
 /** The price of `copies` at their cheapest variants. The previous total stays while it loads. */

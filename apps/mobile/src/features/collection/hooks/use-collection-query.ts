@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "./query-keys";
@@ -23,4 +24,17 @@ export function useCollectionQuery<Data>(
     enabled: isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+}
+
+/**
+ * `useCollectionQuery` that waits while its screen is covered. A sheet has no route context, so its
+ * content cannot use this.
+ */
+export function useScreenQuery<Data>(
+  key: readonly unknown[],
+  readData: (database: AppDatabase) => Promise<Data>,
+  { isEnabled = true, ...options }: CollectionQueryOptions = {},
+) {
+  const isFocused = useIsFocused();
+  return useCollectionQuery(key, readData, { ...options, isEnabled: isEnabled && isFocused });
 }

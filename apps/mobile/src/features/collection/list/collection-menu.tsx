@@ -4,6 +4,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FileDown from "lucide-react-native/icons/file-down";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -18,10 +19,12 @@ import { clearVirtualEntries } from "../queries/entry-queries";
 interface CollectionMenuProps {
   game: GameCode;
   virtualQuantity: number;
+  /** Undefined in a build without a server. */
+  onRefreshPrices?: () => void;
 }
 
 /** The header's "more" button with its sheet of actions. */
-export function CollectionMenu({ game, virtualQuantity }: CollectionMenuProps) {
+export function CollectionMenu({ game, virtualQuantity, onRefreshPrices }: CollectionMenuProps) {
   const [openSheet, setOpenSheet] = useState<"menu" | "export" | null>(null);
   const { now } = useServices();
   const showUndoToast = useUndoToast();
@@ -45,6 +48,9 @@ export function CollectionMenu({ game, virtualQuantity }: CollectionMenuProps) {
       onPress: () => setOpenSheet("export"),
     },
   ];
+  if (onRefreshPrices) {
+    actions.push({ label: "Refresh prices", icon: RefreshCw, onPress: onRefreshPrices });
+  }
   if (virtualQuantity > 0) {
     actions.push({
       label: "Clear virtual cards",

@@ -9,12 +9,10 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { formatCount, formatInteger } from "../../../components/format";
 import { Badge, Banner, IconButton, Screen, TabHeader } from "../../../components/ui";
-import { useServices, useStoredValue } from "../../../services";
+import { useStoredValue } from "../../../services";
 import { useActiveGame } from "../../games";
-import { usePriceRefresh } from "../../prices";
 import { useValueSummary } from "../hooks/use-collection-data";
-import { useCollectionQuery } from "../hooks/use-collection-query";
-import { countVirtualCopies } from "../queries/value-queries";
+import { usePriceRefresh } from "../prices/use-price-refresh";
 import { ValuePanel } from "../value/value-panel";
 import { CollectionMenu } from "./collection-menu";
 import { EmptyCollection, NoMatches } from "./empty-states";
@@ -33,7 +31,6 @@ import { useCollectionItems } from "./use-collection-items";
 
 export function CollectionScreen() {
   const game = useActiveGame();
-  const { apiUrl } = useServices();
   const { state, updateState } = useSearchState(game.code);
   const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
   const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
@@ -41,20 +38,13 @@ export function CollectionScreen() {
   const { requestFocus, focusRequest } = useSearchFocus();
   // On a small phone, the value panel and the keyboard together would cover every result.
   const showsValue = !useKeyboardState((keyboard) => keyboard.isVisible);
-  const priceRefresh = usePriceRefresh();
+  const { isRefreshing, startRefresh } = usePriceRefresh();
 
   const search = { ...state, game: game.code, sort };
   const itemsQuery = useCollectionItems(search);
   const isPageLoaded = !itemsQuery.isPending && !itemsQuery.isFetching;
-  const summaryQuery = useValueSummary(game.code, {
-    virtual: state.virtual,
-    isEnabled: isPageLoaded,
-  });
-  const { data: virtualQuantity = 0 } = useCollectionQuery(
-    ["virtualQuantity", game.code],
-    (database) => countVirtualCopies(database, game.code),
-    { isEnabled: isPageLoaded },
-  );
+  const summaryQuery = useValueSummary(game.code, state.virtual);
+  const virtualQuantity = summaryQuery.data?.virtualQuantity ?? 0;
 
   const filterCount = countActiveFilters(state);
   const isOwned = state.ownership === "owned";
@@ -138,7 +128,11 @@ export function CollectionScreen() {
       header={
         <TabHeader title="Collection">
           <IconButton icon={ScanLine} label="Scan" onPress={() => router.push("/scan")} />
-          <CollectionMenu game={game.code} virtualQuantity={virtualQuantity} />
+          <CollectionMenu
+            game={game.code}
+            virtualQuantity={virtualQuantity}
+            onRefreshPrices={startRefresh}
+          />
         </TabHeader>
       }
     >
@@ -155,7 +149,8 @@ export function CollectionScreen() {
             <NoMatches state={state} onChange={updateState} />
           )
         }
-        {...(apiUrl !== null && priceRefresh)}
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
       />
       {isFilterSheetOpen && <FilterSheet game={game} onClose={() => setIsFilterSheetOpen(false)} />}
     </Screen>

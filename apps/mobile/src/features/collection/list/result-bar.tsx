@@ -3,12 +3,11 @@ import { View } from "react-native";
 
 import { formatCount, formatEuro } from "../../../components/format";
 import { Text } from "../../../components/ui";
-import { useServices } from "../../../services";
-import { useCollectionQuery } from "../hooks/use-collection-query";
+import { useScreenQuery } from "../hooks/use-collection-query";
+import { useIsSettled } from "../hooks/use-is-settled";
 import type { CollectionSearch, CollectionSort } from "../queries/list-queries";
-import { getValueSummary } from "../queries/value-queries";
+import { getFilteredTotal } from "../queries/value-queries";
 import { LayoutButton, SortButton } from "./list-controls";
-import { useIsSettled } from "./use-is-settled";
 
 /** The totals read every match, which would delay the page of the next keystroke. */
 const TYPING_DEBOUNCE_MS = 500;
@@ -31,12 +30,11 @@ export function ResultBar({
   onSortChange,
   children,
 }: ResultBarProps) {
-  const { now } = useServices();
   const { sort, ownership, ...filters } = search;
   const isTextSettled = useIsSettled(filters.text, TYPING_DEBOUNCE_MS);
-  const { data: totals } = useCollectionQuery(
+  const { data: totals } = useScreenQuery(
     ["totals", filters],
-    (database) => getValueSummary(database, filters, now()),
+    (database) => getFilteredTotal(database, filters),
     {
       isEnabled: hasTotals && isPageLoaded && isTextSettled,
       keepsPreviousData: true,

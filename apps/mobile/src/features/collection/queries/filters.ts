@@ -43,13 +43,16 @@ export interface GameFilters extends CollectionFilters {
   excludesProxies?: boolean;
 }
 
+/** Selects stored totals, which exist for these two filters only. */
+export type TotalsScope = Pick<GameFilters, "game" | "virtual">;
+
 type SqlCondition = RawBuilder<unknown>;
 
 export function joinConditions(conditions: (SqlCondition | false)[]): SqlCondition {
   return sql.join([sql`1`, ...conditions.filter((condition) => condition !== false)], sql` and `);
 }
 
-/** True for the rows of `indexedEntries` that count under `virtual`. */
+/** True for the rows of `indexedEntries` or `valueTotals` that count under `virtual`. */
 export function matchVirtual(virtual: VirtualFilter): SqlCondition {
   return { exclude: sql`virtual = 0`, include: sql`1`, only: sql`virtual = 1` }[virtual];
 }
@@ -87,15 +90,22 @@ function matchEntryName(text: string): SqlCondition {
       select 1 from collectionEntries where id = entryId and instr(lower(cardName), lower(${text.trim()}))))`;
 }
 
-/** True for the rows of `indexedEntries` that pass `filters`. */
-export function matchEntries(filters: GameFilters): SqlCondition {
-  const { text, conditions, binder } = filters;
+/** The filters that concern the copies, for the rows of `indexedEntries`. */
+export function matchCopies(filters: GameFilters): SqlCondition {
+  const { conditions, binder } = filters;
   return joinConditions([
     matchVirtual(filters.virtual),
     filters.excludesProxies === true && sql`proxy = 0`,
     conditions.length > 0 && sql`condition in (${sql.join(conditions)})`,
     binder !== null && sql`binder = ${binder}`,
+  ]);
+}
+
+/** True for the rows of `indexedEntries` that pass `filters`. */
+export function matchEntries(filters: GameFilters): SqlCondition {
+  return joinConditions([
+    matchCopies(filters),
     matchCards(filters, "indexedEntries"),
-    text.trim() !== "" && matchEntryName(text),
+    filters.text.trim() !== "" && matchEntryName(filters.text),
   ]);
 }

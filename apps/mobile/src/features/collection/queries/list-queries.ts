@@ -9,6 +9,7 @@ import {
   joinConditions,
   matchEntries,
   matchCards,
+  matchCopies,
   matchVirtual,
   selectMatchingOracleKeys,
   selectOracleKeysByPrefix,
@@ -85,13 +86,19 @@ function buildOrder({ field, isDescending }: CollectionSort, text: string, nameC
 
 /** One row for each printing and variant that has matching entries. */
 function selectOwnedRows(search: CollectionSearch, { offset, pageSize }: Page) {
-  const groupColumns = ["oracleKey", "cardId", "variant"];
+  const keyColumns = ["oracleKey", "cardId", "variant"];
+  const key = sql.join(keyColumns.map(sql.ref));
+  const order = buildOrder(search.sort, search.text, keyColumns);
+  // The outer statement sums the copies of one page only.
   return sql<ItemRow>`
     select cardId, variant, priceCents, sum(quantity) as quantity,
       sum(quantity * virtual) as virtualQuantity, sum(quantity * proxy) as proxyQuantity
-    from indexedEntries where ${matchEntries(search)}
-    group by ${sql.join(groupColumns.map(sql.ref))}
-    order by ${buildOrder(search.sort, search.text, groupColumns)} limit ${pageSize} offset ${offset}`;
+    from (
+      select ${key} from indexedEntries where ${matchEntries(search)}
+      group by ${key} order by ${order} limit ${pageSize} offset ${offset}
+    ) cross join indexedEntries using (${key})
+    where game = ${search.game} and ${matchCopies(search)}
+    group by ${key} order by ${order}`;
 }
 
 /** One row for each printing of the filtered set, or else for the default printing of each card. */

@@ -1,9 +1,9 @@
-import type { CardSet, GameCode } from "@cardloft/rules/cards";
+import type { CardSet } from "@cardloft/rules/cards";
 import { sql } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
-import { queryEntryIndex } from "./entry-index";
-import { matchVirtual, type VirtualFilter } from "./filters";
+import { queryEntryIndex, queryEntryIndexRow } from "./entry-index";
+import { matchVirtual, type TotalsScope, type VirtualFilter } from "./filters";
 import { selectVariantPrices } from "./price-queries";
 
 export interface SetProgress extends Pick<
@@ -14,23 +14,40 @@ export interface SetProgress extends Pick<
   ownedCount: number;
 }
 
-/** Returns the progress of every set of `game`, newest set first. */
+const SET_COLUMNS = sql`id, code, name, releaseDate, cardCount`;
+
+/** Returns the progress of the sets of a game, newest first: all of them, or the first `limit`. */
 export function listSetProgress(
   database: AppDatabase,
-  game: GameCode,
-  virtual: VirtualFilter,
+  { game, virtual }: TotalsScope,
+  limit = -1,
 ): Promise<SetProgress[]> {
   return queryEntryIndex(
     database,
     sql<SetProgress>`
-      select id, code, name, releaseDate, cardCount, coalesce(ownedCount, 0) as ownedCount
-      from cardSets left join (
-        select setId, count(distinct collectorIndex) as ownedCount from indexedEntries
-        where game = ${game} and ${matchVirtual(virtual)} group by setId
-      ) on setId = cardSets.id
-      where game = ${game}
-      order by releaseDate desc, name`,
+      select ${SET_COLUMNS}, coalesce(ownedCount, 0) as ownedCount
+      from cardSets left join setTotals
+        on setTotals.game = cardSets.game and virtualFilter = ${virtual} and setId = id
+      where cardSets.game = ${game}
+      order by releaseDate desc, name limit ${limit}`,
   );
+}
+
+/** Returns the `limit` sets with the most owned cards, or the newest sets when none is started. */
+export async function listTopSets(
+  database: AppDatabase,
+  scope: TotalsScope,
+  limit: number,
+): Promise<SetProgress[]> {
+  const startedSets = await queryEntryIndex(
+    database,
+    sql<SetProgress>`
+      select ${SET_COLUMNS}, ownedCount
+      from setTotals cross join cardSets on id = setId
+      where setTotals.game = ${scope.game} and virtualFilter = ${scope.virtual} and ownedCount > 0
+      order by ownedCount desc, releaseDate desc, name limit ${limit}`,
+  );
+  return startedSets.length > 0 ? startedSets : listSetProgress(database, scope, limit);
 }
 
 export interface SetCompletion {
@@ -41,23 +58,18 @@ export interface SetCompletion {
   unpricedCount: number;
 }
 
-export async function getSetCompletion(
+export function getSetCompletion(
   database: AppDatabase,
   setId: string,
   virtual: VirtualFilter,
 ): Promise<SetCompletion> {
   const isMissing = sql`setId = ${setId} and collectorIndex not in (
-    select collectorIndex from indexedEntries
-    where cardId in (select id from printings where setId = ${setId}) and ${matchVirtual(virtual)})`;
-  const [completion] = await queryEntryIndex(
+    select collectorIndex from indexedEntries where setId = ${setId} and ${matchVirtual(virtual)})`;
+  return queryEntryIndexRow(
     database,
     sql<SetCompletion>`
       select count(*) as missingCount, coalesce(sum(priceCents), 0) as costCents,
         count(*) - count(priceCents) as unpricedCount
       from (select min(priceCents) as priceCents from ${selectVariantPrices(isMissing)} group by collectorIndex)`,
   );
-  if (!completion) {
-    throw new Error(`The completion query for setId ${setId} returned no row`);
-  }
-  return completion;
 }

@@ -7,3 +7,11 @@ export function runInTransaction<Result>(
 ): Promise<Result> {
   return database.isTransaction ? operation(database) : database.transaction().execute(operation);
 }
+
+/** Holds the connection during `operation`, so that no other statement runs between its own. */
+export function runExclusively<Result>(
+  database: AppDatabase,
+  operation: (connection: AppDatabase) => Promise<Result>,
+): Promise<Result> {
+  return database.isTransaction ? operation(database) : database.connection().execute(operation);
+}

@@ -1,10 +1,16 @@
-import type { GameCode, Rarity } from "@cardloft/rules/cards";
+import type { Rarity } from "@cardloft/rules/cards";
 import { format, subDays } from "date-fns";
 import { sql } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
-import { queryEntryIndex } from "./entry-index";
-import { matchEntries, type GameFilters } from "./filters";
+import { queryEntryIndex, queryEntryIndexRow } from "./entry-index";
+import {
+  DEFAULT_FILTERS,
+  matchEntries,
+  matchVirtual,
+  type GameFilters,
+  type TotalsScope,
+} from "./filters";
 import { listCollectionItems } from "./list-queries";
 
 const MAX_FRESH_PRICE_AGE_DAYS = 7;
@@ -32,40 +38,38 @@ export interface ValueSummary extends ValueTotal {
   staleQuantity: number;
   /** The latest date of the prices in `valueCents`. */
   priceDate: string | null;
+  /** The game's virtual copies, whether or not the other fields count them. */
+  virtualQuantity: number;
 }
 
-const totalColumns = sql`
-  coalesce(sum(quantity), 0) as quantity,
-  coalesce(sum(quantity * priceCents) filter (where not proxy), 0) as valueCents`;
-
-/** Sums the entries that pass `filters`. */
-export async function getValueSummary(
+/** Reads stored totals, so its duration does not depend on the number of entries. */
+export function getValueSummary(
   database: AppDatabase,
-  filters: GameFilters,
+  { game, virtual }: TotalsScope,
   now: number,
 ): Promise<ValueSummary> {
-  const isPriced = sql`not proxy and priceCents is not null`;
-  const [summary] = await queryEntryIndex(
+  const isStale = sql`priceDate <> '' and priceDate < ${getOldestFreshDate(now)}`;
+  return queryEntryIndexRow(
     database,
     sql<ValueSummary>`
-      select ${totalColumns},
-        coalesce(sum(quantity) filter (where not proxy and priceCents is null), 0) as unpricedQuantity,
-        coalesce(sum(quantity) filter (where ${isPriced} and priceDate < ${getOldestFreshDate(now)}), 0) as staleQuantity,
-        max(priceDate) filter (where ${isPriced}) as priceDate
-      from indexedEntries where ${matchEntries(filters)}`,
+      select total(quantity) as quantity, total(valueCents) as valueCents,
+        total(unpricedQuantity) as unpricedQuantity,
+        total(quantity) filter (where ${isStale}) as staleQuantity,
+        nullif(max(priceDate), '') as priceDate,
+        (select total(quantity) from valueTotals where game = ${game} and virtual) as virtualQuantity
+      from valueTotals where game = ${game} and ${matchVirtual(virtual)}`,
   );
-  if (!summary) {
-    throw new Error("The value summary query returned no row");
-  }
-  return summary;
 }
 
-export async function countVirtualCopies(database: AppDatabase, game: GameCode): Promise<number> {
-  const [row] = await queryEntryIndex(
+/** Sums the entries that pass `filters`, which reads each of them. */
+export function getFilteredTotal(database: AppDatabase, filters: GameFilters): Promise<ValueTotal> {
+  return queryEntryIndexRow(
     database,
-    sql<ValueTotal>`select ${totalColumns} from indexedEntries where game = ${game} and virtual = 1`,
+    sql<ValueTotal>`
+      select total(quantity) as quantity,
+        total(quantity * priceCents) filter (where not proxy) as valueCents
+      from indexedEntries where ${matchEntries(filters)}`,
   );
-  return row?.quantity ?? 0;
 }
 
 export interface SetValue extends ValueTotal {
@@ -73,14 +77,14 @@ export interface SetValue extends ValueTotal {
   setName: string;
 }
 
-/** Returns the value of each set with entries that pass `filters`, highest first. */
-function listValuesBySet(database: AppDatabase, filters: GameFilters): Promise<SetValue[]> {
+/** Returns the value of each set with entries, highest first. */
+function listValuesBySet(database: AppDatabase, { game, virtual }: TotalsScope) {
   return queryEntryIndex(
     database,
     sql<SetValue>`
       select setId, cardSets.name as setName, quantity, valueCents
-      from (select setId, ${totalColumns} from indexedEntries where ${matchEntries(filters)} group by setId)
-        join cardSets on cardSets.id = setId
+      from setTotals join cardSets on cardSets.id = setId
+      where setTotals.game = ${game} and virtualFilter = ${virtual} and quantity > 0
       order by valueCents desc, setName`,
   );
 }
@@ -89,32 +93,36 @@ export interface RarityValue extends ValueTotal {
   rarity: Rarity;
 }
 
-/** Returns the value of each rarity with entries that pass `filters`, highest first. */
-function listValuesByRarity(database: AppDatabase, filters: GameFilters): Promise<RarityValue[]> {
+/** Returns the value of each rarity with entries, highest first. */
+function listValuesByRarity(database: AppDatabase, { game, virtual }: TotalsScope) {
   return queryEntryIndex(
     database,
     sql<RarityValue>`
-      select rarity, ${totalColumns} from indexedEntries
-      where ${matchEntries(filters)} and rarity is not null
+      select rarity, sum(quantity) as quantity, sum(valueCents) as valueCents from valueTotals
+      where game = ${game} and ${matchVirtual(virtual)} and rarity <> ''
       group by rarity order by valueCents desc`,
   );
 }
 
-export async function getValueOverview(database: AppDatabase, filters: GameFilters, now: number) {
-  const itemsByPrice = await listCollectionItems(
+export async function getValueBreakdown(database: AppDatabase, scope: TotalsScope) {
+  return {
+    rarityValues: await listValuesByRarity(database, scope),
+    setValues: await listValuesBySet(database, scope),
+  };
+}
+
+/** Returns the owned printings with the highest price per copy, without proxies. */
+export async function listMostValuableItems(database: AppDatabase, scope: TotalsScope) {
+  const items = await listCollectionItems(
     database,
     {
-      ...filters,
+      ...DEFAULT_FILTERS,
+      ...scope,
       excludesProxies: true,
       ownership: "owned",
       sort: { field: "price", isDescending: true },
     },
     { pageSize: TOP_ITEM_COUNT },
   );
-  return {
-    summary: await getValueSummary(database, filters, now),
-    rarityValues: await listValuesByRarity(database, filters),
-    setValues: await listValuesBySet(database, filters),
-    topItems: itemsByPrice.filter((item) => item.priceCents !== null),
-  };
+  return items.filter((item) => item.priceCents !== null);
 }

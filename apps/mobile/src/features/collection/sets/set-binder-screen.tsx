@@ -22,7 +22,7 @@ import { useCardSet } from "../../../database";
 import { useStoredValue } from "../../../services";
 import { ComingSoon } from "../../access";
 import { useIsGameAvailable } from "../../games";
-import { useCollectionQuery } from "../hooks/use-collection-query";
+import { useScreenQuery } from "../hooks/use-collection-query";
 import { describeVirtualFilter, joinDetails } from "../labels";
 import { ItemList } from "../list/item-list";
 import { LayoutButton, OwnershipControl } from "../list/list-controls";
@@ -45,7 +45,7 @@ function describeCost({ missingCount, costCents, unpricedCount }: SetCompletion)
 }
 
 function CompletionPanel({ set, virtual }: { set: CardSet; virtual: VirtualFilter }) {
-  const query = useCollectionQuery(["completion", set.id, virtual], (database) =>
+  const query = useScreenQuery(["completion", set.id, virtual], (database) =>
     getSetCompletion(database, set.id, virtual),
   );
   const renderCompletion = (completion: SetCompletion) => {

@@ -28,11 +28,3 @@ export function sortSets(sets: readonly SetProgress[], order: SetOrder): SetProg
       return [...sets];
   }
 }
-
-/** Returns the `count` started sets with the most owned cards. */
-export function selectTopSets(sets: readonly SetProgress[], count: number): SetProgress[] {
-  return sets
-    .filter((set) => set.ownedCount > 0)
-    .sort((first, second) => second.ownedCount - first.ownedCount)
-    .slice(0, count);
-}

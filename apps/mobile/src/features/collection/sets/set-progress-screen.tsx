@@ -66,7 +66,7 @@ function SetList({ sets }: { sets: SetProgress[] }) {
 export function SetProgressScreen() {
   const game = useActiveGame();
   const { virtual } = useSearchState(game.code).state;
-  const query = useSetProgress(game.code, { virtual });
+  const query = useSetProgress(game.code, virtual);
   const startedCount = query.data?.filter((set) => set.ownedCount > 0).length ?? 0;
   const subtitle = joinDetails([
     query.data

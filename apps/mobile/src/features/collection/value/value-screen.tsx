@@ -12,31 +12,60 @@ import {
   ScreenScrollView,
   SectionTitle,
 } from "../../../components/ui";
-import { useServices } from "../../../services";
 import { useActiveGame } from "../../games";
 import { CardDetailSheet } from "../detail/card-detail-sheet";
-import { useCollectionQuery } from "../hooks/use-collection-query";
+import { useValueSummary } from "../hooks/use-collection-data";
+import { useScreenQuery } from "../hooks/use-collection-query";
 import { ItemRow } from "../list/item-views";
 import { useSearchState } from "../list/search-store";
-import { DEFAULT_FILTERS } from "../queries/filters";
+import type { TotalsScope } from "../queries/filters";
 import type { CollectionItem } from "../queries/list-queries";
-import { getValueOverview } from "../queries/value-queries";
+import { getValueBreakdown, listMostValuableItems } from "../queries/value-queries";
 import { RarityChart, SetChart } from "./value-charts";
 import { ValuePanel } from "./value-panel";
 
+/** Has its own query, because the ranking reads every entry and the charts need not wait for it. */
+function MostValuableCards({ scope }: { scope: TotalsScope }) {
+  const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
+  const query = useScreenQuery(["mostValuable", scope], (database) =>
+    listMostValuableItems(database, scope),
+  );
+  return (
+    <>
+      <SectionTitle title="Most valuable cards" detail="Price per copy" />
+      <QueryState query={query} subject="your cards">
+        {(items) => (
+          <ListPanel>
+            {items.map((item) => (
+              <ItemRow key={`${item.cardId} ${item.variant}`} item={item} onOpen={setOpenItem} />
+            ))}
+          </ListPanel>
+        )}
+      </QueryState>
+      {openItem && (
+        <CardDetailSheet
+          cardId={openItem.cardId}
+          initialVariant={openItem.variant}
+          onClose={() => setOpenItem(null)}
+        />
+      )}
+    </>
+  );
+}
+
 export function ValueScreen() {
   const game = useActiveGame();
-  const { now } = useServices();
   const { virtual } = useSearchState(game.code).state;
-  const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
-  const query = useCollectionQuery(["overview", game.code, virtual], (database) =>
-    getValueOverview(database, { ...DEFAULT_FILTERS, game: game.code, virtual }, now()),
+  const scope = { game: game.code, virtual };
+  const summaryQuery = useValueSummary(game.code, virtual);
+  const query = useScreenQuery(["breakdown", scope], (database) =>
+    getValueBreakdown(database, scope),
   );
   return (
     <Screen header={<BackHeader title="Value overview" subtitle={game.name} />}>
       <QueryState query={query} subject="the overview">
-        {({ summary, rarityValues, setValues, topItems }) =>
-          topItems.length === 0 ? (
+        {({ rarityValues, setValues }) =>
+          rarityValues.every(({ valueCents }) => valueCents === 0) ? (
             <EmptyState
               icon={ChartColumn}
               colorRole="premium"
@@ -47,32 +76,20 @@ export function ValueScreen() {
             </EmptyState>
           ) : (
             <ScreenScrollView>
-              <ValuePanel summary={summary} virtual={virtual} />
+              <ValuePanel
+                summary={summaryQuery.data}
+                hasFailed={summaryQuery.isError}
+                virtual={virtual}
+              />
               <SectionTitle title="By rarity" />
               <RarityChart game={game} values={rarityValues} />
               <SectionTitle title="By set" />
               <SetChart values={setValues} />
-              <SectionTitle title="Most valuable cards" detail="Price per copy" />
-              <ListPanel>
-                {topItems.map((item) => (
-                  <ItemRow
-                    key={`${item.cardId} ${item.variant}`}
-                    item={item}
-                    onOpen={setOpenItem}
-                  />
-                ))}
-              </ListPanel>
+              <MostValuableCards scope={scope} />
             </ScreenScrollView>
           )
         }
       </QueryState>
-      {openItem && (
-        <CardDetailSheet
-          cardId={openItem.cardId}
-          initialVariant={openItem.variant}
-          onClose={() => setOpenItem(null)}
-        />
-      )}
     </Screen>
   );
 }

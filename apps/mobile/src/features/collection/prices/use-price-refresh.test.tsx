@@ -1,0 +1,88 @@
+import { randomUUID } from "node:crypto";
+
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
+
+import { createMemoryServer } from "../../../../dev/server";
+import { BEAR, CARDS, openServicesDatabase } from "../../../../test/collection-fixture";
+import { pressButton } from "../../../../test/press-button";
+import { renderApp } from "../../../../test/render-app";
+import { createTestServices } from "../../../../test/test-services";
+import { addCopies } from "../queries/entry-queries";
+import { REFRESH_DELAY_MS } from "./use-price-refresh";
+
+let services;
+
+/** The device owns two copies at €2.00, which the server prices at €3.00. */
+beforeEach(async () => {
+  const server = createMemoryServer({ now: Date.now, createId: randomUUID });
+  server.state.prices = [
+    { cardId: BEAR.id, priceUpdatedAt: "2027-01-10", priceCentsByVariant: { nonfoil: 300 } },
+  ];
+  services = {
+    ...createTestServices({ cards: CARDS }),
+    apiUrl: "",
+    apiAdapter: jest.fn(server.adapter),
+    network: { isOnline: async () => true, subscribe: () => () => {} },
+  };
+  await addCopies(await openServicesDatabase(services), [{ card: BEAR, quantity: 2 }], services);
+});
+
+const countPriceRequests = () =>
+  services.apiAdapter.mock.calls.filter(([{ url }]) => url === "/prices").length;
+
+async function waitForDailyRefresh() {
+  await act(() => jest.advanceTimersByTimeAsync(REFRESH_DELAY_MS));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+describe("the daily refresh", () => {
+  it("updates the value after the Collection tab opens", async () => {
+    renderApp(services);
+    fireEvent.press(await screen.findByRole("tab", { name: "Collection" }));
+    await screen.findByText("€4.00");
+    await waitForDailyRefresh();
+    expect(await screen.findByText("€6.00")).toBeOnTheScreen();
+  });
+
+  it("does not start on Home", async () => {
+    renderApp(services);
+    await screen.findByText("2 cards · €4.00");
+    await waitForDailyRefresh();
+    expect(countPriceRequests()).toBe(0);
+  });
+
+  it("is skipped when the last one is under a day old", async () => {
+    await services.keyValueStorage.setItem("prices.lastRefreshedAt", `${Date.now()}`);
+    renderApp(services, "/collection");
+    await screen.findByText("€4.00");
+    await waitForDailyRefresh();
+    expect(countPriceRequests()).toBe(0);
+  });
+});
+
+describe("a requested refresh", () => {
+  beforeEach(async () => {
+    await services.keyValueStorage.setItem("prices.lastRefreshedAt", `${Date.now()}`);
+    renderApp(services, "/collection");
+    await screen.findByText("€4.00");
+  });
+
+  it("starts when the list is pulled down", async () => {
+    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    expect(await screen.findByText("€6.00")).toBeOnTheScreen();
+  });
+
+  it("starts from the menu", async () => {
+    await pressButton("More collection actions");
+    await pressButton("Refresh prices");
+    expect(await screen.findByText("€6.00")).toBeOnTheScreen();
+  });
+
+  it("reports its failure", async () => {
+    services.apiAdapter.mockRejectedValue(new Error("Network Error"));
+    await pressButton("More collection actions");
+    await pressButton("Refresh prices");
+    expect(await screen.findByText(/^Couldn't refresh prices/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,73 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { usePathname } from "expo-router";
+
+import { useApiClient } from "../../../api";
+import { showErrorToast, showToast } from "../../../components/ui";
+import { useDatabase } from "../../../database";
+import { useCanReachServer, useServices } from "../../../services";
+import { COLLECTION_QUERY_KEY, PRICES_QUERY_KEY } from "../hooks/query-keys";
+import { useIsSettled } from "../hooks/use-is-settled";
+import { getDueRefreshCursor, refreshPrices, type PriceRefreshContext } from "./price-refresh";
+
+/** How often the daily refresh is checked for being due. */
+const CHECK_INTERVAL_MS = 15 * 60 * 1000;
+/** The screens on which the daily refresh starts. Home is not one, so start-up never includes it. */
+const PRICED_PATH_PATTERN = /^\/(collection|decks)/;
+/** Leaves the database to the queries of the screen that has just opened. */
+export const REFRESH_DELAY_MS = 3000;
+
+function useRefreshContext(): PriceRefreshContext {
+  const { keyValueStorage, now } = useServices();
+  return { database: useDatabase(), client: useApiClient(), keyValueStorage, now };
+}
+
+/** Returns a function that runs a refresh, or waits for the one that is running. */
+function useRunRefresh(): (afterCardId?: string) => Promise<unknown> {
+  const context = useRefreshContext();
+  const queryClient = useQueryClient();
+  // Also after a failure, because the earlier batches have been saved.
+  const invalidatePrices = () =>
+    [PRICES_QUERY_KEY, COLLECTION_QUERY_KEY, ["decks"]].forEach(
+      (queryKey) => void queryClient.invalidateQueries({ queryKey }),
+    );
+  return (afterCardId) =>
+    queryClient.fetchQuery({
+      queryKey: ["priceRefresh", "run"],
+      queryFn: async () => {
+        await refreshPrices(context, afterCardId).finally(invalidatePrices);
+        return null;
+      },
+      staleTime: 0,
+    });
+}
+
+/** The refresh that the user requests. `startRefresh` is undefined in a build without a server. */
+export function usePriceRefresh() {
+  const hasServer = useServices().apiUrl !== null;
+  const runRefresh = useRunRefresh();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => runRefresh(),
+    onSuccess: () => showToast("Prices are up to date"),
+    onError: () => showErrorToast("Couldn't refresh prices. Showing the last saved ones."),
+  });
+  return { isRefreshing: isPending, startRefresh: hasServer ? () => mutate() : undefined };
+}
+
+/** Refreshes prices silently once a day, and continues an incomplete refresh. */
+export function useDailyPriceRefresh(): void {
+  const context = useRefreshContext();
+  const runRefresh = useRunRefresh();
+  const canReachServer = useCanReachServer();
+  const isPricedScreenOpen = PRICED_PATH_PATTERN.test(usePathname());
+  const hasDelayElapsed = useIsSettled(isPricedScreenOpen, REFRESH_DELAY_MS);
+  useQuery({
+    queryKey: ["priceRefresh", "daily"],
+    queryFn: async () => {
+      const cursor = await getDueRefreshCursor(context);
+      return cursor === null ? null : runRefresh(cursor);
+    },
+    enabled: canReachServer && isPricedScreenOpen && hasDelayElapsed,
+    staleTime: 0,
+    refetchInterval: CHECK_INTERVAL_MS,
+  });
+}

@@ -1,1 +1,0 @@
-export { useDailyPriceRefresh, usePriceRefresh } from "./use-price-refresh";
