@@ -34,14 +34,22 @@ function agreesWithName({ reference, namedCards }: Request, row: PrintingRow): b
   return !reference.name?.trim() || namedCards.some((card) => card.oracleKey === row.oracleKey);
 }
 
-const matchById: Step = async (database, requests) => {
-  const listIds = ({ reference: { id } }: Request) => (id ? [id, id.trim().toLowerCase()] : []);
-  const rowById = await loadPrintingsById(database, requests.flatMap(listIds));
-  return (request) => {
-    const [row] = listIds(request).flatMap((id) => rowById.get(id) ?? []);
+function normalizeId(id: string): string {
+  return id.trim().toLowerCase();
+}
+
+/** Needs no names or sets, so it runs before the requests are created. */
+async function matchByIds(
+  database: CatalogDatabase,
+  references: readonly CardReference[],
+): Promise<(Match | undefined)[]> {
+  const ids = references.flatMap(({ id }) => (id ? [id, normalizeId(id)] : []));
+  const rowById = await loadPrintingsById(database, [...new Set(ids)]);
+  return references.map(({ id }) => {
+    const row = id ? (rowById.get(id) ?? rowById.get(normalizeId(id))) : undefined;
     return row && { row, matchedBy: "id", isPrintingGuessed: false };
-  };
-};
+  });
+}
 
 function createVendorIdStep(field: VendorField): Step {
   return async (database, requests) => {
@@ -60,21 +68,21 @@ function createVendorIdStep(field: VendorField): Step {
   };
 }
 
+function listNumberPairs({ reference: { collectorNo }, setIds }: Request): [string, string][] {
+  const forms = collectorNo ? listCollectorNumberForms(collectorNo) : [];
+  return setIds.flatMap((setId) => forms.map((form): [string, string] => [setId, form]));
+}
+
 const matchBySetAndNumber: Step = async (database, requests) => {
-  const listPairs = ({ reference: { collectorNo }, setIds }: Request) =>
-    setIds.flatMap((setId) =>
-      (collectorNo ? listCollectorNumberForms(collectorNo) : []).map((form): [string, string] => [
-        setId,
-        form,
-      ]),
-    );
+  const pairsByRequest = new Map(requests.map((request) => [request, listNumberPairs(request)]));
   const rowsByPair = await loadPrintingsInSets(
     database,
     "collectorNo",
-    requests.flatMap(listPairs),
+    [...pairsByRequest.values()].flat(),
   );
   return (request) => {
-    const rows = listPairs(request).flatMap((pair) => rowsByPair.get(getPairKey(...pair)) ?? []);
+    const pairs = pairsByRequest.get(request) ?? [];
+    const rows = pairs.flatMap((pair) => rowsByPair.get(getPairKey(...pair)) ?? []);
     const namedRow = rows.find((candidate) => agreesWithName(request, candidate));
     // Apps invent their own names for tokens, so an unknown name does not rule out the first row.
     const isUnknownToken = request.namedCards.length === 0 && rows[0]?.isDeckCard === 0;
@@ -110,7 +118,6 @@ const matchByName: Step = async (database, requests) => {
 };
 
 const STEPS = [
-  matchById,
   createVendorIdStep("tcgplayerId"),
   createVendorIdStep("cardmarketId"),
   createVendorIdStep("mtgoId"),
@@ -141,16 +148,38 @@ async function createRequests(
   });
 }
 
-function toResolvedReference({ row, ...match }: Match): ResolvedReference {
+function toResolvedReference({ row, matchedBy, isPrintingGuessed }: Match): ResolvedReference {
   const { id, oracleId, game, name, setId, collectorNo } = row;
   const variants = decodeVariants(row.variants);
   const isDeckCard = row.isDeckCard === 1;
-  return { card: { id, oracleId, game, name, setId, collectorNo, variants, isDeckCard }, ...match };
+  const card = { id, oracleId, game, name, setId, collectorNo, variants, isDeckCard };
+  return { card, matchedBy, isPrintingGuessed };
+}
+
+/** Runs each of `STEPS` on the `references` that the earlier ones did not match. */
+async function matchBySteps(
+  database: CatalogDatabase,
+  references: readonly CardReference[],
+  games: readonly GameCode[],
+): Promise<Map<CardReference, Match | undefined>> {
+  const matchByReference = new Map<CardReference, Match | undefined>();
+  let requests = references.length > 0 ? await createRequests(database, references, games) : [];
+  for (const step of STEPS) {
+    if (requests.length === 0) {
+      break;
+    }
+    const findMatch = await step(database, requests);
+    for (const request of requests) {
+      matchByReference.set(request.reference, findMatch(request));
+    }
+    requests = requests.filter(({ reference }) => !matchByReference.get(reference));
+  }
+  return matchByReference;
 }
 
 /**
  * Finds the printing for each of `references`, or null, trying in order: id, vendor id, set and
- * number (when the name agrees), set and name, name. The number of statements is constant, so pass
+ * number (when the name agrees), set and name, name. The number of statements is bounded, so pass
  * thousands of references at once. `game` restricts the matching by set and by name.
  */
 export async function resolveCardReferences(
@@ -158,17 +187,14 @@ export async function resolveCardReferences(
   references: readonly CardReference[],
   game?: GameCode,
 ): Promise<(ResolvedReference | null)[]> {
-  const requests = await createRequests(database, references, game ? [game] : GAME_CODES);
-  const resultByRequest = new Map<Request, ResolvedReference>();
-  for (const step of STEPS) {
-    const pendingRequests = requests.filter((request) => !resultByRequest.has(request));
-    const findMatch = await step(database, pendingRequests);
-    for (const request of pendingRequests) {
-      const match = findMatch(request);
-      if (match) {
-        resultByRequest.set(request, toResolvedReference(match));
-      }
-    }
-  }
-  return requests.map((request) => resultByRequest.get(request) ?? null);
+  const idMatches = await matchByIds(database, references);
+  const matchByReference = await matchBySteps(
+    database,
+    references.filter((_, index) => !idMatches[index]),
+    game ? [game] : GAME_CODES,
+  );
+  return references.map((reference, index) => {
+    const match = idMatches[index] ?? matchByReference.get(reference);
+    return match ? toResolvedReference(match) : null;
+  });
 }

@@ -23,17 +23,16 @@ export interface MatchedRow extends RowResult {
   match: ResolvedReference | null;
 }
 
-function toCardReference({
-  cardId,
-  tcgplayerId,
-  cardmarketId,
-  ...names
-}: CardIdentifiers): CardReference {
+function toCardReference(identifiers: CardIdentifiers): CardReference {
+  const { cardId, tcgplayerId, cardmarketId, setCode, setName, collectorNo, name } = identifiers;
   return {
-    ...names,
     id: cardId,
     tcgplayerId: Number(tcgplayerId) || undefined,
     cardmarketId: Number(cardmarketId) || undefined,
+    setCode,
+    setName,
+    collectorNo,
+    name,
   };
 }
 
@@ -44,9 +43,9 @@ export async function matchRows(
   { layout, defaultGame }: { layout: FileLayout; defaultGame: GameCode },
 ): Promise<MatchedRow[]> {
   const matchedRows = readRows(rows, layout).map((result): MatchedRow => ({
-    ...result,
     game: result.records[0]?.game ?? defaultGame,
     match: null,
+    ...result,
   }));
   for (const [game, gameRows] of groupBy(matchedRows, (row) => row.game)) {
     const references = gameRows.map((row) => toCardReference(row.identifiers));

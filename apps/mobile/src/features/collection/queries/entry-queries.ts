@@ -77,10 +77,13 @@ async function insertEntries(database: AppDatabase, entries: CollectionEntry[], 
   });
   const columnNames = Object.keys(rows[0] ?? {});
   if (columnNames.length > 0) {
+    // Each row is parsed once, into JSONB, instead of once per column.
     await sql`
+      with newRows as materialized (
+        select jsonb(value) as value from json_each(${JSON.stringify(rows.map(Object.values))}))
       insert into collectionEntries (${sql.join(columnNames.map(sql.ref))}, updatedAt, deleted)
       select ${sql.join(columnNames.map((_, index) => sql`value ->> ${sql.lit(index)}`))}, ${now}, 0
-      from json_each(${JSON.stringify(rows.map(Object.values))})`.execute(database);
+      from newRows`.execute(database);
   }
 }
 
@@ -109,7 +112,7 @@ export function addEntries(
         ({ quantity }) => quantity + content.quantity <= MAX_ENTRY_QUANTITY,
       );
       if (!entry) {
-        entry = { ...content, id: context.createId(), quantity: 0 };
+        entry = { id: context.createId(), ...content, quantity: 0 };
         newEntries.add(entry);
         entriesByKey.set(key, [entry, ...equalEntries]);
       }
