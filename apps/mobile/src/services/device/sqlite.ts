@@ -1,10 +1,10 @@
 import type { SqlConnection } from "@cardloft/catalog/sqlite";
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { createCachingConnection } from "./caching-connection";
+
 export async function openDeviceConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync("cardloft.db", { useNewConnection: true });
-  return {
-    executeSql: (sql, parameters) => database.getAllAsync(sql, parameters),
-    close: () => database.closeAsync(),
-  };
+  return createCachingConnection(
+    await openDatabaseAsync("cardloft.db", { useNewConnection: true }),
+  );
 }
