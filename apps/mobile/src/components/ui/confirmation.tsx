@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { Modal, View } from "react-native";
 import { create } from "zustand";
 
@@ -32,14 +31,11 @@ function settleConfirmation(isConfirmed: boolean): void {
 /** Returns a function that opens a dialog and resolves to true when the user confirms. */
 export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
   const colorScheme = useScopedColorScheme();
-  return useCallback(
-    (request) =>
-      new Promise((resolve) => {
-        settleConfirmation(false);
-        useConfirmationStore.setState({ pending: { ...request, colorScheme, resolve } });
-      }),
-    [colorScheme],
-  );
+  return (request) =>
+    new Promise((resolve) => {
+      settleConfirmation(false);
+      useConfirmationStore.setState({ pending: { ...request, colorScheme, resolve } });
+    });
 }
 
 /** Renders the pending confirmation. Mounted once, by the root layout. */
