@@ -25,3 +25,4 @@ export * from "./text";
 export * from "./toast";
 export * from "./use-back-button";
 export * from "./use-announcement";
+export * from "./use-measured-size";
