@@ -1,4 +1,5 @@
 import { captureScreen, setDatabaseFault } from "../support/capture";
+import { executeSql } from "../support/database";
 import { getButton, openTab } from "../support/navigation";
 import { expect, test } from "../support/test";
 
@@ -12,6 +13,20 @@ async function revealLastCard(page) {
     await expect(getButton(page, /^See all/)).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0] });
 }
+
+test("Boosters without a set that has packs", async ({ page }) => {
+  await page.goto("/");
+  await expect(page.getByRole("tablist", { name: "Sections" })).toBeVisible();
+  // A temporary view takes precedence over the read-only catalog's table of the same name.
+  await executeSql(
+    page,
+    "create temp view cardSets as select * from catalog.cardSets where game <> 'pokemon'",
+  );
+  await page.getByRole("radio", { name: "Pokémon" }).click();
+  await openTab(page, "Boosters");
+  await expect(page.getByText("No boosters yet")).toBeVisible();
+  await captureScreen(page, "boosters/empty");
+});
 
 test("Boosters", async ({ page }) => {
   await page.goto("/");
@@ -31,8 +46,13 @@ test("Boosters", async ({ page }) => {
   await page.getByRole("slider").scrollIntoViewIfNeeded();
   await captureScreen(page, "boosters/fresh");
 
-  await setDatabaseFault(page, { kind: "failure", sqlFragment: 'select * from "openedPacks"' });
+  // Only a pack from an earlier run of the app is read from the database.
   await getButton(page, "Open a pack").click();
+  await getButton(page, "Back").click();
+  await page.reload();
+  await expect(getButton(page, /^Finish your/)).toBeVisible();
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: 'select * from "openedPacks"' });
+  await getButton(page, /^Finish your/).click();
   await expect(page.getByText("Couldn't load your pack")).toBeVisible();
   await captureScreen(page, "boosters/pack-error");
   await setDatabaseFault(page, null);

@@ -1,6 +1,7 @@
 import { buildCard } from "@cardloft/rules/testing";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
+import { layOutViews } from "../../../test/lay-out-views";
 import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
@@ -22,9 +23,7 @@ const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(ANIMATION
 async function tearPack(services) {
   renderApp(services, "/boosters");
   await pressButton("Open a pack");
-  fireEvent(await screen.findByTestId("reveal-stage"), "layout", {
-    nativeEvent: { layout: { width: 390, height: 600 } },
-  });
+  await layOutViews("reveal-stage");
   await pressButton("Tear it open");
   await finishAnimations();
 }
@@ -41,4 +40,25 @@ test("a mythic plays its haptic when it turns face up", async () => {
   await pressButton("Flip card");
   await finishAnimations();
   expect(services.haptics.play.mock.calls).toEqual([["success"]]);
+});
+
+test("a pack that was left after its last card resumes at its summary", async () => {
+  await tearPack(createTestServices(CATALOG));
+  await pressButton("Flip card");
+  await finishAnimations();
+  await pressButton("Back");
+
+  await pressButton("Finish your Test Set pack");
+
+  expect(await screen.findByText("Best pull")).toBeOnTheScreen();
+});
+
+test("a pack without prices shows no value", async () => {
+  renderApp(createTestServices(CATALOG), "/boosters");
+  await pressButton("Open a pack");
+
+  await pressButton("Reveal all");
+
+  expect(await screen.findByText("These cards have no prices.")).toBeOnTheScreen();
+  expect(screen.queryByText("Pack value")).toBeNull();
 });

@@ -3,11 +3,12 @@ import type { Card, CardSet, GameCode } from "@cardloft/rules/cards";
 import { computePackOdds } from "@cardloft/rules/pack-odds";
 import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { useDatabase, type AppDatabase } from "../../database";
 import { useServices } from "../../services";
 import { COLLECTION_QUERY_KEY } from "../collection";
+import type { OpenedPack } from "./pack";
 import { getPackHistory } from "./queries/history-queries";
 import {
   addPackToCollection,
@@ -26,12 +27,14 @@ export function usePackHistory(game: GameCode) {
     queryFn: () => getPackHistory(database, game),
   });
   const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return query;
 }
 
 /** Short, because each set passed in the carousel leaves several hundred cards in the cache. */
 const BOOSTER_CARDS_CACHE_MS = 30_000;
+/** Sets that the carousel passes faster than this are not preloaded. */
+const PRELOAD_DELAY_MS = 400;
 
 function getBoosterCardsOptions(database: AppDatabase, set: CardSet) {
   return queryOptions({
@@ -41,22 +44,43 @@ function getBoosterCardsOptions(database: AppDatabase, set: CardSet) {
   });
 }
 
-/** Loads the cards of `set`, which `useOpenPack` then takes from the cache. */
+/** Loads the cards of `set`, which `useOpenPack` and `usePackOdds` then take from the cache. */
+export function usePreloadBoosterCards(set: CardSet): void {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => void queryClient.prefetchQuery(getBoosterCardsOptions(database, set)),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [database, queryClient, set]);
+}
+
 export function usePackOdds(set: CardSet) {
   return useQuery({
     ...getBoosterCardsOptions(useDatabase(), set),
-    select: useCallback((cards: Card[]) => computePackOdds(cards, set.boosterSlots ?? []), [set]),
+    select: (cards: Card[]) => computePackOdds(cards, set.boosterSlots ?? []),
   });
 }
 
-/** Not cached between visits: a reveal resumes from the stored `revealedCount`. */
+function getPackQueryKey(packId: string) {
+  return ["boosters", "pack", packId];
+}
+
+/** Every write of a pack also updates its cached copy, so that nothing is read back. */
 export function usePack(packId: string) {
   const database = useDatabase();
-  return useQuery({
-    queryKey: ["boosters", "pack", packId],
-    queryFn: () => getPack(database, packId),
-    gcTime: 0,
-  });
+  return useQuery({ queryKey: getPackQueryKey(packId), queryFn: () => getPack(database, packId) });
+}
+
+function useUpdateCachedPack(packId: string) {
+  const queryClient = useQueryClient();
+  return (changes: Partial<OpenedPack>) =>
+    void queryClient.setQueryData<OpenedPack>(
+      getPackQueryKey(packId),
+      (pack) => pack && { ...pack, ...changes },
+    );
 }
 
 /**
@@ -73,7 +97,10 @@ export function useOpenPack(onOpened: (packId: string) => void): (set: CardSet) 
       const boosterCards = await queryClient.fetchQuery(getBoosterCardsOptions(database, set));
       return openPack(database, { set, boosterCards }, services);
     },
-    onSuccess: (packId) => onOpened(packId),
+    onSuccess: (pack) => {
+      queryClient.setQueryData(getPackQueryKey(pack.id), pack);
+      onOpened(pack.id);
+    },
   });
   const unlock = useCallback(() => {
     isLockedRef.current = false;
@@ -87,30 +114,34 @@ export function useOpenPack(onOpened: (packId: string) => void): (set: CardSet) 
   };
 }
 
-export function useSaveRevealedCount(packId: string) {
+export function useSaveRevealedCount(packId: string): (revealedCount: number) => void {
   const database = useDatabase();
+  const updateCachedPack = useUpdateCachedPack(packId);
   return useMutation({
     mutationFn: (revealedCount: number) => saveRevealedCount(database, packId, revealedCount),
-  });
+    onSuccess: (_, revealedCount) => updateCachedPack({ revealedCount }),
+  }).mutate;
 }
 
-type PackDecision = "add" | "discard" | "restore";
+const OUTCOME_BY_DECISION = { add: "added", discard: "discarded", restore: null } as const;
 
-export function useDecidePack(packId: string) {
+export function useDecidePack(pack: OpenedPack) {
   const database = useDatabase();
   const services = useServices();
   const queryClient = useQueryClient();
+  const updateCachedPack = useUpdateCachedPack(pack.id);
   const writeByDecision = {
-    add: () => addPackToCollection(database, packId, services),
-    discard: () => discardPack(database, packId),
-    restore: () => restorePack(database, packId),
+    add: () => addPackToCollection(database, pack, services),
+    discard: () => discardPack(database, pack.id),
+    restore: () => restorePack(database, pack.id),
   };
   return useMutation({
-    mutationFn: (decision: PackDecision) => writeByDecision[decision](),
-    onSuccess: async (_, decision) => {
-      // The pack reloads first, since the summary waits for it and queries share one connection.
-      await queryClient.invalidateQueries({ queryKey: ["boosters", "pack", packId] });
-      void queryClient.invalidateQueries({ queryKey: ["boosters", "history"] });
+    mutationFn: (decision: keyof typeof OUTCOME_BY_DECISION) => writeByDecision[decision](),
+    onSuccess: (isChanged, decision) => {
+      if (!isChanged) {
+        return;
+      }
+      updateCachedPack({ outcome: OUTCOME_BY_DECISION[decision] });
       if (decision === "add") {
         void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });
       }

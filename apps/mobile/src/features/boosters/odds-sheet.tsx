@@ -21,17 +21,11 @@ const CHART_COLORS: Record<SlotRarity, string> = {
   basicLand: "#4FA372",
 };
 
-interface OddsSheetProps {
-  set: CardSet;
-  isOpen: boolean;
-  onClose: () => void;
-}
-
-export function OddsSheet({ set, isOpen, onClose }: OddsSheetProps) {
-  // Runs while the sheet is closed too, which preloads the cards for "Open a pack".
+/** Open for as long as it is mounted. */
+export function OddsSheet({ set, onClose }: { set: CardSet; onClose: () => void }) {
   const oddsQuery = usePackOdds(set);
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Pack odds" subtitle={set.name} size="full">
+    <Sheet isOpen onClose={onClose} title="Pack odds" subtitle={set.name} size="full">
       <SheetScrollView>
         <QueryState query={oddsQuery} subject="the odds">
           {({ rarities, slots }) => (

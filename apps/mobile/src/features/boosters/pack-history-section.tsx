@@ -1,13 +1,11 @@
 import type { GameCode } from "@cardloft/rules/cards";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import Trophy from "lucide-react-native/icons/trophy";
-import { View } from "react-native";
 
-import { CARD_GRID_GAP, useGridCardWidth } from "../../components/card";
 import { formatCount } from "../../components/format";
 import { Banner, IconBadge, Panel, QueryState, SectionTitle, Text } from "../../components/ui";
 import { usePackHistory } from "./hooks";
-import { PullTile } from "./pull-tile";
+import { PullGrid } from "./pull-grid";
 
 const COLUMN_COUNT = 4;
 
@@ -18,7 +16,6 @@ interface PackHistorySectionProps {
 
 export function PackHistorySection({ game, onResume }: PackHistorySectionProps) {
   const historyQuery = usePackHistory(game);
-  const cardWidth = useGridCardWidth(COLUMN_COUNT);
   return (
     <QueryState query={historyQuery} subject="your pulls">
       {({ undecidedPack, packCount, bestPulls }) => (
@@ -43,11 +40,7 @@ export function PackHistorySection({ game, onResume }: PackHistorySectionProps) 
               </Text>
             </Panel>
           ) : (
-            <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
-              {bestPulls.map((pull) => (
-                <PullTile key={pull.card.id} pull={{ ...pull, isNew: false }} width={cardWidth} />
-              ))}
-            </View>
+            <PullGrid pulls={bestPulls} columnCount={COLUMN_COUNT} />
           )}
         </>
       )}

@@ -1,5 +1,11 @@
 import { getSlotRarity, SLOT_RARITIES } from "@cardloft/rules/booster";
-import type { Card, CardSet, Variant } from "@cardloft/rules/cards";
+import {
+  RARITIES,
+  type Card,
+  type CardSet,
+  type Rarity,
+  type Variant,
+} from "@cardloft/rules/cards";
 
 import type { PackOutcome } from "../../database/tables/boosters";
 
@@ -21,32 +27,37 @@ export interface OpenedPack {
   outcome: PackOutcome | null;
 }
 
-type RankedPull = Pick<Pull, "card" | "priceCents">;
+/** Ranks an unpriced card among priced ones, so that an unpriced mythic beats a bulk common. */
+const ASSUMED_CENTS_BY_RARITY: Record<Rarity, number> = {
+  common: 0,
+  uncommon: 0,
+  rare: 50,
+  mythic: 200,
+  special: 500,
+};
 
 export function isRareOrBetter({ card }: Pick<Pull, "card">): boolean {
   return card.rarity !== "common" && card.rarity !== "uncommon";
 }
 
-function compareRarities(first: RankedPull, second: RankedPull): number {
-  const getRank = ({ card }: RankedPull) => SLOT_RARITIES.indexOf(getSlotRarity(card));
-  return getRank(first) - getRank(second);
-}
-
-function comparePrices(first: RankedPull, second: RankedPull): number {
-  return (first.priceCents ?? 0) - (second.priceCents ?? 0);
-}
-
 /** Sorts by ascending rarity and then price, so that the rarest card comes last. */
-export function sortForReveal<Item extends RankedPull>(pulls: readonly Item[]): Item[] {
+export function sortForReveal(pulls: readonly Pull[]): Pull[] {
+  const getRank = ({ card }: Pull) => SLOT_RARITIES.indexOf(getSlotRarity(card));
   return [...pulls].sort(
-    (first, second) => compareRarities(first, second) || comparePrices(first, second),
+    (first, second) =>
+      getRank(first) - getRank(second) || (first.priceCents ?? 0) - (second.priceCents ?? 0),
   );
 }
 
 /** Sorts by descending price and then rarity. */
-export function sortBestFirst<Item extends RankedPull>(pulls: readonly Item[]): Item[] {
+export function sortBestFirst<
+  Item extends { card: Pick<Card, "rarity">; priceCents: number | null },
+>(pulls: readonly Item[]): Item[] {
+  const getCents = ({ card, priceCents }: Item) =>
+    priceCents ?? ASSUMED_CENTS_BY_RARITY[card.rarity];
+  const getRank = ({ card }: Item) => RARITIES.indexOf(card.rarity);
   return [...pulls].sort(
-    (first, second) => comparePrices(second, first) || compareRarities(second, first),
+    (first, second) => getCents(second) - getCents(first) || getRank(second) - getRank(first),
   );
 }
 

@@ -1,12 +1,14 @@
+import { getRarityLabel } from "@cardloft/rules/games";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { View } from "react-native";
 
 import { CardView, isFoilVariant } from "../../components/card";
+import { formatEuro } from "../../components/format";
 import { Icon, Text } from "../../components/ui";
 import type { Pull } from "./pack";
-import { describePull, formatPullPrice } from "./pull-labels";
+import { describePull } from "./pull-labels";
 
-/** A card above its price, with marks for a foil and for a card that is new to the user. */
+/** A card above its price, or else its rarity, with marks for a foil and for a new card. */
 export function PullTile({ pull, width }: { pull: Pull; width: number }) {
   return (
     <View className="gap-1" style={{ width }}>
@@ -24,7 +26,7 @@ export function PullTile({ pull, width }: { pull: Pull; width: number }) {
           numberOfLines={1}
           className="shrink"
         >
-          {formatPullPrice(pull)}
+          {pull.priceCents === null ? getRarityLabel(pull.card) : formatEuro(pull.priceCents)}
         </Text>
         {isFoilVariant(pull.variant) && <Icon icon={Sparkles} size={12} color="decorative" />}
         {pull.isNew && (

@@ -7,6 +7,8 @@ import { getLoopedIndex } from "./wrapper/wrapper-carousel";
 
 const setIdSchema = z.string().nullable();
 
+export type SetSelection = ReturnType<typeof useSetSelection>;
+
 /** The carousel's position among `sets`. It starts at the set last chosen for `game`. */
 export function useSetSelection(game: GameCode, sets: readonly CardSet[]) {
   const playHaptic = useHaptics();
@@ -33,6 +35,7 @@ export function useSetSelection(game: GameCode, sets: readonly CardSet[]) {
   };
   return {
     isLoaded: storedSetId.isLoaded,
+    sets,
     position,
     selectedSet: getSetAt(position),
     changePosition,

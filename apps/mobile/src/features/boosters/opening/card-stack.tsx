@@ -1,16 +1,19 @@
-import { useDerivedValue, withTiming } from "react-native-reanimated";
+import { useDeferredValue } from "react";
 
 import { isRareOrBetter, type Pull } from "../pack";
 import { EFFECTS_BY_RARITY } from "../rarity-effects";
-import { Glow } from "./glow";
+import { PullGlow } from "./glow";
 import { RevealCard } from "./reveal-card";
 import { getCardPhase, type RevealState } from "./reveal-state";
 import { SparkleBurst } from "./sparkle-burst";
-import { GLOW_DIAMETER_RATIO, VISIBLE_STACK_DEPTH } from "./stack-layout";
+import { VISIBLE_STACK_DEPTH } from "./stack-layout";
 
 /** Dismissed cards stay mounted this deep, so that fast taps do not cut off their exit. */
 const EXITING_CARD_COUNT = 2;
 const FACE_DOWN_RARE_INTENSITY = 0.5;
+
+/** Has a constant identity, so that a step does not render the cards that are not on top. */
+function ignoreInput(): void {}
 
 interface CardStackProps {
   pulls: readonly Pull[];
@@ -35,9 +38,11 @@ export function CardStack({
 }: CardStackProps) {
   const { topIndex } = state;
   const topPull = pulls[topIndex];
+  // The card that a step adds beneath the stack mounts in a deferred render.
+  const bottomIndex = Math.max(topIndex, useDeferredValue(topIndex) + VISIBLE_STACK_DEPTH);
   const mountedCards = pulls
     .map((pull, pullIndex) => ({ pull, pullIndex }))
-    .slice(Math.max(0, topIndex - EXITING_CARD_COUNT), topIndex + VISIBLE_STACK_DEPTH + 1)
+    .slice(Math.max(0, topIndex - EXITING_CARD_COUNT), bottomIndex + 1)
     .reverse();
   const getGlowIntensity = (pull: Pull) => {
     if (pull !== topPull) {
@@ -70,29 +75,11 @@ export function CardStack({
           phase={getCardPhase(state, pullIndex)}
           depth={Math.max(0, pullIndex - topIndex)}
           width={cardWidth}
-          isLocked={isLocked}
-          onAdvance={onAdvance}
+          isLocked={isLocked && pullIndex === topIndex}
+          onAdvance={pullIndex === topIndex ? onAdvance : ignoreInput}
           onFaceShown={onFaceShown}
         />
       ))}
     </>
-  );
-}
-
-interface PullGlowProps {
-  pull: Pull;
-  cardWidth: number;
-  intensity: number;
-}
-
-/** The glow of `pull`'s rarity, which fades to each new `intensity`. */
-export function PullGlow({ pull, cardWidth, intensity }: PullGlowProps) {
-  const animatedIntensity = useDerivedValue(() => withTiming(intensity, { duration: 350 }));
-  return (
-    <Glow
-      {...EFFECTS_BY_RARITY[pull.card.rarity]}
-      diameter={cardWidth * GLOW_DIAMETER_RATIO}
-      intensity={animatedIntensity}
-    />
   );
 }

@@ -1,9 +1,16 @@
 import { useId } from "react";
-import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type DerivedValue,
+} from "react-native-reanimated";
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from "react-native-svg";
 
-import type { RarityEffects } from "../rarity-effects";
+import type { Pull } from "../pack";
+import { EFFECTS_BY_RARITY, type RarityEffects } from "../rarity-effects";
 import { createRaysPath } from "./shapes";
+import { GLOW_DIAMETER_RATIO } from "./stack-layout";
 import { useLoop } from "./use-loop";
 
 const ROTATION_PERIOD_MS = 50_000;
@@ -48,5 +55,23 @@ export function Glow({ color, haloOpacity, rayCount, diameter, intensity }: Glow
         )}
       </Svg>
     </Animated.View>
+  );
+}
+
+interface PullGlowProps {
+  pull: Pull;
+  cardWidth: number;
+  intensity: number;
+}
+
+/** The glow of `pull`'s rarity, which fades to each new `intensity`. */
+export function PullGlow({ pull, cardWidth, intensity }: PullGlowProps) {
+  const animatedIntensity = useDerivedValue(() => withTiming(intensity, { duration: 350 }));
+  return (
+    <Glow
+      {...EFFECTS_BY_RARITY[pull.card.rarity]}
+      diameter={cardWidth * GLOW_DIAMETER_RATIO}
+      intensity={animatedIntensity}
+    />
   );
 }

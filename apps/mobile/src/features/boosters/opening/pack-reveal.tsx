@@ -1,13 +1,17 @@
-import { getRarityLabel } from "@cardloft/rules/games";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState } from "react";
-import { View, type LayoutChangeEvent } from "react-native";
+import { View } from "react-native";
 
 import { CARD_ASPECT_RATIO } from "../../../components/card";
 import { formatCount } from "../../../components/format";
-import { BackHeader, Badge, Button, Screen, Text, useBottomPadding } from "../../../components/ui";
-import { isRareOrBetter, type OpenedPack } from "../pack";
+import {
+  BackHeader,
+  Button,
+  Screen,
+  Text,
+  useBottomPadding,
+  useMeasuredSize,
+} from "../../../components/ui";
+import type { OpenedPack } from "../pack";
 import { CardStack } from "./card-stack";
 import { PullBadges, RevealProgress } from "./reveal-status";
 import { SealedPack } from "./sealed-pack";
@@ -16,6 +20,12 @@ import { useReveal } from "./use-reveal";
 /** Shares of the stage that a card may cover. The rest shows its glow. */
 const MAXIMUM_WIDTH_SHARE = 0.78;
 const MAXIMUM_HEIGHT_SHARE = 0.9;
+
+function getCardWidth({ width, height }: { width: number; height: number }): number {
+  return Math.floor(
+    Math.min(width * MAXIMUM_WIDTH_SHARE, height * MAXIMUM_HEIGHT_SHARE * CARD_ASPECT_RATIO),
+  );
+}
 
 interface PackRevealProps {
   pack: OpenedPack;
@@ -28,16 +38,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
   const reveal = useReveal(pack, onFinish);
   const { state, shownPull, wrapperState, advance } = reveal;
   const bottomPadding = useBottomPadding();
-  const [cardWidth, setCardWidth] = useState(0);
-  const measureStage = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setCardWidth(
-      Math.floor(
-        Math.min(
-          layout.width * MAXIMUM_WIDTH_SHARE,
-          layout.height * MAXIMUM_HEIGHT_SHARE * CARD_ASPECT_RATIO,
-        ),
-      ),
-    );
+  const [stageSize, stageProps] = useMeasuredSize();
 
   const isWrapped = wrapperState !== "removed";
   const isComplete = shownPull !== undefined && state.topIndex === pulls.length - 1;
@@ -59,27 +60,15 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
           <BackHeader
             title={set.name}
             subtitle={isWrapped ? cardCountText : `Card ${state.topIndex + 1} of ${pulls.length}`}
-          >
-            {shownPull && (
-              <Badge
-                label={getRarityLabel(shownPull.card)}
-                icon={isRareOrBetter(shownPull) ? Sparkles : undefined}
-                colorRole={isRareOrBetter(shownPull) ? "premium" : "brand"}
-              />
-            )}
-          </BackHeader>
+          />
           <RevealProgress pulls={pulls} shownCount={state.topIndex + (shownPull ? 1 : 0)} />
         </View>
-        <View
-          testID="reveal-stage"
-          className="flex-1 items-center justify-center"
-          onLayout={measureStage}
-        >
-          {cardWidth > 0 &&
+        <View testID="reveal-stage" className="flex-1 items-center justify-center" {...stageProps}>
+          {stageSize &&
             (isWrapped ? (
               <SealedPack
                 set={set}
-                cardWidth={cardWidth}
+                cardWidth={getCardWidth(stageSize)}
                 isTorn={wrapperState === "torn"}
                 onTear={advance}
                 onOpened={reveal.removeWrapper}
@@ -90,7 +79,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
                 state={state}
                 isFaceShown={shownPull !== undefined}
                 isLocked={reveal.isLocked}
-                cardWidth={cardWidth}
+                cardWidth={getCardWidth(stageSize)}
                 onAdvance={advance}
                 onFaceShown={reveal.markFaceShown}
               />

@@ -50,6 +50,7 @@ export function RevealCard(props: RevealCardProps) {
     depth,
     width,
     flipDurationMs,
+    isLocked,
     onSwipe: onAdvance,
     onFaceShown: useCallback(() => onFaceShown(pullIndex), [onFaceShown, pullIndex]),
   });
@@ -71,7 +72,7 @@ export function RevealCard(props: RevealCardProps) {
     .onStart(() => openCardViewer(card, variant));
 
   return (
-    <GestureDetector gesture={Gesture.Race(motion.pan.enabled(!isLocked), longPress, tap)}>
+    <GestureDetector gesture={Gesture.Race(motion.pan, longPress, tap)}>
       <Animated.View
         accessible={isOnTop}
         aria-hidden={!isOnTop}

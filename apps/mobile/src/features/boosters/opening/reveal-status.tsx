@@ -1,14 +1,14 @@
-import { getVariantLabel } from "@cardloft/rules/games";
+import { getRarityLabel, getVariantLabel } from "@cardloft/rules/games";
 import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { isFoilVariant } from "../../../components/card";
+import { formatEuro } from "../../../components/format";
 import { Badge } from "../../../components/ui";
 import { usePalette } from "../../../theme";
-import type { Pull } from "../pack";
-import { formatPullPrice } from "../pull-labels";
+import { isRareOrBetter, type Pull } from "../pack";
 import { EFFECTS_BY_RARITY } from "../rarity-effects";
 
 /** One dash per card, in its rarity's colour once shown. The header states the same in text. */
@@ -39,6 +39,10 @@ export function PullBadges({ pull }: { pull: Pull }) {
   return (
     <Animated.View entering={FadeInDown.duration(220)}>
       <View className="flex-row flex-wrap justify-center gap-x-2 gap-y-1">
+        <Badge
+          label={getRarityLabel(pull.card)}
+          colorRole={isRareOrBetter(pull) ? "premium" : "brand"}
+        />
         {pull.isNew && <Badge label="New to you" icon={Plus} colorRole="positive" />}
         {isFoilVariant(pull.variant) && (
           <Badge
@@ -47,7 +51,9 @@ export function PullBadges({ pull }: { pull: Pull }) {
             colorRole="decorative"
           />
         )}
-        <Badge label={formatPullPrice(pull)} colorRole="premium" />
+        {pull.priceCents !== null && (
+          <Badge label={formatEuro(pull.priceCents)} colorRole="premium" />
+        )}
       </View>
     </Animated.View>
   );

@@ -31,6 +31,8 @@ interface CardMotionOptions {
   depth: number;
   width: number;
   flipDurationMs: number;
+  /** Disables the drag. */
+  isLocked: boolean;
   onSwipe: () => void;
   /** Called at the moment of the flip when the face becomes visible. */
   onFaceShown: () => void;
@@ -42,6 +44,7 @@ export function useCardMotion({
   depth,
   width,
   flipDurationMs,
+  isLocked,
   onSwipe,
   onFaceShown,
 }: CardMotionOptions) {
@@ -89,6 +92,7 @@ export function useCardMotion({
 
   const isFaceUp = phase === "faceUp";
   const pan = Gesture.Pan()
+    .enabled(!isLocked)
     .activeOffsetX([-10, 10])
     .onUpdate(({ translationX }) => {
       if (isFaceUp) {

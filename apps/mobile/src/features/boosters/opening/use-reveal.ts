@@ -8,13 +8,13 @@ import { describePull } from "../pull-labels";
 import { EFFECTS_BY_RARITY } from "../rarity-effects";
 import { advanceReveal, getRevealedCount, isRareTurning } from "./reveal-state";
 
-export type WrapperState = "sealed" | "torn" | "removed";
+type WrapperState = "sealed" | "torn" | "removed";
 
 /** Tracks the opening of `pack` from its stored `revealedCount`, and stores each further step. */
 export function useReveal(pack: OpenedPack, onFinish: () => void) {
   const { pulls } = pack;
   const playHaptic = useHaptics();
-  const { mutate: saveRevealedCount } = useSaveRevealedCount(pack.id);
+  const saveRevealedCount = useSaveRevealedCount(pack.id);
   const [wrapperState, setWrapperState] = useState<WrapperState>(
     pack.revealedCount > 0 ? "removed" : "sealed",
   );

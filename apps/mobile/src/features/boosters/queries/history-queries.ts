@@ -3,7 +3,7 @@ import type { GameCode } from "@cardloft/rules/cards";
 
 import type { AppDatabase } from "../../../database";
 import { sortBestFirst, type Pull } from "../pack";
-import { loadPulls } from "./pack-queries";
+import { addCards, addPrices } from "./pull-queries";
 
 export const RECENT_PACK_COUNT = 20;
 const BEST_PULL_COUNT = 8;
@@ -26,14 +26,19 @@ async function listBestPulls(database: AppDatabase, game: GameCode): Promise<Pul
   const rows = await database
     .selectFrom(recentPacks.as("recentPacks"))
     .innerJoin("openedPackCards", "openedPackCards.packId", "recentPacks.id")
-    .selectAll("openedPackCards")
+    .innerJoin("printings", "printings.id", "openedPackCards.cardId")
+    .select(["cardId", "variant", "rarity"])
     .whereRef("revealIndex", "<", "revealedCount")
     .execute();
-  const pullsByCardId = groupBy(
-    sortBestFirst(await loadPulls(database, rows)),
-    (pull) => pull.card.id,
+  // Only the best of several hundred rows get their full card.
+  const pricedRows = await addPrices(
+    database,
+    rows.map(({ cardId, variant, rarity }) => ({ cardId, variant, card: { id: cardId, rarity } })),
   );
-  return [...pullsByCardId.values()].slice(0, BEST_PULL_COUNT).map(([bestPull]) => bestPull);
+  const bestRows = [...groupBy(sortBestFirst(pricedRows), (row) => row.cardId).values()]
+    .slice(0, BEST_PULL_COUNT)
+    .map(([{ cardId, variant, priceCents }]) => ({ cardId, variant, priceCents, isNew: false }));
+  return addCards(database, bestRows);
 }
 
 export async function getPackHistory(database: AppDatabase, game: GameCode): Promise<PackHistory> {

@@ -58,14 +58,14 @@ const listEntries = () =>
     .orderBy("cardName")
     .execute();
 const listQuantities = async () => (await listEntries()).map((entry) => entry.quantity);
-const listNewFlags = async (packId) =>
-  (await getPack(database, packId)).pulls.map((pull) => pull.isNew);
+const listNewFlags = async (pack) =>
+  (await getPack(database, pack.id)).pulls.map((pull) => pull.isNew);
 const listBestPullNames = async () =>
   (await getPackHistory(database, "mtg")).bestPulls.map((pull) => pull.card.name);
 
 describe("an opened pack", () => {
   test("has its rare last and the price of each card's variant", async () => {
-    const { pulls } = await getPack(database, await openTestPack());
+    const { pulls } = await openTestPack();
     expect(pulls.map((pull) => [pull.card.name, pull.priceCents])).toEqual([
       ["Unpriced", null],
       ["Foil", 80],
@@ -73,19 +73,26 @@ describe("an opened pack", () => {
     ]);
   });
 
+  test("is read back as it was opened", async () => {
+    const pack = await openTestPack();
+    const storedPack = await getPack(database, pack.id);
+    const listFields = ({ pulls }) => pulls.map((pull) => ({ ...pull, card: pull.card.id }));
+    expect(listFields(storedPack)).toEqual(listFields(pack));
+  });
+
   test("uses a refreshed price", async () => {
     await database
       .insertInto("cardPrices")
       .values({ cardId: "id:Rare", variant: "nonfoil", priceCents: 650, priceDate: "2027-01-09" })
       .execute();
-    const { pulls } = await getPack(database, await openTestPack());
+    const { pulls } = await openTestPack();
     expect(pulls.at(-1).priceCents).toBe(650);
   });
 
   test("keeps its cards marked as new after they are added", async () => {
-    const packId = await openTestPack();
-    await addPackToCollection(database, packId, context);
-    expect(await listNewFlags(packId)).toEqual([true, true, true]);
+    const pack = await openTestPack();
+    await addPackToCollection(database, pack, context);
+    expect(await listNewFlags(pack)).toEqual([true, true, true]);
   });
 
   test("does not mark a card as new when a virtual copy is owned", async () => {
@@ -94,13 +101,13 @@ describe("an opened pack", () => {
   });
 
   test("leaves out a card that the catalog no longer has", async () => {
-    const packId = await openTestPack();
+    const pack = await openTestPack();
     await database
       .updateTable("openedPackCards")
       .set({ cardId: "gone" })
       .where("revealIndex", "=", 0)
       .execute();
-    expect((await getPack(database, packId)).pulls).toHaveLength(2);
+    expect((await getPack(database, pack.id)).pulls).toHaveLength(2);
   });
 
   test("is null for an unknown id", async () => {
@@ -119,59 +126,59 @@ describe("adding a pack to the collection", () => {
   });
 
   test("twice at once adds it once", async () => {
-    const packId = await openTestPack();
-    await Promise.all([1, 2].map(() => addPackToCollection(database, packId, context)));
+    const pack = await openTestPack();
+    await Promise.all([1, 2].map(() => addPackToCollection(database, pack, context)));
     expect(await listQuantities()).toEqual([1, 1, 1]);
   });
 
   test("cannot be repeated by discarding and restoring it", async () => {
-    const packId = await openTestPack();
-    await addPackToCollection(database, packId, context);
-    await discardPack(database, packId);
-    await restorePack(database, packId);
-    await addPackToCollection(database, packId, context);
+    const pack = await openTestPack();
+    await addPackToCollection(database, pack, context);
+    await discardPack(database, pack.id);
+    await restorePack(database, pack.id);
+    await addPackToCollection(database, pack, context);
     expect(await listQuantities()).toEqual([1, 1, 1]);
   });
 
   test("does nothing after a discard", async () => {
-    const packId = await openTestPack();
-    await discardPack(database, packId);
-    await addPackToCollection(database, packId, context);
+    const pack = await openTestPack();
+    await discardPack(database, pack.id);
+    await addPackToCollection(database, pack, context);
     expect(await listEntries()).toEqual([]);
   });
 
   test("works after a discard is undone", async () => {
-    const packId = await openTestPack();
-    await discardPack(database, packId);
-    await restorePack(database, packId);
-    await addPackToCollection(database, packId, context);
+    const pack = await openTestPack();
+    await discardPack(database, pack.id);
+    await restorePack(database, pack.id);
+    await addPackToCollection(database, pack, context);
     expect(await listQuantities()).toEqual([1, 1, 1]);
   });
 
   test("leaves the pack undecided when the write fails", async () => {
-    const packId = await openTestPack();
+    const pack = await openTestPack();
     await sql`create trigger failInsert before insert on collectionEntries begin select raise(abort, 'disk full'); end`.execute(
       database,
     );
-    await expect(addPackToCollection(database, packId, context)).rejects.toThrow("disk full");
-    expect((await getPack(database, packId)).outcome).toBeNull();
+    await expect(addPackToCollection(database, pack, context)).rejects.toThrow("disk full");
+    expect((await getPack(database, pack.id)).outcome).toBeNull();
   });
 });
 
 describe("the pack history", () => {
   test("shows no card that is still face down", async () => {
-    await saveRevealedCount(database, await openTestPack(), 2);
+    await saveRevealedCount(database, (await openTestPack()).id, 2);
     expect(await listBestPullNames()).toEqual(["Foil", "Unpriced"]);
   });
 
   test("shows a card that was pulled twice once", async () => {
-    await saveRevealedCount(database, await openTestPack(), 3);
-    await saveRevealedCount(database, await openTestPack(), 3);
+    await saveRevealedCount(database, (await openTestPack()).id, 3);
+    await saveRevealedCount(database, (await openTestPack()).id, 3);
     expect(await listBestPullNames()).toEqual(["Rare", "Foil", "Unpriced"]);
   });
 
   test("takes its best pulls from recent packs only", async () => {
-    await saveRevealedCount(database, await openTestPack(), 3);
+    await saveRevealedCount(database, (await openTestPack()).id, 3);
     for (let packIndex = 0; packIndex < RECENT_PACK_COUNT; packIndex += 1) {
       await openTestPack();
     }
@@ -180,16 +187,16 @@ describe("the pack history", () => {
 
   test("offers the latest undecided pack", async () => {
     await openTestPack();
-    const undecidedPackId = await openTestPack();
-    await discardPack(database, await openTestPack());
+    const undecidedPack = await openTestPack();
+    await discardPack(database, (await openTestPack()).id);
     expect(await getPackHistory(database, "mtg")).toMatchObject({
       packCount: 3,
-      undecidedPack: { id: undecidedPackId, setName: "Test Set" },
+      undecidedPack: { id: undecidedPack.id, setName: "Test Set" },
     });
   });
 
   test("leaves out the packs of other games", async () => {
-    await saveRevealedCount(database, await openTestPack(), 3);
+    await saveRevealedCount(database, (await openTestPack()).id, 3);
     expect(await getPackHistory(database, "pokemon")).toEqual({
       packCount: 0,
       bestPulls: [],

@@ -1,57 +1,20 @@
-import { getCardsByIds, getSet } from "@cardloft/catalog/queries";
+import { getSet } from "@cardloft/catalog/queries";
 import { generateBooster } from "@cardloft/rules/booster";
-import type { Card, CardSet, Variant } from "@cardloft/rules/cards";
+import type { Card, CardSet } from "@cardloft/rules/cards";
 import type { RandomSource } from "@cardloft/rules/random";
 
 import type { AppDatabase } from "../../../database";
 import type { OpenedPackCardTable, PackOutcome } from "../../../database/tables/boosters";
-import {
-  addCopies,
-  getOwnedQuantities,
-  listCurrentPrices,
-  type WriteContext,
-} from "../../collection/queries";
+import { addCopies, getOwnedQuantities, type WriteContext } from "../../collection/queries";
 import { sortForReveal, type OpenedPack, type Pull } from "../pack";
+import { addCards, addPrices } from "./pull-queries";
 
-async function addPrices<Item extends { card: Card; variant: Variant }>(
-  database: AppDatabase,
-  items: Item[],
-) {
-  const prices = await listCurrentPrices(
-    database,
-    items.map(({ card }) => card.id),
-  );
-  const centsByKey = new Map(
-    prices.map((price) => [`${price.cardId} ${price.variant}`, price.priceCents]),
-  );
-  return items.map((item) => ({
-    ...item,
-    priceCents: centsByKey.get(`${item.card.id} ${item.variant}`) ?? null,
-  }));
-}
-
-/** Joins `rows` with their cards and current prices, leaving out cards that the catalog lacks. */
-export async function loadPulls(
-  database: AppDatabase,
-  rows: OpenedPackCardTable[],
-): Promise<Pull[]> {
-  const cardById = await getCardsByIds(
-    database,
-    rows.map((row) => row.cardId),
-  );
-  const items = rows.flatMap(({ cardId, variant, isNew }) => {
-    const card = cardById.get(cardId);
-    return card ? [{ card, variant, isNew: isNew === 1 }] : [];
-  });
-  return addPrices(database, items);
-}
-
-/** Generates and stores a pack of `set`, and returns its id. */
+/** Generates and stores a pack of `set`. */
 export async function openPack(
   database: AppDatabase,
   { set, boosterCards }: { set: CardSet; boosterCards: readonly Card[] },
   context: WriteContext & { random: RandomSource },
-): Promise<string> {
+): Promise<OpenedPack> {
   if (set.boosterSlots === null) {
     throw new Error(`Set ${set.id} has no boosterSlots`);
   }
@@ -61,16 +24,20 @@ export async function openPack(
     booster.map(({ card }) => card.oracleId),
     "include",
   );
+  const unpricedPulls = booster.map(({ card, variant }) => ({
+    card,
+    variant,
+    isNew: !ownedQuantities.has(card.oracleId),
+  }));
+  const pulls = sortForReveal(await addPrices(database, unpricedPulls));
   const packId = context.createId();
-  const cardRows = sortForReveal(await addPrices(database, booster)).map(
-    ({ card, variant }, revealIndex): OpenedPackCardTable => ({
-      packId,
-      revealIndex,
-      cardId: card.id,
-      variant,
-      isNew: ownedQuantities.has(card.oracleId) ? 0 : 1,
-    }),
-  );
+  const cardRows = pulls.map(({ card, variant, isNew }, revealIndex): OpenedPackCardTable => ({
+    packId,
+    revealIndex,
+    cardId: card.id,
+    variant,
+    isNew: isNew ? 1 : 0,
+  }));
   await database.transaction().execute(async (transaction) => {
     await transaction
       .insertInto("openedPacks")
@@ -84,7 +51,7 @@ export async function openPack(
       .execute();
     await transaction.insertInto("openedPackCards").values(cardRows).execute();
   });
-  return packId;
+  return { id: packId, set, pulls, revealedCount: 0, outcome: null };
 }
 
 async function listPackPulls(database: AppDatabase, packId: string): Promise<Pull[]> {
@@ -94,7 +61,12 @@ async function listPackPulls(database: AppDatabase, packId: string): Promise<Pul
     .where("packId", "=", packId)
     .orderBy("revealIndex")
     .execute();
-  return loadPulls(database, rows);
+  const unpricedPulls = (await addCards(database, rows)).map(({ card, variant, isNew }) => ({
+    card,
+    variant,
+    isNew: isNew === 1,
+  }));
+  return addPrices(database, unpricedPulls);
 }
 
 /** Returns null when there is no such pack, or when the catalog no longer has its set. */
@@ -140,27 +112,28 @@ async function changeOutcome(
   return changedRows.length > 0;
 }
 
-/** Adds the cards of an undecided pack as virtual entries. Does nothing for any other pack. */
+/** Adds the cards of an undecided pack as virtual entries. Returns false for any other pack. */
 export function addPackToCollection(
   database: AppDatabase,
-  packId: string,
+  { id, pulls }: Pick<OpenedPack, "id" | "pulls">,
   context: WriteContext,
-): Promise<void> {
+): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
-    if (!(await changeOutcome(transaction, packId, { from: null, to: "added" }))) {
-      return;
+    const isChanged = await changeOutcome(transaction, id, { from: null, to: "added" });
+    if (isChanged) {
+      const copies = pulls.map(({ card, variant }) => ({ card, variant, isVirtual: true }));
+      await addCopies(transaction, copies, context);
     }
-    const pulls = await listPackPulls(transaction, packId);
-    const copies = pulls.map(({ card, variant }) => ({ card, variant, isVirtual: true }));
-    await addCopies(transaction, copies, context);
+    return isChanged;
   });
 }
 
-export async function discardPack(database: AppDatabase, packId: string): Promise<void> {
-  await changeOutcome(database, packId, { from: null, to: "discarded" });
+/** Discards an undecided pack. Returns false for any other pack. */
+export function discardPack(database: AppDatabase, packId: string): Promise<boolean> {
+  return changeOutcome(database, packId, { from: null, to: "discarded" });
 }
 
-/** Makes a discarded pack undecided again. */
-export async function restorePack(database: AppDatabase, packId: string): Promise<void> {
-  await changeOutcome(database, packId, { from: "discarded", to: null });
+/** Makes a discarded pack undecided again. Returns false for any other pack. */
+export function restorePack(database: AppDatabase, packId: string): Promise<boolean> {
+  return changeOutcome(database, packId, { from: "discarded", to: null });
 }

@@ -1,20 +1,18 @@
 import { getRarityLabel } from "@cardloft/rules/games";
 import { View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
 
-import { CARD_GRID_GAP, CardView, useGridCardWidth } from "../../../components/card";
+import { CardView, useGridCardWidth } from "../../../components/card";
 import { formatCount, formatEuro } from "../../../components/format";
 import { BackHeader, Panel, Screen, ScreenScrollView, Text } from "../../../components/ui";
-import { PullGlow } from "../opening/card-stack";
+import { PullGlow } from "../opening/glow";
 import { sortBestFirst, summarizePulls, type OpenedPack, type Pull } from "../pack";
+import { PullGrid } from "../pull-grid";
 import { describePull } from "../pull-labels";
-import { PullTile } from "../pull-tile";
 import { SummaryActions } from "./summary-actions";
 
-const ENTRY_STAGGER_MS = 35;
+const COLUMN_COUNT = 3;
 
 export function PackSummary({ pack }: { pack: OpenedPack }) {
-  const cardWidth = useGridCardWidth();
   const pulls = sortBestFirst(pack.pulls);
   const { newCount } = summarizePulls(pulls);
   return (
@@ -29,17 +27,8 @@ export function PackSummary({ pack }: { pack: OpenedPack }) {
       footer={<SummaryActions pack={pack} />}
     >
       <ScreenScrollView>
-        <ValuePanel pulls={pulls} cardWidth={cardWidth} />
-        <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
-          {pulls.map((pull, pullIndex) => (
-            <Animated.View
-              key={pull.card.id}
-              entering={FadeInDown.delay(pullIndex * ENTRY_STAGGER_MS)}
-            >
-              <PullTile pull={pull} width={cardWidth} />
-            </Animated.View>
-          ))}
-        </View>
+        <ValuePanel pulls={pulls} />
+        <PullGrid pulls={pulls} columnCount={COLUMN_COUNT} />
         <Text variant="caption" color="subtle" className="text-center">
           Cards from virtual packs stay out of your collection’s value and set progress, unless you
           switch them on in its filters.
@@ -50,7 +39,8 @@ export function PackSummary({ pack }: { pack: OpenedPack }) {
 }
 
 /** `pulls` must be sorted best first. */
-function ValuePanel({ pulls, cardWidth }: { pulls: Pull[]; cardWidth: number }) {
+function ValuePanel({ pulls }: { pulls: Pull[] }) {
+  const cardWidth = useGridCardWidth(COLUMN_COUNT);
   const [bestPull] = pulls;
   const { valueCents, unpricedCount } = summarizePulls(pulls);
   const hasPrices = unpricedCount < pulls.length;
@@ -70,35 +60,42 @@ function ValuePanel({ pulls, cardWidth }: { pulls: Pull[]; cardWidth: number }) 
         </View>
       )}
       <View className="flex-1 gap-3">
-        <View accessible>
-          <Text variant="captionStrong" color="subtle">
-            Pack value
-          </Text>
-          <Text
-            variant={hasPrices ? "display" : "heading"}
-            color="premium"
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {hasPrices ? formatEuro(valueCents) : "No prices"}
-          </Text>
-          {hasPrices && unpricedCount > 0 && (
-            <Text variant="caption" color="subtle">{`${unpricedCount} unpriced`}</Text>
-          )}
-        </View>
+        {hasPrices && (
+          <View accessible>
+            <Text variant="captionStrong" color="subtle">
+              Pack value
+            </Text>
+            <Text
+              variant="display"
+              color="premium"
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {formatEuro(valueCents)}
+            </Text>
+            {unpricedCount > 0 && (
+              <Text variant="caption" color="subtle">{`${unpricedCount} unpriced`}</Text>
+            )}
+          </View>
+        )}
         {bestPull && (
           <View accessible>
             <Text variant="captionStrong" color="subtle">
               Best pull
             </Text>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant={hasPrices ? "headline" : "heading"} numberOfLines={2}>
               {bestPull.card.faces[0].name}
             </Text>
             <Text variant="caption" color="subtle">
               {getRarityLabel(bestPull.card)}
             </Text>
           </View>
+        )}
+        {!hasPrices && (
+          <Text variant="caption" color="subtle">
+            These cards have no prices.
+          </Text>
         )}
       </View>
     </Panel>

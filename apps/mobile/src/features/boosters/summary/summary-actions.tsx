@@ -19,12 +19,12 @@ const OUTCOME_LABELS = { added: "Added as virtual cards", discarded: "Pack disca
 /** The status takes the position of the add button, so a double tap on it reaches no other. */
 export function SummaryActions({ pack }: { pack: OpenedPack }) {
   const playHaptic = useHaptics();
-  const decision = useDecidePack(pack.id);
+  const decision = useDecidePack(pack);
   const openPack = useOpenPack((packId) => router.setParams({ packId }));
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeout = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, []);
   useAnnouncement(pack.outcome ? OUTCOME_LABELS[pack.outcome] : undefined);
   const pendingDecision = decision.isPending ? decision.variables : null;

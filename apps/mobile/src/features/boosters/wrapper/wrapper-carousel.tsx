@@ -1,5 +1,5 @@
 import type { CardSet } from "@cardloft/rules/cards";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -13,9 +13,15 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { getSetPalette } from "../../../components/card";
+import { GAP } from "../../../theme";
 import { BoosterWrapper, WRAPPER_HEIGHT_RATIO } from "./booster-wrapper";
 
-const VISIBLE_OFFSETS = [-2, -1, 0, 1, 2];
+/** The outer two are invisible until a drag brings them in. */
+const MOUNTED_OFFSETS = [-2, -1, 0, 1, 2];
+const MAXIMUM_OFFSET = Math.max(...MOUNTED_OFFSETS);
+/** Limits of the wrapper's width, which keep "Open a pack" above the tab bar on a small phone. */
+const MAXIMUM_WINDOW_WIDTH_SHARE = 0.48;
+const MAXIMUM_WINDOW_HEIGHT_SHARE = 0.24;
 const SPRING = { duration: 450, dampingRatio: 0.85 };
 /** How far ahead, in seconds, a released drag is projected along its velocity. */
 const PROJECTION_SECONDS = 0.15;
@@ -30,7 +36,6 @@ interface WrapperCarouselProps {
   sets: readonly CardSet[];
   /** See `getLoopedIndex`. */
   position: number;
-  wrapperWidth: number;
   onPositionChange: (position: number) => void;
   onCenterPress: () => void;
 }
@@ -39,18 +44,31 @@ interface WrapperCarouselProps {
 export function WrapperCarousel({
   sets,
   position,
-  wrapperWidth,
   onPositionChange,
   onCenterPress,
 }: WrapperCarouselProps) {
-  const centerX = useWindowDimensions().width / 2;
+  const window = useWindowDimensions();
+  const centerX = window.width / 2;
+  const wrapperWidth = Math.round(
+    Math.min(
+      window.width * MAXIMUM_WINDOW_WIDTH_SHARE,
+      window.height * MAXIMUM_WINDOW_HEIGHT_SHARE,
+    ),
+  );
+  // A new invisible wrapper mounts in a deferred render, after the visible ones.
+  const deferredPosition = useDeferredValue(position, Infinity);
+  const mountedPositions = MOUNTED_OFFSETS.map((offset) => position + offset).filter(
+    (itemPosition) =>
+      Math.abs(itemPosition - position) < MAXIMUM_OFFSET ||
+      Math.abs(itemPosition - deferredPosition) <= MAXIMUM_OFFSET,
+  );
   const scrollPosition = useSharedValue(position);
   const selectedIndex = getLoopedIndex(position, sets.length);
 
   useEffect(() => {
     // A jump from the set search starts one step away, since the wrappers between are not mounted.
     const offset = scrollPosition.get() - position;
-    if (Math.abs(offset) > Math.max(...VISIBLE_OFFSETS)) {
+    if (Math.abs(offset) > MAXIMUM_OFFSET) {
       scrollPosition.set(position + Math.sign(offset));
     }
     scrollPosition.set(withSpring(position, SPRING));
@@ -93,11 +111,10 @@ export function WrapperCarousel({
         onAccessibilityAction={({ nativeEvent }) =>
           onPositionChange(position + (nativeEvent.actionName === "increment" ? 1 : -1))
         }
-        className="-mx-4 items-center justify-center"
-        style={{ height: wrapperWidth * WRAPPER_HEIGHT_RATIO + 2 * VERTICAL_PADDING }}
+        className="-mx-4 -mb-3 items-center justify-center overflow-hidden pb-3"
+        style={{ height: wrapperWidth * WRAPPER_HEIGHT_RATIO + 2 * VERTICAL_PADDING + GAP }}
       >
-        {VISIBLE_OFFSETS.map((offset) => {
-          const itemPosition = position + offset;
+        {mountedPositions.map((itemPosition) => {
           const set = sets[getLoopedIndex(itemPosition, sets.length)];
           return (
             set && (
