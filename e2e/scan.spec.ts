@@ -63,6 +63,16 @@ test.describe("with a camera", () => {
     await expect(page.getByText("€23.20")).toBeVisible();
   });
 
+  test("a weak match asks for a check, and can be discarded", async ({ page }) => {
+    await page.goto("/scan");
+    await scanText(page, "Vera Dwn Trnt");
+    await expect(page.getByText("Hard to read. Check the card below.")).toBeVisible();
+
+    await getButton(page, "Discard this scan").click();
+
+    await expect(page.getByText("Fit the card inside the frame")).toBeVisible();
+  });
+
   test("unreadable text gives advice and no candidates", async ({ page }) => {
     await page.goto("/scan");
 

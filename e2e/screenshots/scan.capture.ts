@@ -16,6 +16,27 @@ test("Scan without the permission", async ({ page }) => {
   await captureScreen(page, "scan/search");
 });
 
+test("Scan while the system asks for the permission", async ({ page }) => {
+  await page.addInitScript(`
+    navigator.permissions.query = async () => ({ state: "prompt" });
+    navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  `);
+  await page.goto("/scan");
+  await expect(page.getByText("Scan your cards in")).toBeVisible();
+  await captureScreen(page, "scan/asking");
+});
+
+test("Scan without a camera", async ({ page, context }) => {
+  await context.grantPermissions(["camera"]);
+  await page.addInitScript(`
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("No camera", "NotFoundError"));
+  `);
+  await page.goto("/scan");
+  await expect(page.getByText("No camera available")).toBeVisible();
+  await captureScreen(page, "scan/no-camera");
+});
+
 test("Scan", async ({ page, context }) => {
   await context.grantPermissions(["camera"]);
   await page.goto("/scan");
@@ -25,6 +46,15 @@ test("Scan", async ({ page, context }) => {
   await scanText(page, "");
   await expect(page.getByText("Couldn't read a name")).toBeVisible();
   await captureScreen(page, "scan/nothing-read");
+
+  await scanText(page, "ii ee =|");
+  await expect(page.getByText("No card matches that name")).toBeVisible();
+  await captureScreen(page, "scan/no-match");
+
+  await scanText(page, "Vera Dwn Trnt");
+  await expect(page.getByText(/^Hard to read/)).toBeVisible();
+  await captureScreen(page, "scan/weak-match");
+  await getButton(page, "Discard this scan").click();
 
   await scanText(page, "Veyra Dawn Tyrant 3@@");
   await expect(getButton(page, "Add")).toBeVisible();

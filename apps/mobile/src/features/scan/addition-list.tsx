@@ -44,7 +44,7 @@ export function AdditionsSheet({
     <Sheet isOpen onClose={onClose} title="Just added" subtitle={subtitle} size="full">
       <SheetList
         data={additions}
-        keyExtractor={(addition) => String(addition.sequenceNo)}
+        keyExtractor={(addition) => addition.id}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => <AdditionItem addition={item} onUndo={undoAddition} />}
         ListEmptyComponent={

@@ -35,8 +35,8 @@ export function ConfirmSheet({ initialCopies, onConfirm, onClose }: ConfirmSheet
       <Sheet
         isOpen
         onClose={onClose}
-        title={card.name}
-        subtitle={card.typeLine}
+        title={card.faces[0].name}
+        subtitle={card.faces[0].typeLine}
         footer={<Button label="Add to collection" icon={Plus} onPress={() => onConfirm(copies)} />}
       >
         <View className="items-center">

@@ -17,10 +17,11 @@ interface ManualSearchSheetProps {
 
 /** Adds cards by search instead of by camera. It is open while mounted. */
 export function ManualSearchSheet({ game, lockedSetId, session, onClose }: ManualSearchSheetProps) {
+  const { createCopies, addCopies } = session;
   const [editedCopies, setEditedCopies] = useState<Copies | null>(null);
 
-  async function addCopies(copies: Copies) {
-    if (await session.addCopies(copies)) {
+  async function addWithToast(copies: Copies) {
+    if (await addCopies(copies)) {
       setEditedCopies(null);
       showToast(`Added ${describeCopies(copies.quantity, copies.card)}`);
     }
@@ -38,13 +39,13 @@ export function ManualSearchSheet({ game, lockedSetId, session, onClose }: Manua
           <CardRow
             card={card}
             note={describePrinting(card)}
-            onPress={() => setEditedCopies(session.createCopies(card))}
+            onPress={() => setEditedCopies(createCopies(card))}
             trailing={
               <IconButton
                 icon={Plus}
                 label={`Add ${card.name}`}
                 variant="tonal"
-                onPress={() => void addCopies(session.createCopies(card))}
+                onPress={() => void addWithToast(createCopies(card))}
               />
             }
           />
@@ -53,7 +54,7 @@ export function ManualSearchSheet({ game, lockedSetId, session, onClose }: Manua
       {editedCopies && (
         <ConfirmSheet
           initialCopies={editedCopies}
-          onConfirm={(copies) => void addCopies(copies)}
+          onConfirm={(copies) => void addWithToast(copies)}
           onClose={() => setEditedCopies(null)}
         />
       )}

@@ -5,7 +5,7 @@ import { createFooterScorer, NameIndex, type NameMatch } from "@cardloft/rules/s
 
 import type { AppDatabase } from "../../database";
 
-export const MAX_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 5;
 /** Names indexed between two queries, during which taps have to wait. */
 const NAME_BATCH_SIZE = 2_000;
 

@@ -20,6 +20,16 @@ test("explains the camera while the system asks for permission", async () => {
   expect(await screen.findByText("Scan your cards in")).toBeVisible();
 });
 
+test("does not ask for the camera while the permission is being checked", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockReturnValue(new Promise(() => {}));
+  renderApp(services, "/scan");
+
+  await screen.findByRole("heading", { name: "Scan" });
+
+  expect(screen.queryByText("Scan your cards in")).toBeNull();
+});
+
 test("an expired one-time permission is requested again", async () => {
   const services = createTestServices();
   services.camera.getPermission.mockResolvedValue("denied");

@@ -1,4 +1,4 @@
-import type { CardSet } from "@cardloft/rules/cards";
+import type { CardSet, GameCode } from "@cardloft/rules/cards";
 import { sumQuantities } from "@cardloft/rules/collection";
 import Check from "lucide-react-native/icons/check";
 import Flashlight from "lucide-react-native/icons/flashlight";
@@ -17,9 +17,19 @@ import { Scanner } from "./scanner";
 import { useCameraPermission } from "./use-camera-permission";
 import { useScanSession } from "./use-scan-session";
 
+interface SetLockSheetProps {
+  game: GameCode;
+  onSelect: (set: CardSet) => void;
+  onClose: () => void;
+}
+
+function SetLockSheet({ game, ...pickerProps }: SetLockSheetProps) {
+  const { data: sets } = useCardSets(game);
+  return <SetPickerSheet isOpen title="Scan one set only" sets={sets ?? []} {...pickerProps} />;
+}
+
 export function ScanScreen() {
   const game = useActiveGame();
-  const { data: sets = [] } = useCardSets(game.code);
   const permission = useCameraPermission();
   const session = useScanSession();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -29,20 +39,14 @@ export function ScanScreen() {
 
   const scope = { game: game.code, lockedSetId: lockedSet?.id ?? null };
   const addedQuantity = sumQuantities(session.additions);
-  const isCameraLive = permission.data === "granted" && !hasCameraFailed;
+  const cameraStatus = hasCameraFailed ? "failed" : permission.status;
+  const isCameraLive = cameraStatus === "granted";
   const closeSheet = () => setOpenSheet(null);
   const openSearch = () => setOpenSheet("search");
 
-  function getUnavailableReason() {
-    if (hasCameraFailed || permission.isError) {
-      return "failed";
-    }
-    return permission.isPending ? "asking" : "denied";
-  }
-
   function retryCamera() {
     setHasCameraFailed(false);
-    void permission.refetch();
+    permission.checkAgain();
   }
 
   const header = (
@@ -71,7 +75,7 @@ export function ScanScreen() {
 
   return (
     <Screen colorScheme="dark" header={header}>
-      {isCameraLive ? (
+      {isCameraLive && (
         <Scanner
           scope={scope}
           session={session}
@@ -80,24 +84,17 @@ export function ScanScreen() {
           onToggleSetLock={() => (lockedSet ? setLockedSet(null) : setOpenSheet("sets"))}
           onCameraError={() => setHasCameraFailed(true)}
         />
-      ) : (
-        <CameraUnavailable
-          reason={getUnavailableReason()}
-          onRetry={retryCamera}
-          onSearch={openSearch}
-        />
+      )}
+      {!isCameraLive && cameraStatus !== "checking" && (
+        <CameraUnavailable reason={cameraStatus} onRetry={retryCamera} onSearch={openSearch} />
       )}
       {openSheet === "search" && (
         <ManualSearchSheet {...scope} session={session} onClose={closeSheet} />
       )}
       {openSheet === "additions" && <AdditionsSheet session={session} onClose={closeSheet} />}
-      <SetPickerSheet
-        isOpen={openSheet === "sets"}
-        onClose={closeSheet}
-        title="Scan one set only"
-        sets={sets}
-        onSelect={setLockedSet}
-      />
+      {openSheet === "sets" && (
+        <SetLockSheet game={game.code} onSelect={setLockedSet} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { CameraView } from "expo-camera";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Panel, useBottomPadding } from "../../components/ui";
+import { Panel, useBottomPadding, useMeasuredSize } from "../../components/ui";
 import { AdditionItem } from "./addition-list";
 import { CandidatePanel } from "./candidate-panel";
 import { CaptureControls } from "./capture-controls";
@@ -35,7 +35,7 @@ interface ScannerProps {
 export function Scanner(props: ScannerProps) {
   const { scope, session, isTorchOn, onSearch, onToggleSetLock, onCameraError } = props;
   const cameraRef = useRef<CameraView>(null);
-  const [view, setView] = useState<Size | null>(null);
+  const [view, measureProps] = useMeasuredSize();
   const [isCameraReady, setIsCameraReady] = useState(false);
   const reader = useCardReader(scope);
   const paddingBottom = useBottomPadding();
@@ -87,10 +87,7 @@ export function Scanner(props: ScannerProps) {
 
   return (
     <>
-      <View
-        className="flex-1 overflow-hidden rounded-sheet bg-panel"
-        onLayout={({ nativeEvent: { layout } }) => setView(layout)}
-      >
+      <View className="flex-1 overflow-hidden rounded-sheet bg-panel" {...measureProps}>
         <CameraView
           ref={cameraRef}
           style={StyleSheet.absoluteFill}

@@ -1,7 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 
 import { useIsForeground, useServices } from "../../services";
+
+type PermissionStatus = "checking" | "asking" | "granted" | "denied" | "failed";
 
 /**
  * Requests a missing permission once per mount, also a denied one: Android reports an expired
@@ -11,7 +13,8 @@ import { useIsForeground, useServices } from "../../services";
 export function useCameraPermission() {
   const { camera } = useServices();
   const hasRequestedRef = useRef(false);
-  return useQuery({
+  const [hasAsked, setHasAsked] = useState(false);
+  const { data, isError, refetch } = useQuery({
     queryKey: ["scan", "cameraPermission"],
     queryFn: async () => {
       const permission = await camera.getPermission();
@@ -19,10 +22,22 @@ export function useCameraPermission() {
         return permission;
       }
       hasRequestedRef.current = true;
+      setHasAsked(true);
       return camera.requestPermission();
     },
     enabled: useIsForeground(),
     staleTime: 0,
-    gcTime: 0,
   });
+
+  function getStatus(): PermissionStatus {
+    if (isError) {
+      return "failed";
+    }
+    if (data === undefined) {
+      return hasAsked ? "asking" : "checking";
+    }
+    return data === "granted" ? "granted" : "denied";
+  }
+
+  return { status: getStatus(), checkAgain: () => void refetch() };
 }

@@ -1,9 +1,9 @@
 import { VARIANTS, type Card, type Variant } from "@cardloft/rules/cards";
 import { CONDITIONS, DEFAULT_ENTRY_ATTRIBUTES, type Condition } from "@cardloft/rules/collection";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { z } from "zod";
 
-import { useHaptics, useStoredValue, type StoredValue } from "../../services";
+import { useHaptics, useServices, useStoredValue, type StoredValue } from "../../services";
 import { useAddCopies, useUndoChanges, type QuantityChange } from "../collection";
 
 /** What one confirmation adds to the collection. */
@@ -15,8 +15,7 @@ export interface Copies {
 }
 
 export interface Addition extends Copies {
-  /** Unique within the session. */
-  sequenceNo: number;
+  id: string;
   changes: QuantityChange[];
 }
 
@@ -37,10 +36,10 @@ export type ScanSession = ReturnType<typeof useScanSession>;
 export function useScanSession() {
   const { value: lastChoices, setValue: setLastChoices } = useStoredValue(LAST_CHOICES);
   const [additions, setAdditions] = useState<Addition[]>([]);
-  const addMutation = useAddCopies();
-  const undoMutation = useUndoChanges();
+  const { mutateAsync: saveCopies } = useAddCopies();
+  const { mutateAsync: undoChanges } = useUndoChanges();
   const playHaptic = useHaptics();
-  const nextSequenceNo = useRef(1);
+  const { createId } = useServices();
   /** Objects that were already added or undone, so that a double tap acts once. */
   const [submittedItems] = useState(() => new WeakSet<Copies>());
 
@@ -59,36 +58,33 @@ export function useScanSession() {
     }
   }
 
-  return {
-    additions,
+  /** Returns one copy of `card` in the last chosen variant and condition. */
+  const createCopies = (card: Card): Copies => ({
+    card,
+    variant: chooseVariant(card, lastChoices.variant),
+    condition: lastChoices.condition,
+    quantity: 1,
+  });
 
-    /** One copy of `card` in the last chosen variant and condition. */
-    createCopies: (card: Card): Copies => ({
-      card,
-      variant: chooseVariant(card, lastChoices.variant),
-      condition: lastChoices.condition,
-      quantity: 1,
-    }),
+  /** Resolves to whether this call added `copies`. */
+  const addCopies = (copies: Copies) =>
+    submitOnce(copies, async () => {
+      const addition = { ...copies, id: createId(), changes: await saveCopies(copies) };
+      setAdditions((previous) => [addition, ...previous]);
+      // A variant that the card left no choice about says nothing about the next card.
+      const isVariantChosen = copies.variant !== chooseVariant(copies.card, lastChoices.variant);
+      setLastChoices({
+        variant: isVariantChosen ? copies.variant : lastChoices.variant,
+        condition: copies.condition,
+      });
+      playHaptic("success");
+    });
 
-    /** Resolves to whether this call added `copies`. */
-    addCopies: (copies: Copies) =>
-      submitOnce(copies, async () => {
-        const changes = await addMutation.mutateAsync(copies);
-        const addition = { ...copies, changes, sequenceNo: nextSequenceNo.current++ };
-        setAdditions((previous) => [addition, ...previous]);
-        // A variant that the card left no choice about says nothing about the next card.
-        const isVariantChosen = copies.variant !== chooseVariant(copies.card, lastChoices.variant);
-        setLastChoices({
-          variant: isVariantChosen ? copies.variant : lastChoices.variant,
-          condition: copies.condition,
-        });
-        playHaptic("success");
-      }),
+  const undoAddition = (addition: Addition) =>
+    void submitOnce(addition, async () => {
+      await undoChanges(addition.changes);
+      setAdditions((previous) => previous.filter((other) => other !== addition));
+    });
 
-    undoAddition: (addition: Addition) =>
-      void submitOnce(addition, async () => {
-        await undoMutation.mutateAsync(addition.changes);
-        setAdditions((previous) => previous.filter((other) => other !== addition));
-      }),
-  };
+  return { additions, createCopies, addCopies, undoAddition };
 }
