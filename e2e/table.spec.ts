@@ -8,8 +8,6 @@ async function startGame(page) {
   await page.getByRole("switch", { name: "Random first player" }).click();
   await getButton(page, "Start game").click();
   await expect(page.getByLabel("Player 1: 40 life")).toBeVisible();
-  // A trial click waits until the tiles are measured and rotated.
-  await getButton(page, "Decrease life of Player 1").click({ trial: true });
 }
 
 async function getCenter(locator) {
@@ -17,7 +15,7 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test("Acceptance check 10: 21 damage from seat 2 to seat 1 marks seat 1 lost; its life is unchanged", async ({
+test("Acceptance check 10: Table in commander mode with 4 players: add 21 damage from seat 2 to seat 1 → seat 1 is marked lost; its life is unchanged", async ({
   page,
 }) => {
   await startGame(page);
@@ -146,4 +144,46 @@ test("a coin flipped over a game is in the log of the dice screen", async ({ pag
   await page.goto("/dice");
 
   await expect(page.getByRole("listitem")).toHaveText(/Coin(Heads|Tails)/);
+});
+
+test("a colour that another player has is swapped", async ({ page }) => {
+  await page.goto("/table");
+
+  await getButton(page, "Colour for Player 1: Red").click();
+  await page.getByRole("radio", { name: "Blue" }).click();
+
+  await expect(getButton(page, "Colour for Player 2: Red")).toBeVisible();
+});
+
+test("Standard starts at 20 life", async ({ page }) => {
+  await page.goto("/table");
+
+  await page.getByRole("tab", { name: "Standard" }).click();
+  await getButton(page, "Start game").click();
+
+  await expect(page.getByLabel("Player 1: 20 life")).toBeVisible();
+});
+
+test("a game that was left resumes with its life totals", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Decrease life of Player 1").click();
+  await chooseMenuAction(page, "Leave for now");
+  await expect(page.getByText("39", { exact: true })).toBeVisible();
+
+  await getButton(page, "Resume game").click();
+
+  await expect(page.getByLabel("Player 1: 39 life")).toBeVisible();
+});
+
+test("a partner with damage cannot be removed", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Counters of Player 1").click();
+  const partnerChip = page.getByRole("checkbox", { name: "Has a partner" });
+  await partnerChip.click();
+  await getButton(page, "Increase Damage from Player 1’s partner").click();
+
+  await partnerChip.click();
+
+  await expect(page.getByText("Set the partner’s damage and tax to 0 first.")).toBeVisible();
+  await expect(partnerChip).toBeChecked();
 });

@@ -98,6 +98,8 @@ test("A Commander game", async ({ page }) => {
   await captureScreen(page, "table/resume");
 
   await getButton(page, "Dice and coin").click();
+  await expect(page.getByText("Tap the die to roll it")).toBeVisible();
+  await captureScreen(page, "table/dice-screen");
   await page.getByRole("radio", { name: "Coin" }).click();
   await getButton(page, "Flip coin").click({ clickCount: 3 });
   await captureScreen(page, "table/coin");

@@ -7,7 +7,7 @@ function getFirstPlayerAfter(actions, setup = buildTableSetup()) {
   return getPlayer(actions.reduce(applyAction, createSession(setup, 0)), 1);
 }
 
-test("Acceptance check 10: 21 damage from seat 2 to seat 1 marks seat 1 lost; its life is unchanged", () => {
+test("Acceptance check 10: Table in commander mode with 4 players: add 21 damage from seat 2 to seat 1 → seat 1 is marked lost; its life is unchanged", () => {
   const player = getFirstPlayerAfter([buildAdjustment(1, buildDamageCounter(2), 21)]);
 
   expect(findLoss(player)).toEqual({ reason: "commanderDamage", value: 21 });

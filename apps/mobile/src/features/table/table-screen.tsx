@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { QueryState, Screen } from "../../components/ui";
 import { ResumeScreen } from "./resume-screen";
 import { SetupScreen } from "./setup/setup-screen";
@@ -7,7 +9,9 @@ import { TableHeader } from "./table-header";
 /** The Table tab: the running game's summary, or else the setup of a new game. */
 export function TableScreen() {
   const tableQuery = useTable();
-  if (!tableQuery.data) {
+  // Deferred, so that a started game appears before this screen changes beneath it.
+  const table = useDeferredValue(tableQuery.data) ?? tableQuery.data;
+  if (!table) {
     return (
       <Screen header={<TableHeader />}>
         <QueryState query={tableQuery} subject="your table">
@@ -16,6 +20,6 @@ export function TableScreen() {
       </Screen>
     );
   }
-  const { gameStore, lastSetup } = tableQuery.data;
+  const { gameStore, lastSetup } = table;
   return gameStore ? <ResumeScreen gameStore={gameStore} /> : <SetupScreen lastSetup={lastSetup} />;
 }

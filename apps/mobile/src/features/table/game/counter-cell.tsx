@@ -1,17 +1,20 @@
 import {
   COMMANDER_TAX_PER_CAST,
+  getCounterKey,
   getCounterValue,
   getPlayer,
   LETHAL_COMMANDER_DAMAGE,
   LETHAL_POISON,
   type Counter,
   type TableAction,
-  type TableSession,
 } from "@cardloft/rules/table";
+import { memo } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { Icon, Text } from "../../../components/ui";
 import { PlayerArt } from "../player-art";
+import type { GameStore } from "../state/game-store";
 import { getCounterLabel } from "../table-text";
 import { AdjustButton } from "./adjust-button";
 import { COUNTER_ICONS } from "./counter-icons";
@@ -22,16 +25,32 @@ const LETHAL_VALUE_BY_KIND: Partial<Record<Counter["kind"], number>> = {
 };
 
 interface CounterCellProps {
-  session: TableSession;
+  gameStore: GameStore;
   seat: number;
   counter: Counter;
   title: string;
   dispatch: (action: TableAction) => void;
 }
 
+/** Compares `counter` by value, because each render of a list of counters creates new objects. */
+function arePropsEqual(previous: CounterCellProps, next: CounterCellProps): boolean {
+  return (
+    previous.gameStore === next.gameStore &&
+    previous.seat === next.seat &&
+    previous.title === next.title &&
+    previous.dispatch === next.dispatch &&
+    getCounterKey(previous.counter) === getCounterKey(next.counter)
+  );
+}
+
 /** A small tile for one counter, with minus and plus halves like a life tile. */
-export function CounterCell({ session, seat, counter, title, dispatch }: CounterCellProps) {
-  const value = getCounterValue(getPlayer(session, seat), counter);
+export const CounterCell = memo(function CounterCell(props: CounterCellProps) {
+  const { gameStore, seat, counter, title, dispatch } = props;
+  const value = useStore(gameStore, ({ session }) =>
+    getCounterValue(getPlayer(session, seat), counter),
+  );
+  // Names and colours are constant during a game.
+  const session = useStore(gameStore, (state) => state.initialSession);
   const label = getCounterLabel(session, counter);
   const source = counter.kind === "commanderDamage" ? counter.commander : null;
   const lethalValue = LETHAL_VALUE_BY_KIND[counter.kind];
@@ -69,4 +88,4 @@ export function CounterCell({ session, seat, counter, title, dispatch }: Counter
       </View>
     </View>
   );
-}
+}, arePropsEqual);

@@ -1,7 +1,6 @@
 import {
   getCounterKey,
   getCounterValue,
-  getPlayer,
   LETHAL_COMMANDER_DAMAGE,
   listPlayerCommanders,
   type CommanderId,
@@ -47,24 +46,23 @@ interface DamageMatrixProps {
   onSelect: (cell: DamageCell) => void;
 }
 
-function DamageButton({
-  session,
-  cell,
-  selectedCell,
-  onSelect,
-}: DamageMatrixProps & { cell: DamageCell }) {
-  const { commander, seat } = cell;
-  const player = getPlayer(session, seat);
-  const damage = getCounterValue(player, { kind: "commanderDamage", commander });
-  const isSelected = getCellKey(cell) === getCellKey(selectedCell);
+interface DamageButtonProps {
+  label: string;
+  damage: number;
+  isOwnCommander: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DamageButton({ label, damage, isOwnCommander, isSelected, onPress }: DamageButtonProps) {
   const isLethal = damage >= LETHAL_COMMANDER_DAMAGE;
-  const opponentBackground = commander.seat === seat ? "bg-transparent" : "bg-panel";
+  const opponentBackground = isOwnCommander ? "bg-transparent" : "bg-panel";
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${getCommanderLabel(session, commander)} dealt ${damage} to ${player.name}`}
-      onPress={() => onSelect(cell)}
+      aria-label={label}
+      onPress={onPress}
       className="min-h-11 flex-1 p-0.5 active:opacity-70"
     >
       <View
@@ -85,8 +83,22 @@ function DamageButton({
 }
 
 /** A row for each commander and a column for each player it can hit. */
-export function DamageMatrix(props: DamageMatrixProps) {
-  const { session } = props;
+export function DamageMatrix({ session, selectedCell, onSelect }: DamageMatrixProps) {
+  function renderCell(commander: CommanderId, player: TablePlayer) {
+    const cell = { commander, seat: player.seat };
+    const damage = getCounterValue(player, { kind: "commanderDamage", commander });
+    return (
+      <DamageButton
+        key={player.seat}
+        label={`${getCommanderLabel(session, commander)} dealt ${damage} to ${player.name}`}
+        damage={damage}
+        isOwnCommander={commander.seat === player.seat}
+        isSelected={getCellKey(cell) === getCellKey(selectedCell)}
+        onPress={() => onSelect(cell)}
+      />
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label="Damage dealt by each commander">
       <View className="flex-row items-center pb-1">
@@ -106,9 +118,7 @@ export function DamageMatrix(props: DamageMatrixProps) {
               player={owner}
               label={commander.commanderIndex === 0 ? owner.name : "Partner"}
             />
-            {session.players.map(({ seat }) => (
-              <DamageButton key={seat} {...props} cell={{ commander, seat }} />
-            ))}
+            {session.players.map((player) => renderCell(commander, player))}
           </View>
         )),
       )}

@@ -31,7 +31,7 @@ export function DamageSheet({ gameStore, onClose }: GameSheetProps) {
       subtitle="Tap a number to change it."
       footer={
         <CounterCell
-          session={session}
+          gameStore={gameStore}
           seat={seat}
           counter={{ kind: "commanderDamage", commander }}
           title={`${getCommanderLabel(session, commander)} to ${getPlayer(session, seat).name}`}

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { layOutViews } from "../../../../test/lay-out-views";
+import { pressButton } from "../../../../test/press-button";
 import { renderApp } from "../../../../test/render-app";
 import { createTestServices } from "../../../../test/test-services";
 
@@ -32,11 +34,6 @@ jest.mock("./phase-bar", () => ({
 
 let services;
 
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function tapLife(direction, playerName) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId(`tap ${direction} life of ${playerName}`), [
@@ -54,10 +51,10 @@ beforeEach(async () => {
   renderApp(services, "/table");
   fireEvent(await screen.findByLabelText("Random first player"), "valueChange", false);
   await pressButton("Start game");
-  await screen.findByLabelText("Player 1: 40 life");
+  await layOutViews("rotated-view");
 });
 
-test("Acceptance check 11: on the main1 phase, wait 2 minutes; the phase is still main1", async () => {
+test("Acceptance check 11: Table on the main1 phase: wait 2 minutes → the phase is still main1", async () => {
   for (let pressCount = 0; pressCount < 3; pressCount += 1) {
     await pressButton("Next phase");
   }
@@ -118,7 +115,25 @@ test("a failed save is shown until a retry succeeds", async () => {
 
   await pressButton(/aren’t saved yet/);
 
-  expect(screen.queryByText(/aren’t saved yet/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/aren’t saved yet/)).toBeNull());
+});
+
+test("Back returns to the previous phase", async () => {
+  await pressButton("Next phase");
+
+  await pressButton("Back one phase");
+
+  expect(screen.getByRole("button", { name: /^Untap\./ })).toBeOnTheScreen();
+});
+
+test("Undo names the change in place of the phase guide for a moment", async () => {
+  await tapLife(-1, "Player 2");
+
+  await pressButton("Undo");
+  expect(screen.getByText("Undone for Player 2 – Life: 40 to 39")).toBeOnTheScreen();
+
+  await advanceTime(3000);
+  expect(screen.getByText("Untap your permanents.")).toBeOnTheScreen();
 });
 
 test("the game keeps the screen awake", () => {

@@ -2,7 +2,6 @@ import { buildHistory, getPlayer, type HistoryEntry } from "@cardloft/rules/tabl
 import { format } from "date-fns";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import {
@@ -42,10 +41,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }) {
 
 export function HistorySheet({ gameStore, onClose }: GameSheetProps) {
   const { initialSession, events, undoLastEntry } = useStore(gameStore);
-  const entries = useMemo(
-    () => buildHistory(initialSession, events).reverse(),
-    [initialSession, events],
-  );
+  const entries = buildHistory(initialSession, events).reverse();
   return (
     <Sheet
       isOpen

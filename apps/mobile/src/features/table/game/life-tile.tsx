@@ -24,6 +24,8 @@ import { MAX_TILE_FONT_SCALE, TileStatus } from "./tile-status";
 
 /** Width of one digit of the life total, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
+/** Below this width, in points, the minus and plus signs are smaller. */
+const COMPACT_TILE_WIDTH = 220;
 
 function selectTileState(session: TableSession, seat: number) {
   return {
@@ -91,8 +93,19 @@ interface LifeTileProps {
   onOpenCounters: () => void;
 }
 
-/** One player's tile. It subscribes to that player alone, so other players' taps skip it. */
-export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTileProps) {
+/** One player's tile, turned to face them. */
+export function LifeTile({ rotation, ...contentProps }: LifeTileProps) {
+  return (
+    <RotatedView rotation={rotation}>
+      {(size) => <TileContent {...contentProps} size={size} />}
+    </RotatedView>
+  );
+}
+
+type TileContentProps = Omit<LifeTileProps, "rotation"> & { size: Size };
+
+/** Subscribes to one player alone, so that other players' taps skip it. */
+function TileContent({ gameStore, seat, size, onOpenCounters }: TileContentProps) {
   const dispatch = useDispatch(gameStore);
   const tileState = useStore(
     gameStore,
@@ -100,58 +113,37 @@ export function LifeTile({ gameStore, seat, rotation, onOpenCounters }: LifeTile
   );
   const { player, mode, isActive } = tileState;
   const life = getCounterValue(player, LIFE);
+  const isCompact = size.width < COMPACT_TILE_WIDTH;
+  const halfClasses = isCompact ? "flex-1 px-2" : "flex-1 px-4";
   const buttonProps = {
     label: `life of ${player.name}`,
     valueText: formatCounterValue(life),
+    iconSize: isCompact ? 22 : 30,
     onAdjust: (delta: number) => dispatch({ type: "adjustCounter", seat, counter: LIFE, delta }),
   };
 
   return (
-    <RotatedView rotation={rotation}>
-      {(size) => {
-        const isCompact = size.width < 220;
-        const iconSize = isCompact ? 22 : 30;
-        const halfClasses = isCompact ? "flex-1 px-2" : "flex-1 px-4";
-        return (
-          <View className="flex-1 overflow-hidden rounded-panel">
-            <PlayerArt color={player.color} aspectRatio={size.width / size.height} />
-            <View className="flex-1 flex-row">
-              <AdjustButton
-                {...buttonProps}
-                direction={-1}
-                iconSize={iconSize}
-                className={`${halfClasses} items-start`}
-              />
-              <AdjustButton
-                {...buttonProps}
-                direction={1}
-                iconSize={iconSize}
-                className={`${halfClasses} items-end`}
-              />
-            </View>
-            <View
-              className="absolute inset-0 items-center justify-center"
-              style={{ pointerEvents: "none" }}
-            >
-              {isActive && (
-                <View className="absolute inset-0 rounded-panel border-[3px] border-premium" />
-              )}
-              <View className="absolute inset-x-3 top-2 h-7 items-center justify-center">
-                <RunningChange value={life}>
-                  <TileHeading {...tileState} />
-                </RunningChange>
-              </View>
-              <LifeTotal name={player.name} life={life} tileSize={size} />
-            </View>
-            <TileStatus
-              player={player}
-              mode={mode}
-              tileWidth={size.width}
-              onPress={onOpenCounters}
-            />
-          </View>
-        );
-      }}
-    </RotatedView>
+    <View className="flex-1 overflow-hidden rounded-panel">
+      <PlayerArt color={player.color} aspectRatio={size.width / size.height} />
+      <View className="flex-1 flex-row">
+        <AdjustButton {...buttonProps} direction={-1} className={`${halfClasses} items-start`} />
+        <AdjustButton {...buttonProps} direction={1} className={`${halfClasses} items-end`} />
+      </View>
+      <View
+        className="absolute inset-0 items-center justify-center"
+        style={{ pointerEvents: "none" }}
+      >
+        {isActive && (
+          <View className="absolute inset-0 rounded-panel border-[3px] border-premium" />
+        )}
+        <View className="absolute inset-x-3 top-2 h-7 items-center justify-center">
+          <RunningChange value={life}>
+            <TileHeading {...tileState} />
+          </RunningChange>
+        </View>
+        <LifeTotal name={player.name} life={life} tileSize={size} />
+      </View>
+      <TileStatus player={player} mode={mode} tileWidth={size.width} onPress={onOpenCounters} />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { isInitialTurnState, PHASES } from "@cardloft/rules/table";
+import { isInitialTurnState, PHASES, type Phase } from "@cardloft/rules/table";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Dices from "lucide-react-native/icons/dices";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -19,7 +19,7 @@ import type { GameStore } from "../state/game-store";
 import { useDispatch } from "../state/use-table";
 import { describeTurn, PHASE_TEXTS } from "../table-text";
 import type { GameSheetName } from "./sheet-props";
-import { undoLastChange } from "./undo-last-change";
+import { useUndo } from "./use-undo";
 
 /** Smallest window width, in points at a font scale of 1, that fits the label of Pass turn. */
 const MIN_LABELED_WINDOW_WIDTH = 340;
@@ -34,16 +34,34 @@ function PassTurnButton({ onPress }: { onPress: () => void }) {
   );
 }
 
-function UndoButton({ gameStore }: { gameStore: GameStore }) {
+/** The phase's guide, which gives way to a notice after Undo, and the Undo button. */
+function GuideWithUndo({ gameStore, phase }: { gameStore: GameStore; phase: Phase }) {
   const canUndo = useStore(gameStore, (state) => state.events.length > 0);
+  const { notice, undoLastChange } = useUndo(gameStore);
   return (
-    <IconButton
-      icon={Undo2}
-      label="Undo"
-      variant="plain"
-      isDisabled={!canUndo}
-      onPress={() => undoLastChange(gameStore)}
-    />
+    <>
+      <View className="h-11 flex-1 justify-center gap-1 px-2.5">
+        {notice === undefined ? (
+          <>
+            <StepProgress stepCount={PHASES.length} currentIndex={PHASES.indexOf(phase)} />
+            <Text variant="label" color="subtle" numberOfLines={1} adjustsFontSizeToFit>
+              {PHASE_TEXTS[phase].guide}
+            </Text>
+          </>
+        ) : (
+          <Text variant="label" color="premium" numberOfLines={2} adjustsFontSizeToFit>
+            {notice}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon={Undo2}
+        label="Undo"
+        variant="plain"
+        isDisabled={!canUndo}
+        onPress={undoLastChange}
+      />
+    </>
   );
 }
 
@@ -56,7 +74,7 @@ export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
   const dispatch = useDispatch(gameStore);
   const turnState = useStore(gameStore, (state) => state.session.turnState);
   const turnText = useStore(gameStore, (state) => describeTurn(state.session));
-  const { label, guide } = PHASE_TEXTS[turnState.phase];
+  const { label } = PHASE_TEXTS[turnState.phase];
   useAnnouncement(`${label}. ${turnText}`);
   return (
     <Panel className="px-1.5 pt-1.5">
@@ -89,13 +107,7 @@ export function PhaseBar({ gameStore, onOpenSheet }: PhaseBarProps) {
         <PassTurnButton onPress={() => dispatch({ type: "passTurn" })} />
       </View>
       <View className="flex-row items-center">
-        <View className="flex-1 gap-1 px-2.5">
-          <StepProgress stepCount={PHASES.length} currentIndex={PHASES.indexOf(turnState.phase)} />
-          <Text variant="label" color="subtle" numberOfLines={1} adjustsFontSizeToFit>
-            {guide}
-          </Text>
-        </View>
-        <UndoButton gameStore={gameStore} />
+        <GuideWithUndo gameStore={gameStore} phase={turnState.phase} />
         <IconButton
           icon={Dices}
           label="Dice and coin"

@@ -83,7 +83,12 @@ export function PlayerPanel({ gameStore, seat, width, onClose }: PlayerPanelProp
   const player = getPlayer(session, seat);
   const isCommanderGame = session.setup.mode === "commander";
   const isMonarch = session.monarchSeat === seat;
-  const columnCount = Math.min(5, Math.max(2, Math.floor(width / MIN_CELL_WIDTH)));
+  const damageCounters = isCommanderGame ? listDamageCounters(session, player) : [];
+  const otherCounters = listPlayerCounters(player, session.setup.mode);
+  const columnCount = Math.min(
+    Math.max(damageCounters.length, otherCounters.length),
+    Math.max(2, Math.floor(width / MIN_CELL_WIDTH)),
+  );
 
   function togglePartner() {
     if (hasPartnerCounters(session, seat)) {
@@ -106,7 +111,7 @@ export function PlayerPanel({ gameStore, seat, width, onClose }: PlayerPanelProp
             style={{ width: `${100 / columnCount}%` }}
           >
             <CounterCell
-              session={session}
+              gameStore={gameStore}
               seat={seat}
               counter={counter}
               title={getCellTitle(session, seat, counter)}
@@ -127,9 +132,8 @@ export function PlayerPanel({ gameStore, seat, width, onClose }: PlayerPanelProp
     >
       <PanelHeading player={player} onClose={onClose} />
       <ScrollView contentContainerClassName="gap-1 px-2 pb-3 pt-1">
-        {isCommanderGame &&
-          renderSection("Commander damage taken from", listDamageCounters(session, player))}
-        {renderSection("Counters", listPlayerCounters(player, session.setup.mode))}
+        {isCommanderGame && renderSection("Commander damage taken from", damageCounters)}
+        {renderSection("Counters", otherCounters)}
         <View className="flex-row flex-wrap gap-2 px-1">
           {isCommanderGame && (
             <>

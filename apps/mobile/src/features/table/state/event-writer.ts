@@ -1,7 +1,7 @@
 import type { TableEvent } from "@cardloft/rules/table";
 
 import type { AppDatabase } from "../../../database";
-import { replaceEventsFrom } from "./table-queries";
+import { appendEvents, replaceEventsFrom } from "./table-queries";
 
 /** Makes the stored log equal to `events`. Rejects when the write fails. */
 export type WriteEvents = (events: TableEvent[]) => Promise<void>;
@@ -31,7 +31,8 @@ export function createEventWriter(
       return;
     }
     const startIndex = countCommonPrefix(storedEvents, events);
-    await replaceEventsFrom(database, { sessionId, startIndex }, events.slice(startIndex));
+    const storeEvents = startIndex === storedEvents.length ? appendEvents : replaceEventsFrom;
+    await storeEvents(database, { sessionId, startIndex }, events.slice(startIndex));
     storedEvents = events;
   }
 

@@ -61,22 +61,36 @@ export async function endSession(
     .execute();
 }
 
+interface LogPosition {
+  sessionId: string;
+  startIndex: number;
+}
+
+/** Stores `events` from `startIndex` onwards, where the session's log must end. */
+export async function appendEvents(
+  database: AppDatabase,
+  { sessionId, startIndex }: LogPosition,
+  events: TableEvent[],
+): Promise<void> {
+  await sql`
+    insert into tableEvents (sessionId, eventIndex, action, occurredAt)
+    select ${sessionId}, ${startIndex} + key, value -> 'action', value ->> 'occurredAt'
+    from json_each(${JSON.stringify(events)})
+  `.execute(database);
+}
+
 /** Replaces the events of a session from `startIndex` onwards with `events`. */
 export async function replaceEventsFrom(
   database: AppDatabase,
-  { sessionId, startIndex }: { sessionId: string; startIndex: number },
+  position: LogPosition,
   events: TableEvent[],
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await transaction
       .deleteFrom("tableEvents")
-      .where("sessionId", "=", sessionId)
-      .where("eventIndex", ">=", startIndex)
+      .where("sessionId", "=", position.sessionId)
+      .where("eventIndex", ">=", position.startIndex)
       .execute();
-    await sql`
-      insert into tableEvents (sessionId, eventIndex, action, occurredAt)
-      select ${sessionId}, ${startIndex} + key, value -> 'action', value ->> 'occurredAt'
-      from json_each(${JSON.stringify(events)})
-    `.execute(transaction);
+    await appendEvents(transaction, position, events);
   });
 }
