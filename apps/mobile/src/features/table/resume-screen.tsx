@@ -1,8 +1,8 @@
 import { findLoss, getCounterValue, LIFE, type TablePlayer } from "@cardloft/rules/table";
-import { router, useIsFocused } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import Play from "lucide-react-native/icons/play";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { Badge, Button, Panel, Screen, ScreenScrollView, Text } from "../../components/ui";
 import { PreviewTile } from "./preview-tile";
@@ -25,11 +25,9 @@ function PlayerSummary({ player }: { player: TablePlayer }) {
 
 export function ResumeScreen({ gameStore }: { gameStore: GameStore }) {
   const requestEndGame = useEndGame(gameStore);
-  const isFocused = useIsFocused();
-  // This screen stays mounted beneath the game, where it must not render on every tap.
-  const session =
-    useStore(gameStore, (state) => (isFocused ? state.session : null)) ??
-    gameStore.getState().session;
+  // Not a subscription: this screen stays mounted beneath the game, where every tap would render it.
+  const [session, setSession] = useState(() => gameStore.getState().session);
+  useFocusEffect(useCallback(() => setSession(gameStore.getState().session), [gameStore]));
   return (
     <Screen
       header={<TableHeader />}

@@ -1,4 +1,4 @@
-import { memo, useId } from "react";
+import { useId } from "react";
 import Svg, { Circle, Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { CARD_ASPECT_RATIO, CARD_INK, CARD_RADIUS_RATIO } from "../../../components/card";
@@ -29,7 +29,7 @@ function getInsetRectangle(inset: number) {
 }
 
 /** Cardloft's own card back, used for every game. */
-export const CardBack = memo(function CardBack({ width }: { width: number }) {
+export function CardBack({ width }: { width: number }) {
   const gradientId = `back${useId().replace(/\W/g, "")}`;
   return (
     <Svg width={width} height={width / CARD_ASPECT_RATIO} viewBox={VIEW_BOX}>
@@ -61,4 +61,4 @@ export const CardBack = memo(function CardBack({ width }: { width: number }) {
       <Path d={STARS_PATH} fill={GOLD} />
     </Svg>
   );
-});
+}

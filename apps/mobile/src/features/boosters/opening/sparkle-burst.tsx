@@ -1,5 +1,5 @@
 import { createSeededRandom } from "@cardloft/rules/random";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import Animated, {
   Easing,
   interpolate,
@@ -47,10 +47,7 @@ function createSparkles({ sparkleCount, color, cardWidth }: SparkleBurstProps): 
 /** Plays once on mount, from the point that its parent's alignment gives it. */
 export function SparkleBurst({ sparkleCount, color, cardWidth }: SparkleBurstProps) {
   const progress = useSharedValue(0);
-  const sparkles = useMemo(
-    () => createSparkles({ sparkleCount, color, cardWidth }),
-    [sparkleCount, color, cardWidth],
-  );
+  const sparkles = createSparkles({ sparkleCount, color, cardWidth });
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
   }, [progress]);

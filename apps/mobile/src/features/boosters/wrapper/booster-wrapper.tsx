@@ -1,6 +1,6 @@
 import type { CardSet } from "@cardloft/rules/cards";
 import { LinearGradient } from "expo-linear-gradient";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardArt, FaceText, getSetPalette } from "../../../components/card";
@@ -40,12 +40,7 @@ function fitNameSize(name: string): number {
   return Math.min(15, 76 / (CHARACTER_WIDTH * Math.max(longestWordLength, name.length / 2.2)));
 }
 
-export const BoosterWrapper = memo(function BoosterWrapper({
-  set,
-  width,
-  topSeal,
-  overlay,
-}: BoosterWrapperProps) {
+export function BoosterWrapper({ set, width, topSeal, overlay }: BoosterWrapperProps) {
   const palette = getSetPalette(set);
   const unit = width / 100;
   const nearRidgeColor = palette.ridges[2];
@@ -108,6 +103,6 @@ export const BoosterWrapper = memo(function BoosterWrapper({
       <WrapperSeal width={width} color={nearRidgeColor} edge="bottom" />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ text: { color: "#FFFFFF", textAlign: "center" } });
