@@ -8,7 +8,14 @@ import { create } from "zustand";
 
 import { ThemeScope } from "../../theme";
 import { Button, Text } from "../ui";
-import { CARD_ASPECT_RATIO, getSideFaces, hasBackSide, type CardSide } from "./card-layout";
+import { getCardPalette } from "./art-palettes";
+import {
+  CARD_ASPECT_RATIO,
+  CARD_RADIUS_RATIO,
+  getSideFaces,
+  hasBackSide,
+  type CardSide,
+} from "./card-layout";
 import { CardPicture } from "./card-picture";
 
 interface ViewedCard {
@@ -71,7 +78,7 @@ function CardViewer({ card, variant }: ViewedCard) {
     >
       <ThemeScope colorScheme="dark">
         <View
-          className="flex-1 items-center justify-center gap-4 bg-[#0B0816F2]"
+          className="flex-1 items-center justify-center gap-4 bg-background"
           style={{ paddingTop: top, paddingBottom: bottom }}
         >
           <Pressable
@@ -84,7 +91,11 @@ function CardViewer({ card, variant }: ViewedCard) {
             accessible
             role="img"
             aria-label={describeSide(card, side)}
-            style={{ pointerEvents: "none" }}
+            style={{
+              pointerEvents: "none",
+              borderRadius: width * CARD_RADIUS_RATIO,
+              boxShadow: `0 0 48px ${getCardPalette(card).frame[0]}66`,
+            }}
           >
             <CardPicture card={card} side={side} variant={variant} width={width} />
           </View>

@@ -113,13 +113,13 @@ function replaceSymbols(text: string, renderSymbol: (symbol: string) => ReactNod
 
 /** Renders `text` with its `{…}` symbols drawn inline. Use it inside a `Text` of `fontSize`. */
 export function SymbolText({ text, fontSize }: { text: string; fontSize: number }) {
+  const size = fontSize * 0.95;
+  // An inline view stands on the baseline. The symbol hangs slightly below it.
   return replaceSymbols(text, (symbol) => (
-    <View
-      role="img"
-      aria-label={describeSymbol(symbol)}
-      style={{ paddingHorizontal: 0.5, transform: [{ translateY: fontSize * 0.14 }] }}
-    >
-      <ManaSymbol symbol={symbol} size={fontSize * 0.95} />
+    <View role="img" aria-label={describeSymbol(symbol)} style={{ width: size + 1, height: size }}>
+      <View style={{ position: "absolute", left: 0.5, top: fontSize * 0.14 }}>
+        <ManaSymbol symbol={symbol} size={size} />
+      </View>
     </View>
   ));
 }
