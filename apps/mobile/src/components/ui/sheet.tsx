@@ -74,6 +74,9 @@ function OpenSheet(props: SheetProps) {
       accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={SLIDE_ANIMATION}
+      // The padding for over-dragging would be animated, and laid out anew, on every frame of a slide.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={topInset}
       enableDynamicSizing={size === "content"}
       maxDynamicContentSize={maximumHeight}
