@@ -1,10 +1,10 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
-import type { DatabaseProbe } from "../../apps/mobile/dev/stand-ins/database-probe";
 import { waitForMail } from "../../apps/mobile/test/mailbox";
 import { startDevServer, type DevServer } from "../../scripts/server-process";
 import { signOut, submitSignInForm } from "../support/account";
 import { captureScreen } from "../support/capture";
+import { executeSql } from "../support/database";
 import { getButton } from "../support/navigation";
 import { connectToServer } from "../support/server";
 import { expect, test } from "../support/test";
@@ -29,12 +29,20 @@ async function createAccount(page: Page, email: string): Promise<void> {
   await submitSignInForm(page, email, "Create account");
 }
 
+async function openMailedLink(page: Page, email: string): Promise<void> {
+  await page.goto(`/auth/magic?token=${(await waitForMail(server.url, email)).token}`);
+}
+
 test("Sign-in", async ({ page, context }) => {
   const email = "linked@example.com";
   await page.goto("/sign-in");
   await expect(page.getByText("Your cards, everywhere")).toBeVisible();
   await captureScreen(page, "account/sign-in");
 
+  await page.getByRole("tab", { name: "I'm new here" }).click();
+  await captureScreen(page, "account/sign-up");
+
+  await page.getByRole("tab", { name: "I have an account" }).click();
   await context.setOffline(true);
   await getButton(page, "Sign in").click();
   await expect(page.getByText("Enter your password.")).toBeVisible();
@@ -49,13 +57,55 @@ test("Sign-in", async ({ page, context }) => {
   await expect(page.getByText("Check your email")).toBeVisible();
   await captureScreen(page, "account/link-sent");
 
-  await page.goto(`/auth/magic?token=${(await waitForMail(server.url, email)).token}`);
+  await openMailedLink(page, email);
   await expect(page.getByText("Your link worked")).toBeVisible();
   await captureScreen(page, "account/link-valid");
 
   await page.reload();
   await expect(page.getByText("This link has expired")).toBeVisible();
   await captureScreen(page, "account/link-expired");
+});
+
+test("A link that cannot be checked", async ({ page }) => {
+  const pendingRequest = new Promise<Route>((resolve) => void page.route("**/redeem", resolve));
+  await page.goto("/auth/magic?token=unchecked");
+  const route = await pendingRequest;
+  await captureScreen(page, "account/link-loading");
+
+  await route.abort();
+  await expect(page.getByText("Couldn't check your link")).toBeVisible();
+  await captureScreen(page, "account/link-error");
+});
+
+test("A link to an unconfirmed account", async ({ page }) => {
+  const email = "unconfirmed@example.com";
+  await page.goto("/settings");
+  await createAccount(page, email);
+  await getButton(page, /Account · Up to date/).click();
+  await signOut(page);
+
+  await page.goto("/account");
+  await expect(page.getByText("You're signed out")).toBeVisible();
+  await captureScreen(page, "account/signed-out");
+
+  await openMailedLink(page, email);
+  await expect(page.getByText("its old password was removed")).toBeVisible();
+  await captureScreen(page, "account/link-password-cleared");
+
+  await getButton(page, "Continue").click();
+  await getButton(page, "Save").click();
+  await expect(page.getByText("Use at least 8 characters.")).toBeVisible();
+  await captureScreen(page, "account/password");
+});
+
+test("A link to the signed-in account", async ({ page }) => {
+  const email = "confirmed@example.com";
+  await page.goto("/settings");
+  await createAccount(page, email);
+  await expect(page.getByText("Account · Up to date")).toBeVisible();
+  await openMailedLink(page, email);
+  await expect(page.getByText("Email confirmed")).toBeVisible();
+  await captureScreen(page, "account/link-confirmed");
 });
 
 test("Account", async ({ page, context }) => {
@@ -71,14 +121,17 @@ test("Account", async ({ page, context }) => {
   await expect(page.getByText("Name saved")).toBeVisible();
 
   await context.setOffline(true);
-  await page.evaluate(
-    (sql) => (globalThis as DatabaseProbe).databaseConnection.executeSql(sql, []),
-    INSERT_INVALID_DECKS,
-  );
+  await executeSql(page, INSERT_INVALID_DECKS);
   await expect(page.getByText("Offline · 2 changes waiting", { exact: true })).toBeVisible();
   await captureScreen(page, "account/offline");
 
+  await page.route("**/sync", (route) => route.abort());
   await context.setOffline(false);
+  await expect(page.getByText("Cardloft keeps trying")).toBeVisible();
+  await captureScreen(page, "account/sync-failed");
+
+  await page.unroute("**/sync");
+  await getButton(page, "Sync now").click();
   await expect(getButton(page, /^Boros aggro/)).toBeVisible();
   await captureScreen(page, "account/refused-rows");
 

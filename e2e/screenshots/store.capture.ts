@@ -4,11 +4,16 @@ import { createDeck, submitNewDeck } from "../support/decks";
 import { getButton } from "../support/navigation";
 import { expect, test } from "../support/test";
 
-test("Store", async ({ page }) => {
+test("Store", async ({ page, context }) => {
   await page.goto("/store");
   const buyButton = getButton(page, /^Get Premium · /);
   await expect(buyButton).toBeVisible();
   await captureScreen(page, "store/free");
+
+  await context.setOffline(true);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen(page, "store/offline");
+  await context.setOffline(false);
 
   await getButton(page, "Watch ad to unlock hard bots").click();
   await setNextOutcome(page, "ad", "failed");
@@ -43,4 +48,25 @@ test("Lock sheet", async ({ page }) => {
   await submitNewDeck(page, "Brew 6");
   await expect(page.getByRole("dialog", { name: "Unlock unlimited decks" })).toBeVisible();
   await captureScreen(page, "store/locked");
+
+  await setNextOutcome(page, "ad", "failed");
+  await getButton(page, "Watch an ad").click();
+  await expect(page.getByText("No ad available, try later")).toBeVisible();
+  await captureScreen(page, "store/locked-ad-failed");
+
+  await setNextOutcome(page, "ad", "unavailable");
+  await setNextOutcome(page, "purchase", "unavailable");
+  await expect(page.getByText("can't be bought")).toBeVisible();
+  await captureScreen(page, "store/locked-unavailable");
+});
+
+test("Coming soon", async ({ page }) => {
+  await page.goto("/");
+  await expect(getButton(page, "Settings")).toBeVisible();
+  await operateControlPanel(page, (panel) =>
+    panel.getByRole("switch", { name: "Beta games" }).click(),
+  );
+  await page.getByRole("radio", { name: "Pokémon" }).click();
+  await expect(page.getByRole("heading", { name: "Coming soon" })).toBeVisible();
+  await captureScreen(page, "store/coming-soon");
 });

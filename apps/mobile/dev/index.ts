@@ -37,7 +37,8 @@ registerApp(
   {
     ...portableServices,
     ...phoneServices,
-    apiUrl: getApiUrl(),
+    // Browser automation sets this global to preview a release without EXPO_PUBLIC_API_URL.
+    apiUrl: "isOfflineOnly" in globalThis ? null : getApiUrl(),
     apiAdapter: createFlagBlockingAdapter(portableServices.keyValueStorage),
     ads,
     billing,

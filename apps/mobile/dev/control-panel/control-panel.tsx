@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import { useStore, type StoreApi } from "zustand";
 
-import { Chip, ListPanel, SectionTitle, Sheet, SwitchItem } from "../../src/components/ui";
+import { Button, Chip, ListPanel, SectionTitle, Sheet, SwitchItem } from "../../src/components/ui";
 import {
   ACCESS_QUERY_KEY,
   FEATURE_FLAGS,
@@ -72,6 +72,22 @@ function FlagSwitches() {
   );
 }
 
+/** Exercises the error boundary and the recovery screen. */
+function RenderErrorButton() {
+  const [shouldThrow, setShouldThrow] = useState(false);
+  if (shouldThrow) {
+    throw new Error("Rendering error requested from the control panel");
+  }
+  return (
+    <Button
+      label="Throw a rendering error"
+      variant="tonal"
+      colorRole="negative"
+      onPress={() => setShouldThrow(true)}
+    />
+  );
+}
+
 /** Opens from the Expo dev menu on a phone and with F2 in a browser, so it covers no control. */
 function useOpenShortcut(setIsOpen: (isOpen: boolean) => void): void {
   useEffect(() => {
@@ -116,6 +132,7 @@ export function ControlPanel({ billing, ads }: { billing: FakeBilling; ads: Fake
       </ListPanel>
       <SectionTitle title="Feature flags" />
       <FlagSwitches />
+      <RenderErrorButton />
     </Sheet>
   );
 }

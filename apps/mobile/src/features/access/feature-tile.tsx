@@ -1,6 +1,6 @@
 import { decideAccess, type GatedFeature } from "@cardloft/rules/access";
 import Check from "lucide-react-native/icons/check";
-import Play from "lucide-react-native/icons/play";
+import Lock from "lucide-react-native/icons/lock";
 import { View } from "react-native";
 
 import { Button, Icon, IconBadge, Panel, Text } from "../../components/ui";
@@ -21,7 +21,7 @@ function UnlockStatus({ feature }: { feature: GatedFeature }) {
   const entitlements = useEntitlements();
   const detail = useClockValue((now) => {
     const access = decideAccess(feature, entitlements, now);
-    return access.source === "unlock" ? formatTimeLeft(access.until - now) : "With Premium";
+    return access.source === "unlock" ? formatTimeLeft(access.until - now) : "Premium";
   });
   return (
     <View className="min-h-11 flex-row items-center gap-2">
@@ -39,26 +39,42 @@ function UnlockStatus({ feature }: { feature: GatedFeature }) {
 }
 
 function WatchAdButton({ feature, adUnlock }: FeatureTileProps) {
-  const { ads } = useServices();
   const isPlaying = adUnlock.isPending && adUnlock.variables === feature;
   return (
     <Button
       label="Watch ad"
       accessibilityLabel={`Watch ad to unlock ${FEATURE_DESCRIPTIONS[feature].name.toLowerCase()}`}
-      icon={Play}
       variant="tonal"
       size="small"
       isLoading={isPlaying}
-      isDisabled={!ads.isAvailable() || (adUnlock.isPending && !isPlaying)}
+      isDisabled={adUnlock.isPending && !isPlaying}
       onPress={() => adUnlock.mutateOnce(feature)}
     />
+  );
+}
+
+function TileFooter({ feature, adUnlock }: FeatureTileProps) {
+  const { ads } = useServices();
+  const { isUnlocked } = useFeatureAccess(feature);
+  if (isUnlocked) {
+    return <UnlockStatus feature={feature} />;
+  }
+  if (ads.isAvailable()) {
+    return <WatchAdButton feature={feature} adUnlock={adUnlock} />;
+  }
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      <Icon icon={Lock} color="premium" />
+      <Text variant="captionStrong" color="premium" className="flex-1">
+        Premium
+      </Text>
+    </View>
   );
 }
 
 /** A Premium feature, with its unlock status or the ad that unlocks it. */
 export function FeatureTile({ feature, adUnlock }: FeatureTileProps) {
   const { name, benefit, icon, colorRole } = FEATURE_DESCRIPTIONS[feature];
-  const { isUnlocked } = useFeatureAccess(feature);
   return (
     <Panel className="flex-1 gap-2 p-3">
       <IconBadge icon={icon} colorRole={colorRole} size={40} />
@@ -68,11 +84,7 @@ export function FeatureTile({ feature, adUnlock }: FeatureTileProps) {
           {benefit}
         </Text>
       </View>
-      {isUnlocked ? (
-        <UnlockStatus feature={feature} />
-      ) : (
-        <WatchAdButton feature={feature} adUnlock={adUnlock} />
-      )}
+      <TileFooter feature={feature} adUnlock={adUnlock} />
     </Panel>
   );
 }

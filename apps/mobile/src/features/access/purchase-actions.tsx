@@ -1,16 +1,22 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import Crown from "lucide-react-native/icons/crown";
 import Info from "lucide-react-native/icons/info";
+import { View } from "react-native";
 
-import { Banner, Button, showToast } from "../../components/ui";
-import { useExclusiveMutation, useServices } from "../../services";
+import { Banner, Button, showToast, Text } from "../../components/ui";
+import { useExclusiveMutation, useIsOnline, useServices } from "../../services";
 import type { PurchaseOutcome, RestoreOutcome } from "../../services/billing";
 import type { ColorRole } from "../../theme";
 import { ACCESS_QUERY_KEY } from "./use-entitlements";
 
 type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 
-const NOTICES: Partial<Record<BillingOutcome, { message: string; colorRole: ColorRole }>> = {
+interface Notice {
+  message: string;
+  colorRole: ColorRole;
+}
+
+const NOTICES: Partial<Record<BillingOutcome, Notice>> = {
   pending: {
     message: "Your purchase is waiting for approval. Premium starts as soon as it goes through.",
     colorRole: "warning",
@@ -25,6 +31,11 @@ const NOTICES: Partial<Record<BillingOutcome, { message: string; colorRole: Colo
     message: "Premium can't be bought here right now. Premium on your account still applies.",
     colorRole: "informative",
   },
+};
+
+const OFFLINE_NOTICE: Notice = {
+  message: "You're offline. Connect to buy or to watch an ad.",
+  colorRole: "warning",
 };
 
 function useBillingAction() {
@@ -42,38 +53,50 @@ function useBillingAction() {
   });
 }
 
-/** The buy and restore buttons, below the outcome of the last attempt. */
+/** The price with the buy and restore buttons, below the outcome of the last attempt. */
 export function PurchaseActions() {
   const { billing } = useServices();
+  const isOnline = useIsOnline();
   const action = useBillingAction();
   const offer = useQuery({
-    queryKey: [...ACCESS_QUERY_KEY, "offer"],
+    // An app store that is out of reach has no offer, so a reconnect asks again.
+    queryKey: [...ACCESS_QUERY_KEY, "offer", isOnline],
     queryFn: () => billing.getOffer().catch(() => null),
     staleTime: 0,
   });
   const outcome = offer.data === null ? "unavailable" : action.data;
-  const notice = outcome && NOTICES[outcome];
+  const notice = (outcome && NOTICES[outcome]) ?? (isOnline ? undefined : OFFLINE_NOTICE);
   const runningAction = action.isPending ? action.variables : undefined;
   return (
     <>
       {notice && <Banner icon={Info} {...notice} />}
       {offer.data !== null && (
         <>
+          <View className="flex-row items-center gap-2 pl-1">
+            <View className="flex-1">
+              <Text variant="bodyStrong">{offer.data?.priceLabel ?? "Premium"}</Text>
+              <Text variant="caption" color="subtle">
+                Renews until you cancel
+              </Text>
+            </View>
+            <Button
+              label="Restore"
+              accessibilityLabel="Restore purchase"
+              variant="plain"
+              size="small"
+              isLoading={runningAction === "restore"}
+              isDisabled={runningAction === "buy"}
+              onPress={() => action.mutateOnce("restore")}
+            />
+          </View>
           <Button
-            label={offer.data ? `Get Premium · ${offer.data.priceLabel}` : "Get Premium"}
+            label="Get Premium"
+            accessibilityLabel={offer.data && `Get Premium · ${offer.data.priceLabel}`}
             icon={Crown}
             colorRole="premium"
             isLoading={offer.isPending || runningAction === "buy"}
             isDisabled={outcome === "pending" || runningAction === "restore"}
             onPress={() => action.mutateOnce("buy")}
-          />
-          <Button
-            label="Restore purchase"
-            variant="plain"
-            size="small"
-            isLoading={runningAction === "restore"}
-            isDisabled={runningAction === "buy"}
-            onPress={() => action.mutateOnce("restore")}
           />
         </>
       )}

@@ -1,60 +1,101 @@
 import { GATED_FEATURES, UNLOCK_DURATION_HOURS } from "@cardloft/rules/access";
+import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
+import Crown from "lucide-react-native/icons/crown";
 import MegaphoneOff from "lucide-react-native/icons/megaphone-off";
+import UserRound from "lucide-react-native/icons/user-round";
 import { View } from "react-native";
 
+import { useSession } from "../../api";
 import {
   BackHeader,
+  GradientFill,
   Icon,
   IconBadge,
   ListItem,
   ListPanel,
   Screen,
   ScreenScrollView,
+  showErrorToast,
   Text,
 } from "../../components/ui";
-import { AdNotice } from "./ad-notice";
+import { useServices } from "../../services";
+import { usePalette } from "../../theme";
+import { ArtHero } from "./art-hero";
 import { FeatureTile } from "./feature-tile";
 import { formatPremiumPeriod } from "./format-access";
 import { ManageSubscriptionButton } from "./manage-subscription-button";
-import { PremiumHero } from "./premium-hero";
 import { PurchaseActions } from "./purchase-actions";
 import { useAdUnlock } from "./use-ad-unlock";
 import { useActivePremium } from "./use-entitlements";
 
+function CrownBadge() {
+  const { gradient, onGradient } = usePalette().premium;
+  return (
+    <View aria-hidden className="h-11 w-11 items-center justify-center">
+      <GradientFill colors={gradient} borderRadius={15} />
+      <View>
+        <Crown size={24} color={onGradient} />
+      </View>
+    </View>
+  );
+}
+
+function AdsItem({ hasPremium }: { hasPremium: boolean }) {
+  const adTerms = useServices().ads.isAvailable()
+    ? `An ad unlocks one feature for ${UNLOCK_DURATION_HOURS} h`
+    : "Ads aren't available in this version";
+  return (
+    <ListItem
+      title={hasPremium ? "No ads" : "No ads with Premium"}
+      subtitle={hasPremium ? "Everything stays unlocked" : adTerms}
+      leading={<IconBadge icon={MegaphoneOff} size={40} />}
+      trailing={hasPremium && <Icon icon={Check} color="positive" />}
+    />
+  );
+}
+
+function SignInItem({ hasPremium }: { hasPremium: boolean }) {
+  return (
+    <ListItem
+      title={hasPremium ? "Use it on other devices" : "Already have Premium?"}
+      subtitle={hasPremium ? "Sign in to add it to your account" : "Sign in to use it here"}
+      leading={<IconBadge icon={UserRound} colorRole="decorative" size={40} />}
+      onPress={() => router.push("/sign-in")}
+    />
+  );
+}
+
 export function StoreScreen() {
+  const { apiUrl } = useServices();
+  const canSignIn = useSession().session === null && apiUrl !== null;
   const premium = useActivePremium();
-  const adUnlock = useAdUnlock();
+  const hasPremium = premium !== null;
+  // A notice in the scrolled content could lie behind the footer.
+  const adUnlock = useAdUnlock(showErrorToast);
   return (
     <Screen
       header={<BackHeader title="Store" />}
-      footer={premium ? <ManageSubscriptionButton /> : <PurchaseActions />}
+      footer={hasPremium ? <ManageSubscriptionButton /> : <PurchaseActions />}
     >
       <ScreenScrollView>
-        <PremiumHero
-          title={premium ? "You have Premium" : "Cardloft Premium"}
-          message={premium ? formatPremiumPeriod(premium) : "Tougher drafts. Room for every brew."}
+        <ArtHero
+          scene="premium"
+          title={hasPremium ? "You have Premium" : "Cardloft Premium"}
+          message={hasPremium ? formatPremiumPeriod(premium) : "Tougher drafts, more brews"}
+          badge={<CrownBadge />}
         />
-        {!premium && <AdNotice outcome={adUnlock.data} />}
         <View className="flex-row gap-3">
           {GATED_FEATURES.map((feature) => (
             <FeatureTile key={feature} feature={feature} adUnlock={adUnlock} />
           ))}
         </View>
         <ListPanel>
-          <ListItem
-            title={premium ? "No ads" : "No ads with Premium"}
-            subtitle={
-              premium
-                ? "Everything stays unlocked"
-                : `An ad unlocks one feature for ${UNLOCK_DURATION_HOURS} h`
-            }
-            leading={<IconBadge icon={MegaphoneOff} size={40} />}
-            trailing={premium && <Icon icon={Check} color="positive" />}
-          />
+          <AdsItem hasPremium={hasPremium} />
+          {canSignIn && <SignInItem hasPremium={hasPremium} />}
         </ListPanel>
         <Text variant="caption" color="subtle" className="px-4 text-center">
-          {premium
+          {hasPremium
             ? "Thanks for supporting Cardloft."
             : "Cards, prices and search are always free. When Premium or an unlock ends, everything you made stays."}
         </Text>

@@ -18,11 +18,10 @@ import {
   ScreenScrollView,
   showToast,
 } from "../../components/ui";
-import { PremiumListItem } from "../access";
+import { ArtHero, PremiumListItem } from "../access";
 import { SyncPanel } from "../sync";
 import { AccountExitPanel } from "./account-exit-panel";
 import { DisplayNameSheet, PasswordSheet } from "./account-field-sheets";
-import { AccountHero } from "./account-hero";
 import { Avatar } from "./avatar";
 import { RequestErrorBanner } from "./form-parts";
 import { useRequest } from "./use-request";
@@ -52,10 +51,11 @@ function AccountDetails({ user }: { user: User }) {
   const closeSheet = () => setEditedField(undefined);
   return (
     <ScreenScrollView>
-      <AccountHero
+      <ArtHero
+        scene="account"
         title={user.displayName || "Your account"}
         message={user.email}
-        avatar={<Avatar user={user} size={52} />}
+        badge={<Avatar user={user} size={52} />}
       />
       {!user.isEmailVerified && <VerificationBanner email={user.email} />}
       <SyncPanel />

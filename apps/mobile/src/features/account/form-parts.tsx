@@ -15,7 +15,7 @@ export function usePasswordFieldProps(isNewPassword: boolean): Omit<TextFieldPro
     autoCorrect: false,
     autoComplete: isNewPassword ? "new-password" : "current-password",
     returnKeyType: "go",
-    hint: isNewPassword ? "At least 8 characters." : undefined,
+    hint: isNewPassword ? "At least 8 characters." : "Forgot it? Sign in with an email link.",
     trailing: (
       <IconButton
         icon={isVisible ? EyeOff : Eye}

@@ -18,7 +18,7 @@ import {
   SegmentedControl,
 } from "../../components/ui";
 import { useIsOnline, useServices } from "../../services";
-import { AccountHero } from "./account-hero";
+import { ArtHero } from "../access";
 import { RequestErrorBanner, usePasswordFieldProps } from "./form-parts";
 import { useSignInForm } from "./use-sign-in-form";
 
@@ -45,7 +45,8 @@ function CredentialsView({ form }: FormProps) {
     >
       <ScreenScrollView>
         {isOnline ? (
-          <AccountHero
+          <ArtHero
+            scene="account"
             title="Your cards, everywhere"
             message="Sync your collection and decks, and draft online with friends."
           />

@@ -23,7 +23,7 @@ function useUpdateNotice(): void {
     if (isLoaded && availableBuiltAt > announcedBuiltAt) {
       setValue(availableBuiltAt);
       const action = { label: "View", onPress: openCatalogSheet };
-      showToast("A card catalogue update is ready", { action });
+      showToast("Catalogue update ready", { action });
     }
   }, [announcedBuiltAt, availableBuiltAt, isLoaded, setValue]);
 }
