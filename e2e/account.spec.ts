@@ -97,6 +97,15 @@ test("a magic link signs in", async ({ page }) => {
   await waitForSyncStatus(page, "Up to date");
 });
 
+test("the display name can be typed as soon as its sheet opens", async ({ page }) => {
+  await submitCredentials(page, createEmail(), "Create account");
+  await getButton(page, /Account · /).click();
+  await getButton(page, /^Display name/).click();
+  await expect(page.getByLabel("Name", { exact: true })).toBeFocused();
+  await page.keyboard.type("Ana\n");
+  await expect(page.getByRole("heading", { name: "Ana" })).toBeVisible();
+});
+
 test.describe("a second account on a phone with the first one's deck", () => {
   let secondEmail: string;
 

@@ -1,3 +1,4 @@
+export { ArtHero } from "./art-hero";
 export * from "./art-palettes";
 export * from "./card-art";
 export * from "./card-layout";

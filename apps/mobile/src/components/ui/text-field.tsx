@@ -1,4 +1,4 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
+import { useBottomSheetInternal } from "@gorhom/bottom-sheet";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
@@ -7,6 +7,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { FONT_FAMILIES, usePalette } from "../../theme";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { SheetTextInput } from "./sheet-text-input";
 import { MAX_FONT_SCALE, Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
 
@@ -19,8 +20,7 @@ interface InputBoxProps extends TextInputProps {
 function InputBox({ leading, trailing, isInvalid, style, ...inputProps }: InputBoxProps) {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet rises above the keyboard only for its own input component.
-  const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  const Input = useBottomSheetInternal(true) ? SheetTextInput : TextInput;
   const validBorderClass = isFocused ? "border-brand" : "border-border";
   return (
     <View

@@ -1,7 +1,6 @@
 export { FREE_DECK_LIMIT } from "@cardloft/rules/access";
 
 export { AccessHost } from "./access-host";
-export { ArtHero } from "./art-hero";
 export { ComingSoon } from "./coming-soon";
 export { FEATURE_FLAGS, FLAG_NAMES, useFeatureFlag, type FeatureFlag } from "./feature-flags";
 export { ManageSubscriptionButton } from "./manage-subscription-button";

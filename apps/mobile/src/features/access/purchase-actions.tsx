@@ -34,7 +34,7 @@ const NOTICES: Partial<Record<BillingOutcome, Notice>> = {
 };
 
 const OFFLINE_NOTICE: Notice = {
-  message: "You're offline. Connect to buy or to watch an ad.",
+  message: "You're offline. Connect to unlock.",
   colorRole: "warning",
 };
 

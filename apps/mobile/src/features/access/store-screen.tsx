@@ -7,8 +7,10 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { View } from "react-native";
 
 import { useSession } from "../../api";
+import { ArtHero } from "../../components/card";
 import {
   BackHeader,
+  Divider,
   GradientFill,
   Icon,
   IconBadge,
@@ -21,7 +23,6 @@ import {
 } from "../../components/ui";
 import { useServices } from "../../services";
 import { usePalette } from "../../theme";
-import { ArtHero } from "./art-hero";
 import { FeatureTile } from "./feature-tile";
 import { formatPremiumPeriod } from "./format-access";
 import { ManageSubscriptionButton } from "./manage-subscription-button";
@@ -66,6 +67,18 @@ function SignInItem({ hasPremium }: { hasPremium: boolean }) {
   );
 }
 
+/** The divider keeps the price apart from the content that scrolls behind it. */
+function PurchaseFooter() {
+  return (
+    <>
+      <View className="-mx-4 -mt-2">
+        <Divider />
+      </View>
+      <PurchaseActions />
+    </>
+  );
+}
+
 export function StoreScreen() {
   const { apiUrl } = useServices();
   const canSignIn = useSession().session === null && apiUrl !== null;
@@ -76,7 +89,7 @@ export function StoreScreen() {
   return (
     <Screen
       header={<BackHeader title="Store" />}
-      footer={hasPremium ? <ManageSubscriptionButton /> : <PurchaseActions />}
+      footer={hasPremium ? <ManageSubscriptionButton /> : <PurchaseFooter />}
     >
       <ScreenScrollView>
         <ArtHero

@@ -44,7 +44,13 @@ function FieldSheet(props: FieldSheetProps) {
   const submitForm = () => void handleSubmit(({ value }) => request.mutateOnce(value))();
   return (
     <Sheet isOpen title={title} subtitle={subtitle} onClose={onClose}>
-      <FormTextField control={control} name="value" onSubmitEditing={submitForm} {...fieldProps} />
+      <FormTextField
+        control={control}
+        name="value"
+        autoFocus
+        onSubmitEditing={submitForm}
+        {...fieldProps}
+      />
       <RequestErrorBanner error={request.error} />
       <Button label="Save" isLoading={request.isPending} onPress={submitForm} />
     </Sheet>

@@ -6,6 +6,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
 
 import { sendMagicLink, useApiClient, useSession, type User } from "../../api";
+import { ArtHero } from "../../components/card";
 import {
   BackHeader,
   Banner,
@@ -18,7 +19,7 @@ import {
   ScreenScrollView,
   showToast,
 } from "../../components/ui";
-import { ArtHero, PremiumListItem } from "../access";
+import { PremiumListItem } from "../access";
 import { SyncPanel } from "../sync";
 import { AccountExitPanel } from "./account-exit-panel";
 import { DisplayNameSheet, PasswordSheet } from "./account-field-sheets";

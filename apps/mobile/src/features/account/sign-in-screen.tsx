@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { useSession } from "../../api";
+import { ArtHero } from "../../components/card";
 import {
   BackHeader,
   Banner,
@@ -18,7 +19,6 @@ import {
   SegmentedControl,
 } from "../../components/ui";
 import { useIsOnline, useServices } from "../../services";
-import { ArtHero } from "../access";
 import { RequestErrorBanner, usePasswordFieldProps } from "./form-parts";
 import { useSignInForm } from "./use-sign-in-form";
 
@@ -35,7 +35,7 @@ function CredentialsView({ form }: FormProps) {
   const actionLabel = form.mode === "signIn" ? "Sign in" : "Create account";
   return (
     <Screen
-      header={<BackHeader title={actionLabel} subtitle="Optional. Cardloft also works offline." />}
+      header={<BackHeader title={actionLabel} subtitle="An account is optional" />}
       footer={
         <>
           <RequestErrorBanner error={form.requestError} />

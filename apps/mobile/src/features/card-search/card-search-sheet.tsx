@@ -22,7 +22,6 @@ import { DeckLimitChips, type DeckLimits } from "./deck-limit-chips";
 import { FilterPanel } from "./filter-panel";
 import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
 import { useCardSearch } from "./use-card-search";
-import { useHasSheetOpened } from "./use-has-sheet-opened";
 
 interface CardSearchProps {
   /** The filters that the user cannot change. */
@@ -58,7 +57,6 @@ function CardSearch({
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const [appliedLimits, setAppliedLimits] = useState(deckLimits);
   const query = useCardSearch({ ...scope, ...filters, ...appliedLimits, text });
-  const hasSheetOpened = useHasSheetOpened();
   const filterCount = countActiveFilters(filters);
 
   const listRef = useRef<FlashListRef<Card>>(null);
@@ -84,9 +82,7 @@ function CardSearch({
             placeholder="Name, type or rules text"
             value={text}
             onChangeText={setText}
-            // Focusing a field that is still off screen would scroll the sheet's content.
-            key={String(hasSheetOpened)}
-            autoFocus={hasSheetOpened}
+            autoFocus
           />
         </View>
         <IconButton

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ART_PALETTES, CardArt } from "../../components/card";
-import { GradientFill, Text } from "../../components/ui";
+import { GradientFill, Text } from "../ui";
+import { ART_PALETTES } from "./art-palettes";
+import { CardArt } from "./card-art";
 
 /** `scrimColors` darken the sky behind the text, so that white keeps its contrast. */
 const SCENES = {
