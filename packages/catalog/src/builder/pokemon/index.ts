@@ -28,6 +28,6 @@ export const pokemonCardImporter: RecordImporter = {
 };
 
 export const pokemonSetImporter: RecordImporter = {
-  accepts: (object) => "printedTotal" in object && "series" in object,
+  accepts: (object) => "series" in object && "releaseDate" in object,
   parse: (object) => ({ type: "set", set: toSetRecord(pokemonSetSchema.parse(object)) }),
 };

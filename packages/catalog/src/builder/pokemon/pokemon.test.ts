@@ -29,6 +29,16 @@ test("cards and sets are told apart", () => {
   expect([SOURCE_CARD, SOURCE_SET].map(pokemonSetImporter.accepts)).toEqual([false, true]);
 });
 
+test("a set without printedTotal is accepted", () => {
+  const { printedTotal: _, ...set } = SOURCE_SET;
+
+  expect(pokemonSetImporter.accepts(set)).toBe(true);
+});
+
+test("a card with an empty cardmarket object has no price", () => {
+  expect(parseCard({ cardmarket: {} })).toMatchObject({ priceCentsByVariant: {}, priceDate: null });
+});
+
 test("a card's face has its hit points, type, abilities and attacks", () => {
   expect(parseCard({}).faces).toEqual([
     {

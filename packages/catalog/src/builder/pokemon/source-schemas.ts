@@ -41,7 +41,7 @@ export const pokemonCardSchema = z.object({
   tcgplayer: z.object({ prices: z.record(z.string(), z.unknown()).optional() }).optional(),
   cardmarket: z
     .object({
-      updatedAt: dateSchema,
+      updatedAt: dateSchema.optional(),
       prices: z.object({ trendPrice: priceSchema, reverseHoloTrend: priceSchema }).optional(),
     })
     .optional(),

@@ -59,7 +59,7 @@ export function toCatalogCard(card: PokemonSourceCard): CatalogCard {
     isDeckCard: true,
     variants,
     priceCentsByVariant,
-    priceDate: hasPrice && card.cardmarket ? card.cardmarket.updatedAt : null,
+    priceDate: hasPrice ? (card.cardmarket?.updatedAt ?? null) : null,
     imageCount: card.images ? 1 : 0,
     draftRating: 0,
     isBoosterCard: card.rarity !== "Promo",
