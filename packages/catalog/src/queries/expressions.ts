@@ -5,7 +5,7 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from "kysely";
 import { NAME_BLOCK_SIZE } from "../schema";
 
 /** The value of a colour filter that selects cards without a colour. */
-export const COLORLESS = "C";
+const COLORLESS = "C";
 
 /** Words after this count are ignored, which bounds the size of the statement. */
 const MAX_SEARCH_WORD_COUNT = 32;

@@ -1,7 +1,6 @@
 export * from "./card-queries";
 export type { CatalogDatabase } from "./catalog-database";
 export {
-  COLORLESS,
   matchAnyColor,
   matchAnyType,
   matchNamePrefix,

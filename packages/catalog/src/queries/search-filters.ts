@@ -22,7 +22,7 @@ export interface CardFilters {
    * and different cards that share a name.
    */
   includeAllCards?: boolean;
-  /** Any of these colours; `COLORLESS` selects cards without one. */
+  /** Any of these colours; `C` selects cards without one. */
   colors?: readonly string[];
   /** Any of these words in the type line. */
   types?: readonly string[];

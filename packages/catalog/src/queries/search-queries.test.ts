@@ -33,10 +33,22 @@ beforeAll(async () => {
   });
 });
 
-async function searchNames(search) {
-  const { cards } = await searchCards(catalog, { game: "mtg", text: "", ...search });
-  return cards.map((card) => card.name);
+async function searchPages(search, pageSize) {
+  const pages = [];
+  let cursor = null;
+  do {
+    const page = await searchCards(
+      catalog,
+      { game: "mtg", text: "", ...search },
+      { cursor, pageSize },
+    );
+    pages.push(page.cards.map((card) => card.name));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return pages;
 }
+
+const searchNames = async (search, pageSize) => (await searchPages(search, pageSize)).flat();
 
 test("ranks exact, prefix, word start and substring matches, one row per name", async () => {
   expect(await searchNames({ text: "bolt" })).toEqual([
@@ -70,9 +82,25 @@ test("ranks a phrase in the rules text above scattered words", async () => {
   ]);
 });
 
-test("lists type and rules text matches after name matches", async () => {
-  const names = await searchNames({ text: "bolt", field: "all" });
-  expect(names.slice(3)).toEqual(["Arcbolt", "Éowyn’s Horn", "Wise Owl"]);
+test("lists type and rules text matches on the page after the name matches", async () => {
+  expect(await searchPages({ text: "bolt", field: "all" })).toEqual([
+    ["Bolt", "Bolt Barrage", "Storm Bolt", "Arcbolt"],
+    ["Éowyn’s Horn", "Wise Owl"],
+  ]);
+});
+
+test("lists rules text matches on the first page when no name matches", async () => {
+  expect(await searchPages({ text: "discard", field: "all" })).toEqual([["Bolt Barrage"]]);
+});
+
+test("rejects when its signal is aborted", async () => {
+  const search = searchCards(
+    catalog,
+    { game: "mtg", text: "bolt" },
+    { signal: AbortSignal.abort() },
+  );
+
+  await expect(search).rejects.toThrow("aborted");
 });
 
 test.each([
@@ -109,13 +137,7 @@ test("pages of any size concatenate to the whole result", async () => {
   });
   await fc.assert(
     fc.asyncProperty(searches, fc.integer({ min: 1, max: 5 }), async (search, pageSize) => {
-      const names = [];
-      let cursor = null;
-      do {
-        const page = await searchCards(catalog, search, { cursor, pageSize });
-        names.push(...page.cards.map((card) => card.name));
-        cursor = page.nextCursor;
-      } while (cursor);
+      const names = await searchNames(search, pageSize);
       expect(names).toEqual(await searchNames(search));
       expect(new Set(names).size).toBe(names.length);
     }),

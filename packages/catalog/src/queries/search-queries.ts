@@ -16,6 +16,8 @@ import { matchCardFilters, selectResultPrintingId, type CardFilters } from "./se
 export { MAX_MANA_VALUE_FILTER, type CardFilters } from "./search-filters";
 
 const DEFAULT_PAGE_SIZE = 30;
+/** The position of the type line tier in a search of all fields. */
+const FIRST_TEXT_TIER_INDEX = 3;
 /** Longer than every card name. Characters after this length are ignored. */
 const MAX_TEXT_LENGTH = 200;
 
@@ -36,6 +38,13 @@ export interface CardSearchPage {
   cards: Card[];
   /** Null on the last page. */
   nextCursor: CardSearchCursor | null;
+}
+
+interface PageOptions {
+  cursor?: CardSearchCursor | null;
+  pageSize?: number;
+  /** Checked before each statement, so that a superseded search does not delay the next one. */
+  signal?: { aborted: boolean };
 }
 
 /** The part of a statement from `from` to `order by`. No card is in two tiers of one search. */
@@ -96,18 +105,25 @@ function buildTiers(search: CardSearch): Tier[] {
 
 /**
  * Returns one page of the cards that match `search`, ignoring case, accents and punctuation. Names
- * rank as exact match, prefix, word start, then substring; ties are in name order.
+ * rank as exact match, prefix, word start, then substring; ties are in name order. A page ends
+ * after the last name match, because scanning the texts takes several times as long.
  */
 export async function searchCards(
   database: CatalogDatabase,
   search: CardSearch,
-  page: { cursor?: CardSearchCursor | null; pageSize?: number } = {},
+  { cursor, pageSize = DEFAULT_PAGE_SIZE, signal }: PageOptions = {},
 ): Promise<CardSearchPage> {
-  const { cursor, pageSize = DEFAULT_PAGE_SIZE } = page;
   const cardIds: string[] = [];
   let nextCursor: CardSearchCursor | null = null;
 
   for (const [tierIndex, tier] of [...buildTiers(search).entries()].slice(cursor?.tierIndex)) {
+    if (signal?.aborted) {
+      throw new Error("The card search was aborted by its signal");
+    }
+    if (tierIndex === FIRST_TEXT_TIER_INDEX && cardIds.length > 0) {
+      nextCursor = { tierIndex, offset: 0 };
+      break;
+    }
     const offset = tierIndex === cursor?.tierIndex ? cursor.offset : 0;
     const remainingCount = pageSize - cardIds.length;
     // One extra row shows whether another page exists.

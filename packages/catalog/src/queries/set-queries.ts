@@ -3,7 +3,7 @@ import type { BoosterSlot, CardSet, GameCode } from "@cardloft/rules/cards";
 import type { CardSetsTable, CatalogInfoTable } from "../schema";
 import { getCatalogTables, type CatalogDatabase } from "./catalog-database";
 
-export function toCardSet(row: CardSetsTable): CardSet {
+function toCardSet(row: CardSetsTable): CardSet {
   return {
     ...row,
     boosterSlots:

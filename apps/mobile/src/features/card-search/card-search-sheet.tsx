@@ -1,27 +1,17 @@
 import type { CardFilters } from "@cardloft/catalog/queries";
 import type { Card } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
-import type { FlashListRef } from "@shopify/flash-list";
-import SearchX from "lucide-react-native/icons/search-x";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
-import {
-  Button,
-  Divider,
-  EmptyState,
-  IconButton,
-  QueryState,
-  SearchField,
-  Sheet,
-  SheetList,
-  type SheetProps,
-} from "../../components/ui";
+import { IconButton, SearchField, Sheet, type SheetProps } from "../../components/ui";
 import { DeckLimitChips, type DeckLimits } from "./deck-limit-chips";
 import { FilterPanel } from "./filter-panel";
+import { SearchResults } from "./search-results";
 import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
-import { useCardSearch } from "./use-card-search";
+
+const NO_LIMITS: DeckLimits = {};
 
 interface CardSearchProps {
   /** The filters that the user cannot change. */
@@ -37,17 +27,30 @@ interface CardSearchProps {
 type CardSearchSheetProps = CardSearchProps & Omit<SheetProps, "size" | "children">;
 
 /** Searches the catalog as the user types. Its state is discarded when the sheet closes. */
-export function CardSearchSheet(props: CardSearchSheetProps) {
+export function CardSearchSheet({
+  scope,
+  deckLimits,
+  initialText,
+  header,
+  renderCard,
+  ...sheetProps
+}: CardSearchSheetProps) {
   return (
-    <Sheet {...props} size="full">
-      <CardSearch {...props} />
+    <Sheet {...sheetProps} size="full">
+      <CardSearch
+        scope={scope}
+        deckLimits={deckLimits}
+        initialText={initialText}
+        header={header}
+        renderCard={renderCard}
+      />
     </Sheet>
   );
 }
 
 function CardSearch({
   scope,
-  deckLimits = {},
+  deckLimits = NO_LIMITS,
   initialText = "",
   header,
   renderCard,
@@ -56,32 +59,30 @@ function CardSearch({
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const [appliedLimits, setAppliedLimits] = useState(deckLimits);
-  const query = useCardSearch({ ...scope, ...filters, ...appliedLimits, text });
   const filterCount = countActiveFilters(filters);
-
-  const listRef = useRef<FlashListRef<Card>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text, isPanelOpen]);
+  const isFiltered = filterCount > 0 || Object.values(appliedLimits).some(Boolean);
 
   const togglePanel = () => {
     Keyboard.dismiss();
     setIsPanelOpen(!isPanelOpen);
   };
+  const changeText = (newText: string) => {
+    setText(newText);
+    setIsPanelOpen(false);
+  };
   const clearFilters = () => {
     setFilters(DEFAULT_FILTERS);
-    setAppliedLimits({});
+    setAppliedLimits(NO_LIMITS);
   };
-  const isFiltered = filterCount > 0 || Object.values(appliedLimits).some(Boolean);
 
   return (
     <>
       <View className="flex-row items-center gap-2 px-4 pb-2">
         <View className="flex-1">
           <SearchField
-            placeholder="Name, type or rules text"
+            placeholder="Name, type or text"
             value={text}
-            onChangeText={setText}
+            onChangeText={changeText}
             autoFocus
           />
         </View>
@@ -93,50 +94,30 @@ function CardSearch({
           onPress={togglePanel}
         />
       </View>
-      <SheetList
-        ref={listRef}
-        data={query.isError ? [] : query.data}
-        keyExtractor={(card) => card.id}
-        renderItem={({ item }) => renderCard(item)}
-        ItemSeparatorComponent={Divider}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <>
-            {header}
-            {isPanelOpen && (
-              <FilterPanel game={getGame(scope.game)} filters={filters} onChange={setFilters} />
-            )}
-            <DeckLimitChips
-              limits={deckLimits}
-              appliedLimits={appliedLimits}
-              onChange={setAppliedLimits}
-            />
-          </>
-        }
-        ListEmptyComponent={
-          <QueryState
-            query={{ ...query, data: query.isError ? undefined : query.data }}
-            subject="cards"
-          >
-            {() => <NoResults onClearFilters={isFiltered ? clearFilters : null} />}
-          </QueryState>
-        }
-      />
-    </>
-  );
-}
-
-function NoResults({ onClearFilters }: { onClearFilters: (() => void) | null }) {
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No cards found"
-      message="Check the spelling, or try fewer words."
-    >
-      {onClearFilters && (
-        <Button label="Search without filters" variant="tonal" onPress={onClearFilters} />
+      {isPanelOpen ? (
+        <FilterPanel
+          game={getGame(scope.game)}
+          filters={filters}
+          onChange={setFilters}
+          onClose={togglePanel}
+        />
+      ) : (
+        <SearchResults
+          search={{ ...scope, ...filters, ...appliedLimits, text }}
+          header={
+            <>
+              {header}
+              <DeckLimitChips
+                limits={deckLimits}
+                appliedLimits={appliedLimits}
+                onChange={setAppliedLimits}
+              />
+            </>
+          }
+          renderCard={renderCard}
+          onClearFilters={isFiltered ? clearFilters : null}
+        />
       )}
-    </EmptyState>
+    </>
   );
 }

@@ -3,88 +3,84 @@ import { RARITIES } from "@cardloft/rules/cards";
 import type { GameDefinition } from "@cardloft/rules/games";
 import { View } from "react-native";
 
-import { ManaSymbol } from "../../components/card";
-import { Chip, SegmentedControl, Text } from "../../components/ui";
-import { toggleValue, type SearchFilters } from "./search-state";
+import {
+  Button,
+  SegmentedControl,
+  SheetScrollView,
+  useBackButton,
+  useBottomPadding,
+} from "../../components/ui";
+import { FilterGroup } from "./filter-group";
+import { countActiveFilters, DEFAULT_FILTERS, type SearchFilters } from "./search-state";
 
 const FIELD_SEGMENTS = [
   { value: "all", label: "Anywhere" },
   { value: "name", label: "Name" },
   { value: "type", label: "Type" },
-  { value: "rulesText", label: "Rules text" },
+  { value: "rulesText", label: "Text" },
 ] as const;
 const MANA_VALUE_OPTIONS = Array.from({ length: MAX_MANA_VALUE_FILTER + 1 }, (_, value) => ({
   value,
   label: value === MAX_MANA_VALUE_FILTER ? `${value}+` : String(value),
 }));
 
-interface FilterGroupProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  values: Value[];
-  onChange: (values: Value[]) => void;
-  hasManaSymbols?: boolean;
-}
-
-/** A labelled group of chips, of which any number can be selected. */
-export function FilterGroup<Value extends string | number>(props: FilterGroupProps<Value>) {
-  const { label, options, values, onChange, hasManaSymbols = false } = props;
-  return (
-    <View role="group" aria-label={label} className="gap-1.5">
-      <Text variant="captionStrong" color="subtle">
-        {label}
-      </Text>
-      <View className="flex-row flex-wrap gap-1.5">
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            leading={hasManaSymbols && <ManaSymbol symbol={String(option.value)} />}
-            isSelected={values.includes(option.value)}
-            onPress={() => onChange(toggleValue(values, option.value))}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
-
 interface FilterPanelProps {
   game: GameDefinition;
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
+  onClose: () => void;
 }
 
-export function FilterPanel({ game, filters, onChange }: FilterPanelProps) {
+/** Takes the place of the results while it is open. */
+export function FilterPanel({ game, filters, onChange, onClose }: FilterPanelProps) {
   const hasMana = game.cardFace === "magic";
+  const paddingBottom = useBottomPadding();
+  useBackButton(onClose);
   return (
-    <View className="gap-3 pb-3">
-      <SegmentedControl
-        label="Search in"
-        segments={FIELD_SEGMENTS}
-        value={filters.field}
-        onChange={(field) => onChange({ ...filters, field })}
-      />
-      <FilterGroup
-        {...game.colorFilter}
-        hasManaSymbols={hasMana}
-        values={filters.colors}
-        onChange={(colors) => onChange({ ...filters, colors })}
-      />
-      {hasMana && (
-        <FilterGroup
-          label="Mana value"
-          options={MANA_VALUE_OPTIONS}
-          values={filters.manaValues}
-          onChange={(manaValues) => onChange({ ...filters, manaValues })}
+    <>
+      <SheetScrollView>
+        <SegmentedControl
+          label="Search in"
+          segments={FIELD_SEGMENTS}
+          value={filters.field}
+          onChange={(field) => onChange({ ...filters, field })}
         />
-      )}
-      <FilterGroup
-        label="Rarity"
-        options={RARITIES.map((value) => ({ value, label: game.rarityLabels[value] }))}
-        values={filters.rarities}
-        onChange={(rarities) => onChange({ ...filters, rarities })}
-      />
-    </View>
+        <FilterGroup
+          {...game.colorFilter}
+          hasManaSymbols={hasMana}
+          values={filters.colors}
+          onChange={(colors) => onChange({ ...filters, colors })}
+        />
+        <FilterGroup
+          label={game.typeFilter.label}
+          options={game.typeFilter.options.map((value) => ({ value, label: value }))}
+          values={filters.types}
+          onChange={(types) => onChange({ ...filters, types })}
+        />
+        {hasMana && (
+          <FilterGroup
+            label="Mana value"
+            options={MANA_VALUE_OPTIONS}
+            values={filters.manaValues}
+            onChange={(manaValues) => onChange({ ...filters, manaValues })}
+          />
+        )}
+        <FilterGroup
+          label="Rarity"
+          options={RARITIES.map((value) => ({ value, label: game.rarityLabels[value] }))}
+          values={filters.rarities}
+          onChange={(rarities) => onChange({ ...filters, rarities })}
+        />
+      </SheetScrollView>
+      <View className="flex-row gap-3 px-4 pt-2" style={{ paddingBottom }}>
+        <Button
+          label="Clear"
+          variant="tonal"
+          isDisabled={countActiveFilters(filters) === 0}
+          onPress={() => onChange(DEFAULT_FILTERS)}
+        />
+        <Button label="Show cards" className="flex-1" onPress={onClose} />
+      </View>
+    </>
   );
 }

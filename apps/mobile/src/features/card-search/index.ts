@@ -1,3 +1,3 @@
 export { CardRow } from "./card-row";
 export { CardSearchSheet } from "./card-search-sheet";
-export { FilterGroup } from "./filter-panel";
+export { FilterGroup } from "./filter-group";

@@ -5,6 +5,7 @@ import type { Rarity } from "@cardloft/rules/cards";
 export interface SearchFilters {
   field: NonNullable<CardSearch["field"]>;
   colors: string[];
+  types: string[];
   manaValues: number[];
   rarities: Rarity[];
 }
@@ -12,14 +13,11 @@ export interface SearchFilters {
 export const DEFAULT_FILTERS: SearchFilters = {
   field: "all",
   colors: [],
+  types: [],
   manaValues: [],
   rarities: [],
 };
 
-export function countActiveFilters({ field, colors, manaValues, rarities }: SearchFilters): number {
-  return Number(field !== "all") + colors.length + manaValues.length + rarities.length;
-}
-
-export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+export function countActiveFilters({ field, ...valueLists }: SearchFilters): number {
+  return Number(field !== "all") + Object.values(valueLists).flat().length;
 }
