@@ -48,7 +48,11 @@ test("Deck list and a new deck", async ({ page }) => {
   await captureScreen(page, "decks/search");
   await getButton(page, "Filters").click();
   await captureScreen(page, "decks/search-filters");
-  await getButton(page, "Filters").click();
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "from cardNames" });
+  await page.getByRole("searchbox").fill("zz");
+  await expect(page.getByText("Couldn't load cards")).toBeVisible();
+  await captureScreen(page, "decks/search-error");
+  await setDatabaseFault(page, null);
   await page.getByRole("searchbox").fill("zzz");
   await captureSheet(page, "decks/search-empty");
   await getButton(page, "Sample hand").click();
@@ -57,6 +61,9 @@ test("Deck list and a new deck", async ({ page }) => {
 
 test("Import and Deckbuilder", async ({ page }) => {
   await page.goto("/decks");
+  await getButton(page, "Import").click();
+  await captureScreen(page, "decks/import");
+  await getButton(page, "Back").click();
   await previewList(page, "// Only a comment");
   await captureScreen(page, "decks/import-error");
   await page
@@ -68,10 +75,10 @@ test("Import and Deckbuilder", async ({ page }) => {
   await captureSheet(page, "decks/import-fix");
   await getButton(page, "Import 99 cards").click();
 
-  await expect(getButton(page, /not owned/)).toBeVisible();
+  await expect(getButton(page, /cards to get/)).toBeVisible();
   await captureScreen(page, "decks/builder");
-  await getButton(page, /not owned/).click();
-  await captureSheet(page, "decks/not-owned");
+  await getButton(page, /cards to get/).click();
+  await captureSheet(page, "decks/cards-to-get");
   await getButton(page, "Basic lands").click();
   await captureSheet(page, "decks/basic-lands");
   await getButton(page, "Sample hand").click();
@@ -110,7 +117,7 @@ test("Problems, a failed save, a draft pool and the limits", async ({ page }) =>
   await page.reload();
   await expect(getButton(page, "Deck options")).toBeVisible();
   await captureScreen(page, "decks/builder-invalid");
-  await getButton(page, /5 copies of/).click();
+  await getButton(page, /Too many copies/).click();
   await captureSheet(page, "decks/problems");
   await getButton(page, /^Unavailable card/).click();
   await captureSheet(page, "decks/card-unavailable");
@@ -131,4 +138,20 @@ test("Problems, a failed save, a draft pool and the limits", async ({ page }) =>
   await importList(page, `${COMMANDER_LIST}\n1 Plains`);
   await getButton(page, "Back").click();
   await captureScreen(page, "decks/list");
+
+  await executeSql(
+    page,
+    `insert into decks (id, game, name, format, updatedAt)
+    select value, 'mtg', value, 'commander', 1 from json_each('["Elves","Goblins","Rats","Zombies"]')`,
+  );
+  await page.reload();
+  await expect(page.getByText("Free limit reached")).toBeVisible();
+  await captureScreen(page, "decks/list-long");
+  await page.getByRole("searchbox").fill("zzz");
+  await captureScreen(page, "decks/list-no-match");
+  await getButton(page, "Clear search").click();
+  await getButton(page, "Options for Dawn Raiders").click();
+  await getButton(page, "Duplicate").click();
+  await expect(page.getByText("Unlock unlimited decks")).toBeVisible();
+  await captureScreen(page, "decks/limit");
 });

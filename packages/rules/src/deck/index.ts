@@ -1,13 +1,13 @@
 export * from "./command-zone";
 export * from "./commander";
 export * from "./deck";
+export * from "./deck-cost";
 export * from "./edit-entries";
+export * from "./entry-groups";
 export * from "./infer-commanders";
 export * from "./pool";
 export * from "./problems";
 export * from "./sample-hand";
 export * from "./statistics";
 export * from "./suggest-deck";
-export { isUnlimitedBasicLand } from "./suggest-lands";
-export * from "./type-groups";
 export * from "./validate-deck";

@@ -4,13 +4,12 @@ export { VariantField } from "./entry/variant-field";
 export { COLLECTION_QUERY_KEY } from "./hooks/query-keys";
 export {
   useCurrentPrices,
+  useLowestPrices,
   useOwnedQuantities,
   useTopSets,
-  useTotalPrice,
   useValueSummary,
 } from "./hooks/use-collection-data";
 export { useAddCopies, useUndoChanges } from "./hooks/use-entry-mutations";
-export { NotOwnedBanner } from "./not-owned/not-owned";
 export { useDailyPriceRefresh } from "./prices/use-price-refresh";
 export { SetProgressItem } from "./sets/set-progress-item";
 export { useShareCollection } from "./export/use-share-collection";

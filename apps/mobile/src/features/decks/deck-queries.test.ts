@@ -7,7 +7,7 @@ import {
   findDraftDeckId,
   getDeck,
   insertDeck,
-  listDecks,
+  listDeckSummaries,
   restoreDeck,
   updateDeck,
 } from "./deck-queries";
@@ -42,6 +42,18 @@ test("an update replaces the deck's cards", async () => {
   expect(await getStoredEntries()).toEqual([["Bear", "side", 2]]);
 });
 
+test("an update changes the count of a stored card", async () => {
+  await updateDeck(database, { ...deck, entries: [buildDeckEntry(bear, 3)] }, 2000);
+
+  expect(await getStoredEntries()).toEqual([["Bear", "main", 3]]);
+});
+
+test("an update can remove every card", async () => {
+  await updateDeck(database, { ...deck, entries: [] }, 2000);
+
+  expect(await getStoredEntries()).toEqual([]);
+});
+
 test("updatedAt rises even when the clock has gone back", async () => {
   expect(await updateDeck(database, deck, 500)).toBe(1001);
 });
@@ -72,7 +84,7 @@ test("no query returns a deleted deck", async () => {
   await deleteDeck(database, deck.id, 2000);
 
   expect(await getDeck(database, deck.id)).toBeNull();
-  expect(await listDecks(database, { offset: 0, limit: 10 })).toEqual([]);
+  expect(await listDeckSummaries(database)).toEqual([]);
   expect(await countDecks(database)).toBe(0);
   expect(await findDraftDeckId(database, "draft")).toBeNull();
 });
@@ -87,7 +99,7 @@ test("a restored deck has its cards", async () => {
 test("lists the most recently changed deck first", async () => {
   await insertDeck(database, { ...deck, id: "newer", updatedAt: 2000 });
 
-  const decks = await listDecks(database, { offset: 0, limit: 10 });
+  const decks = await listDeckSummaries(database);
 
   expect(decks.map(({ id }) => id)).toEqual(["newer", "deck"]);
 });

@@ -1,74 +1,60 @@
 import { getCardsByIds, selectJsonValues } from "@cardloft/catalog/queries";
-import { groupBy } from "@cardloft/rules/arrays";
-import type { DeckEntry } from "@cardloft/rules/deck";
+import { getEntryKey, type DeckEntry, type DeckZone } from "@cardloft/rules/deck";
 import { sql, type Updateable } from "kysely";
 
 import type { AppDatabase } from "../../database/app-database";
 import type { DeckRow } from "../../database/tables/decks";
 
-export const DECK_PAGE_SIZE = 8;
-
 export interface Deck extends Omit<DeckRow, "userId" | "deleted"> {
   entries: DeckEntry[];
 }
 
+export type DeckSummary = Pick<Deck, "id" | "name" | "format">;
+
 export type NewDeck = Omit<Deck, "id" | "updatedAt">;
+
+/** A row of `deckCards` in the JSON arrays that carry a deck's cards in one statement. */
+type EntryTuple = [cardId: string, zone: DeckZone, count: number];
 
 function selectDecks(database: AppDatabase) {
   return database.selectFrom("decks").where("deleted", "=", 0);
 }
 
-function selectDeckRows(database: AppDatabase) {
-  return selectDecks(database).select([
-    "id",
-    "game",
-    "name",
-    "format",
-    "sourceDraftId",
-    "updatedAt",
-  ]);
-}
-
-async function loadEntries(database: AppDatabase, rows: Omit<Deck, "entries">[]): Promise<Deck[]> {
-  const cardRows = await database
-    .selectFrom("deckCards")
-    .selectAll()
-    .where("deckId", "in", selectJsonValues(rows.map((row) => row.id)))
-    .execute();
-  const cardById = await getCardsByIds(
-    database,
-    cardRows.map((row) => row.cardId),
-  );
-  const cardRowsByDeckId = groupBy(cardRows, (row) => row.deckId);
-  return rows.map((row) => ({
-    ...row,
-    entries: (cardRowsByDeckId.get(row.id) ?? []).map(({ cardId, zone, count }) => ({
-      cardId,
-      card: cardById.get(cardId) ?? null,
-      zone,
-      count,
-    })),
-  }));
-}
-
 /** Returns null when the deck does not exist or is deleted. */
 export async function getDeck(database: AppDatabase, deckId: string): Promise<Deck | null> {
-  const rows = await selectDeckRows(database).where("id", "=", deckId).execute();
-  return (await loadEntries(database, rows))[0] ?? null;
+  const row = await selectDecks(database)
+    .select(["id", "game", "name", "format", "sourceDraftId", "updatedAt"])
+    .select(
+      sql<string>`(select json_group_array(json_array(cardId, zone, count))
+        from deckCards where deckId = decks.id)`.as("entriesJson"),
+    )
+    .where("id", "=", deckId)
+    .executeTakeFirst();
+  if (!row) {
+    return null;
+  }
+  const { entriesJson, ...columns } = row;
+  const tuples = JSON.parse(entriesJson) as EntryTuple[];
+  const cardById = await getCardsByIds(
+    database,
+    tuples.map(([cardId]) => cardId),
+  );
+  const entries = tuples.map(([cardId, zone, count]) => ({
+    cardId,
+    card: cardById.get(cardId) ?? null,
+    zone,
+    count,
+  }));
+  return { ...columns, entries };
 }
 
-/** Returns one page of decks, most recently changed first. */
-export async function listDecks(
-  database: AppDatabase,
-  { offset, limit }: { offset: number; limit: number },
-): Promise<Deck[]> {
-  const rows = await selectDeckRows(database)
+/** Returns every deck without its cards, most recently changed first. */
+export function listDeckSummaries(database: AppDatabase): Promise<DeckSummary[]> {
+  return selectDecks(database)
+    .select(["id", "name", "format"])
     .orderBy("updatedAt", "desc")
     .orderBy("id")
-    .limit(limit)
-    .offset(offset)
     .execute();
-  return loadEntries(database, rows);
 }
 
 export async function countDecks(database: AppDatabase): Promise<number> {
@@ -91,13 +77,22 @@ export async function findDraftDeckId(
   return row?.id ?? null;
 }
 
+/** Makes the stored cards equal `entries`, and writes only the rows that differ. */
 async function replaceDeckCards(transaction: AppDatabase, { id, entries }: Deck): Promise<void> {
-  const rows = entries.map(({ cardId, zone, count }) => [cardId, zone, count]);
-  await transaction.deleteFrom("deckCards").where("deckId", "=", id).execute();
+  const tuples = entries.map(({ cardId, zone, count }): EntryTuple => [cardId, zone, count]);
+  await transaction
+    .deleteFrom("deckCards")
+    .where("deckId", "=", id)
+    .where(sql`zone || ':' || cardId`, "not in", selectJsonValues(entries.map(getEntryKey)))
+    .execute();
+  // SQLite's parser needs a `where` clause between `from` and `on conflict`.
   await sql`
     insert into deckCards (deckId, cardId, zone, count)
     select ${id}, value ->> 0, value ->> 1, value ->> 2
-    from json_each(${JSON.stringify(rows)})`.execute(transaction);
+    from json_each(${JSON.stringify(tuples)}) where true
+    on conflict do update set count = excluded.count where count <> excluded.count`.execute(
+    transaction,
+  );
 }
 
 export function insertDeck(database: AppDatabase, deck: Deck): Promise<void> {

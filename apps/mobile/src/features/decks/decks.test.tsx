@@ -61,6 +61,19 @@ test("a stepper tap on a 100-card deck renders no other row", async () => {
   expect(CardRow.mock.calls.map(([props]) => props.card.name)).toEqual(["Bear 01"]);
 });
 
+test("a stepper tap reads nothing from the database", async () => {
+  await storeDeck();
+  const connection = await services.openConnection();
+  renderApp(services, "/decks/deck");
+  await screen.findByRole("button", { name: "1 card to get" });
+  const executeSql = jest.spyOn(connection, "executeSql");
+
+  await pressButton("Increase Bear 00");
+
+  const verbs = executeSql.mock.calls.map(([sql]) => sql.trim().split(" ")[0]);
+  expect(verbs).toEqual(["begin", "delete", "insert", "update", "commit"]);
+});
+
 test("removing the last copy can be undone", async () => {
   await storeDeck();
   renderApp(services, "/decks/deck");
@@ -83,6 +96,59 @@ test("a double tap on Import creates one deck", async () => {
 
   await screen.findByRole("tab", { name: "Main 4" });
   expect(await countDecks(database)).toBe(1);
+});
+
+test("the cards to get are copied as a list", async () => {
+  await storeDeck({ entries: [buildDeckEntry(firstCard, 3)] });
+  renderApp(services, "/decks/deck");
+
+  await pressButton("3 cards to get");
+  await pressButton("Copy list");
+
+  expect(services.clipboard.setString).toHaveBeenCalledWith("3 Bear 00");
+});
+
+test("the banner lists errors and warnings on separate lines", async () => {
+  const missingEntry = { cardId: "removed", card: null, zone: "main", count: 1 };
+  await storeDeck({ entries: [buildDeckEntry(firstCard, 5), missingEntry] });
+  renderApp(services, "/decks/deck");
+
+  expect(await screen.findByText("6/60 cards · Too many copies")).toBeOnTheScreen();
+  expect(screen.getByText("1 unavailable")).toBeOnTheScreen();
+});
+
+test("a draft pool is grouped by colour", async () => {
+  const entries = [buildDeckEntry(firstCard, 1, "side")];
+  await storeDeck({ format: "limited", sourceDraftId: "draft", entries });
+  renderApp(services, "/decks/deck");
+
+  expect(await screen.findByRole("heading", { name: "Green" })).toBeOnTheScreen();
+});
+
+test("a change of format is stored and shown in the list", async () => {
+  await storeDeck();
+  renderApp(services, "/decks");
+  await screen.findByText("Standard · 1 card");
+
+  await pressButton("Options for Bears");
+  await pressButton("Rename or change format");
+  await pressControl("tab", "Limited");
+  await pressButton("Save");
+
+  expect(await screen.findByText("Limited · 1 card")).toBeOnTheScreen();
+  expect((await getDeck(database, "deck")).format).toBe("limited");
+});
+
+test("a long deck list can be searched by name", async () => {
+  for (const name of ["Bears", "Elves", "Goblins", "Knights", "Rats", "Slivers", "Zombies"]) {
+    await storeDeck({ id: name, name });
+  }
+  renderApp(services, "/decks");
+
+  fireEvent.changeText(await screen.findByLabelText("Search your decks"), "zomb");
+
+  expect(await screen.findByText("Zombies")).toBeOnTheScreen();
+  expect(screen.queryByText("Bears")).toBeNull();
 });
 
 test("a link to a missing deck says so", async () => {
@@ -121,6 +187,15 @@ describe("with the Sideboard and Export flags off", () => {
     await pressButton("Add Bear 00 to the main deck");
 
     expect(await getStoredCounts()).toEqual([["main", 1]]);
+  });
+
+  test("the cards to get cannot be copied", async () => {
+    await storeDeck();
+    renderApp(services, "/decks/deck");
+
+    await pressButton("1 card to get");
+
+    expect(screen.getByRole("button", { name: "Copy list: coming soon" })).toBeDisabled();
   });
 
   test("export is coming soon", async () => {

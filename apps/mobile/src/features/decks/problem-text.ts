@@ -12,7 +12,7 @@ function describeSubject({ entries }: DeckProblem): string {
   return `${entries[0]?.card?.name ?? "1 card"} is`;
 }
 
-/** Returns the sentence that the validity banner shows for `problem`. */
+/** Returns `problem` as a sentence. */
 export function describeProblem(problem: DeckProblem, format: DeckFormat): string {
   switch (problem.kind) {
     case "tooFewCards":
@@ -28,7 +28,7 @@ export function describeProblem(problem: DeckProblem, format: DeckFormat): strin
     case "tooManyCommanders":
       return "A deck can have two commanders at most.";
     case "ineligibleCommander":
-      return `${describeSubject(problem)} not able to be a commander.`;
+      return `${describeSubject(problem)} not allowed as a commander.`;
     case "loneBackground":
       return "A Background needs a commander with “Choose a Background”.";
     case "invalidCommanderPair":
@@ -43,6 +43,37 @@ export function describeProblem(problem: DeckProblem, format: DeckFormat): strin
       return `${describeSubject(problem)} not legal in ${FORMAT_LABELS[format]}.`;
     case "unavailable":
       return `${describeSubject(problem)} missing from the card catalogue and can't be checked.`;
+  }
+}
+
+/** Returns `problem` in a few words, for a banner that lists several. */
+export function summarizeProblem(problem: DeckProblem): string {
+  const entryCount = problem.entries.length;
+  switch (problem.kind) {
+    case "tooFewCards":
+    case "tooManyCards":
+      return `${problem.cardCount}/${problem.requiredCount} cards`;
+    case "sideboardTooLarge":
+      return `${problem.cardCount}/${problem.limit} in sideboard`;
+    case "tooManyCopies":
+      return "Too many copies";
+    case "missingCommander":
+      return "No commander";
+    case "tooManyCommanders":
+    case "ineligibleCommander":
+    case "loneBackground":
+    case "invalidCommanderPair":
+      return "Invalid commander";
+    case "outsideIdentity":
+      return `${entryCount} off colour`;
+    case "unusedSideboard":
+      return "Unused sideboard";
+    case "banned":
+      return `${entryCount} banned`;
+    case "notLegal":
+      return `${entryCount} not legal`;
+    case "unavailable":
+      return `${entryCount} unavailable`;
   }
 }
 

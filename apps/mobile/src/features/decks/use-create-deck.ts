@@ -1,14 +1,13 @@
 import { getCardsByIds } from "@cardloft/catalog/queries";
 import { mergeEntries } from "@cardloft/rules/deck";
-import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { useDatabase } from "../../database";
-import { useExclusiveMutation, useServices } from "../../services";
+import { useExclusiveMutation } from "../../services";
 import { FREE_DECK_LIMIT, useFeatureAccess } from "../access";
 import { fitDeckName } from "./deck-details";
-import { countDecks, findDraftDeckId, insertDeck, type NewDeck } from "./deck-queries";
-import { DECKS_QUERY_KEY } from "./use-decks";
+import { countDecks, findDraftDeckId, type NewDeck } from "./deck-queries";
+import { DECKS_QUERY_KEY, useInsertDeck } from "./use-decks";
 
 const CREATION_MUTATION_KEY = [...DECKS_QUERY_KEY, "create"];
 
@@ -22,18 +21,14 @@ export function getDeckPath(deckId: string) {
  */
 function useDeckFactory(): (deck: NewDeck) => Promise<string | null> {
   const database = useDatabase();
-  const { createId, now } = useServices();
-  const queryClient = useQueryClient();
+  const insertDeck = useInsertDeck();
   const { isUnlocked, requestAccess } = useFeatureAccess("unlimitedDecks");
   return async (deck) => {
     const hasFreeSlot = isUnlocked || (await countDecks(database)) < FREE_DECK_LIMIT;
     if (!hasFreeSlot && !(await requestAccess())) {
       return null;
     }
-    const id = createId();
-    await insertDeck(database, { ...deck, id, updatedAt: now() });
-    void queryClient.invalidateQueries({ queryKey: DECKS_QUERY_KEY });
-    return id;
+    return insertDeck(deck);
   };
 }
 

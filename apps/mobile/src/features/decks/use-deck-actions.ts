@@ -1,28 +1,24 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { showToast } from "../../components/ui";
 import { useDatabase } from "../../database";
 import { useServices } from "../../services";
 import { fitDeckName } from "./deck-details";
-import { deleteDeck, restoreDeck, updateDeck, type Deck } from "./deck-queries";
+import { deleteDeck, restoreDeck, type Deck } from "./deck-queries";
 import { getDeckPath, useCreateDeck } from "./use-create-deck";
-import { DECKS_QUERY_KEY } from "./use-decks";
+import { useInvalidateDeck, useSaveDeck } from "./use-decks";
 
 /** Returns the mutations of a whole deck. */
 export function useDeckActions() {
   const database = useDatabase();
   const { now } = useServices();
-  const queryClient = useQueryClient();
-  const invalidateDecks = () => queryClient.invalidateQueries({ queryKey: DECKS_QUERY_KEY });
+  const invalidateDeck = useInvalidateDeck();
 
-  const update = useMutation({
-    mutationFn: (deck: Deck) => updateDeck(database, deck, now()),
-    onSuccess: invalidateDecks,
-  });
+  const update = useMutation({ mutationFn: useSaveDeck() });
   const restoration = useMutation({
     mutationFn: (deck: Deck) => restoreDeck(database, deck.id, now()),
-    onSuccess: invalidateDecks,
+    onSuccess: (_, deck) => invalidateDeck(deck.id),
   });
   const deletion = useMutation({
     mutationFn: (deck: Deck) => deleteDeck(database, deck.id, now()),
@@ -30,8 +26,7 @@ export function useDeckActions() {
       showToast(`Deleted ${deck.name}`, {
         action: { label: "Undo", onPress: () => restoration.mutate(deck) },
       });
-      // Not awaited: the refetch unmounts the Deckbuilder, which would drop its `onSuccess`.
-      void invalidateDecks();
+      invalidateDeck(deck.id);
     },
   });
   const duplication = useCreateDeck((deckId) => {

@@ -6,7 +6,7 @@ import { useServices } from "../../../services";
 import type { VirtualFilter } from "../queries/filters";
 import { listBinders } from "../queries/list-queries";
 import { getOwnedQuantities } from "../queries/ownership-queries";
-import { getTotalPrice, listCurrentPrices } from "../queries/price-queries";
+import { getLowestPrices, listCurrentPrices } from "../queries/price-queries";
 import { listSetProgress, listTopSets } from "../queries/progress-queries";
 import { getValueSummary } from "../queries/value-queries";
 import { PRICES_QUERY_KEY } from "./query-keys";
@@ -54,11 +54,13 @@ export function useCurrentPrices(cardIds: string[]) {
   });
 }
 
-/** The price of `copies` at their cheapest variants. The previous total stays while it loads. */
-export function useTotalPrice(copies: { cardId: string; count: number }[]) {
-  return useCollectionQuery(["totalPrice", copies], (database) => getTotalPrice(database, copies), {
-    keepsPreviousData: true,
-  });
+/** The cents of each card's cheapest variant, by card id. The previous map stays while it loads. */
+export function useLowestPrices(cardIds: string[]) {
+  return useCollectionQuery(
+    ["lowestPrices", cardIds],
+    (database) => getLowestPrices(database, cardIds),
+    { keepsPreviousData: true },
+  );
 }
 
 export function useBinders(game: GameCode) {

@@ -2,7 +2,6 @@ import { listPrintings, selectJsonValues } from "@cardloft/catalog/queries";
 import { groupBy } from "@cardloft/rules/arrays";
 import type { Card } from "@cardloft/rules/cards";
 import { sumQuantities } from "@cardloft/rules/collection";
-import { sumCounts, type CardCount } from "@cardloft/rules/deck";
 import { sql } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
@@ -10,7 +9,7 @@ import type { CardPriceRow } from "../../../database/tables/collection";
 import { queryEntryIndex } from "./entry-index";
 import { listEntries } from "./entry-queries";
 import { matchVirtual, type VirtualFilter } from "./filters";
-import { getLowestPrices, listCurrentPrices } from "./price-queries";
+import { listCurrentPrices } from "./price-queries";
 
 /** Returns the owned copies of each card over all its printings. A card without any has no entry. */
 export async function getOwnedQuantities(
@@ -57,37 +56,6 @@ export async function listPrintingSummaries(
   return summaries.sort(
     (first, second) => Number(second.quantity > 0) - Number(first.quantity > 0),
   );
-}
-
-export interface NotOwnedCard extends CardCount {
-  /** The price of one copy of the cheapest variant of `card`. */
-  priceCents: number | null;
-}
-
-/** Returns the copies of `requiredCards` that the collection lacks, costliest first. Any printing counts. */
-export async function listNotOwnedCards(
-  database: AppDatabase,
-  requiredCards: readonly CardCount[],
-): Promise<NotOwnedCard[]> {
-  const requiredByOracleId = groupBy(requiredCards, ({ card }) => card.oracleId);
-  const ownedQuantities = await getOwnedQuantities(database, [...requiredByOracleId.keys()]);
-  const priceByCardId = await getLowestPrices(
-    database,
-    requiredCards.map(({ card }) => card.id),
-  );
-  const getCost = ({ count, priceCents }: NotOwnedCard) => count * (priceCents ?? 0);
-
-  return [...requiredByOracleId.values()]
-    .map((group) => {
-      const [{ card }] = group;
-      return {
-        card,
-        count: sumCounts(group) - (ownedQuantities.get(card.oracleId) ?? 0),
-        priceCents: priceByCardId.get(card.id) ?? null,
-      };
-    })
-    .filter(({ count }) => count > 0)
-    .sort((first, second) => getCost(second) - getCost(first));
 }
 
 interface DeckUsage {

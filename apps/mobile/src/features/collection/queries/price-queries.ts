@@ -1,7 +1,6 @@
 import { selectJsonValues, selectVariantPriceCents } from "@cardloft/catalog/queries";
 import { groupBy } from "@cardloft/rules/arrays";
 import { VARIANTS } from "@cardloft/rules/cards";
-import { sumCounts } from "@cardloft/rules/deck";
 import { sql, type Expression } from "kysely";
 
 import type { AppDatabase } from "../../../database/app-database";
@@ -68,22 +67,4 @@ export async function getLowestPrices(
       Math.min(...prices.map((price) => price.priceCents)),
     ]),
   );
-}
-
-/** Sums the cheapest variant of each of `copies`, and counts the copies without a price. */
-export async function getTotalPrice(
-  database: AppDatabase,
-  copies: readonly { cardId: string; count: number }[],
-): Promise<{ priceCents: number; unpricedCount: number }> {
-  const priceByCardId = await getLowestPrices(
-    database,
-    copies.map(({ cardId }) => cardId),
-  );
-  return {
-    priceCents: copies.reduce(
-      (sum, { cardId, count }) => sum + count * (priceByCardId.get(cardId) ?? 0),
-      0,
-    ),
-    unpricedCount: sumCounts(copies.filter(({ cardId }) => !priceByCardId.has(cardId))),
-  };
 }

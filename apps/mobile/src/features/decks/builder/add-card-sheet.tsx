@@ -6,9 +6,11 @@ import {
   hasChosenColor,
   RULES_BY_FORMAT,
   sumCounts,
+  type DeckFormat,
 } from "@cardloft/rules/deck";
 import Crown from "lucide-react-native/icons/crown";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { formatCount } from "../../../components/format";
 import { IconButton } from "../../../components/ui";
@@ -19,7 +21,7 @@ import { CardStepper } from "./card-stepper";
 import type { DeckEditor } from "./deck-editor";
 import { chooseCommander } from "./entry-commands";
 
-function getLegalityNote({ format }: Deck, card: Card) {
+function getLegalityNote(format: DeckFormat, card: Card) {
   const legality = format === "limited" ? "legal" : card.legalities[format];
   if (legality !== "banned" && legality !== "not_legal") {
     return {};
@@ -36,61 +38,76 @@ function getSearchIdentity(deck: Deck) {
     : getCombinedIdentity(commanders);
 }
 
-/** The card search for the selected zone. */
-export function AddCardSheet({ editor }: { editor: DeckEditor }) {
-  const deck = useStore(editor, (state) => state.deck);
-  const { zone, closeSheet } = editor.getState();
-  const legalIn = RULES_BY_FORMAT[deck.format].legalityFormat ?? undefined;
-
-  if (zone === "commander") {
-    const selectCard = (card: Card) => {
-      chooseCommander(editor, card);
-      closeSheet();
-    };
-    return (
-      <CardSearchSheet
-        isOpen
-        onClose={closeSheet}
-        title="Choose a commander"
-        subtitle={
-          getCommanders(deck.entries).length > 0
-            ? "A partner joins yours. Any other card replaces it."
-            : undefined
-        }
-        scope={{ game: deck.game, isCommanderCandidate: true }}
-        deckLimits={{ legalIn }}
-        renderCard={(card) => (
-          <CardRow
-            card={card}
-            {...getLegalityNote(deck, card)}
-            trailing={
-              <IconButton
-                icon={Crown}
-                label={`Choose ${card.name}`}
-                variant="tonal"
-                onPress={() => selectCard(card)}
-              />
-            }
-          />
-        )}
-      />
-    );
-  }
+function CommanderSearchSheet({ editor }: { editor: DeckEditor }) {
+  const game = useStore(editor, ({ deck }) => deck.game);
+  const hasCommander = useStore(editor, ({ deck }) => getCommanders(deck.entries).length > 0);
+  const { closeSheet } = editor.getState();
+  const selectCard = (card: Card) => {
+    chooseCommander(editor, card);
+    closeSheet();
+  };
   return (
     <CardSearchSheet
       isOpen
       onClose={closeSheet}
-      title="Add cards"
-      subtitle={`${ZONE_LABELS[zone]} · ${formatCount(sumCounts(getZoneEntries(deck.entries, zone)), "card")}`}
-      scope={{ game: deck.game }}
-      deckLimits={{ withinColorIdentity: getSearchIdentity(deck), legalIn }}
+      title="Choose a commander"
+      subtitle={hasCommander ? "A partner joins yours. Any other card replaces it." : undefined}
+      scope={{ game, isCommanderCandidate: true }}
+      deckLimits={{ legalIn: "commander" }}
       renderCard={(card) => (
         <CardRow
           card={card}
-          {...getLegalityNote(deck, card)}
+          {...getLegalityNote("commander", card)}
+          trailing={
+            <IconButton
+              icon={Crown}
+              label={`Choose ${card.name}`}
+              variant="tonal"
+              onPress={() => selectCard(card)}
+            />
+          }
+        />
+      )}
+    />
+  );
+}
+
+function ZoneSearchSheet({ editor, zone }: { editor: DeckEditor; zone: "main" | "side" }) {
+  const game = useStore(editor, ({ deck }) => deck.game);
+  const format = useStore(editor, ({ deck }) => deck.format);
+  const identity = useStore(
+    editor,
+    useShallow(({ deck }) => getSearchIdentity(deck)),
+  );
+  const cardCount = useStore(editor, ({ deck }) => sumCounts(getZoneEntries(deck.entries, zone)));
+  return (
+    <CardSearchSheet
+      isOpen
+      onClose={editor.getState().closeSheet}
+      title="Add cards"
+      subtitle={`${ZONE_LABELS[zone]} · ${formatCount(cardCount, "card")}`}
+      scope={{ game }}
+      deckLimits={{
+        withinColorIdentity: identity,
+        legalIn: RULES_BY_FORMAT[format].legalityFormat ?? undefined,
+      }}
+      renderCard={(card) => (
+        <CardRow
+          card={card}
+          {...getLegalityNote(format, card)}
           trailing={<CardStepper editor={editor} card={card} zone={zone} isCollapsible />}
         />
       )}
     />
+  );
+}
+
+/** The card search for the selected zone. */
+export function AddCardSheet({ editor }: { editor: DeckEditor }) {
+  const zone = useStore(editor, (state) => state.zone);
+  return zone === "commander" ? (
+    <CommanderSearchSheet editor={editor} />
+  ) : (
+    <ZoneSearchSheet editor={editor} zone={zone} />
   );
 }

@@ -11,8 +11,8 @@ import { Banner, Button, IconButton } from "../../../components/ui";
 import { isPoolDeck } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
 import { showUndoToast } from "./entry-commands";
-import { useIsZoneDisabled } from "./entry-list";
 import { useBasicLands } from "./use-basic-lands";
+import { useIsZoneDisabled } from "./zone-tabs";
 
 function SuggestButton({ editor }: { editor: DeckEditor }) {
   const { data: basicLands = [], isPending } = useBasicLands(editor);
@@ -38,13 +38,14 @@ function SuggestButton({ editor }: { editor: DeckEditor }) {
 function SearchButton({ editor }: { editor: DeckEditor }) {
   const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
   const hasCommander = useStore(editor, ({ deck }) => getCommanders(deck.entries).length > 0);
+  const isZoneDisabled = useIsZoneDisabled(editor);
   const commanderLabel = hasCommander ? "Change commanders" : "Choose a commander";
   return (
     <Button
       label={isCommandZone ? commanderLabel : "Add a card"}
       icon={isCommandZone ? Crown : Search}
       className="flex-1"
-      isDisabled={useIsZoneDisabled(editor)}
+      isDisabled={isZoneDisabled}
       onPress={() => editor.getState().openSheet({ kind: "search" })}
     />
   );

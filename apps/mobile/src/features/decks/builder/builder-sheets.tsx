@@ -16,7 +16,9 @@ import { SampleHandSheet } from "./sample-hand-sheet";
 /** Renders the editor's open sheet. */
 export function BuilderSheets({ editor }: { editor: DeckEditor }) {
   const sheet = useStore(editor, (state) => state.sheet);
-  const deck = useStore(editor, (state) => state.deck);
+  const deck = useStore(editor, (state) =>
+    sheet?.kind === "export" || sheet?.kind === "menu" ? state.deck : null,
+  );
   const { closeSheet, updateDeck } = editor.getState();
   const { duplicateDeck, deleteDeck } = useDeckActions();
   return (
@@ -29,7 +31,7 @@ export function BuilderSheets({ editor }: { editor: DeckEditor }) {
       {sheet?.kind === "problems" && <ProblemsSheet editor={editor} />}
       {sheet?.kind === "basicLands" && <BasicLandsSheet editor={editor} />}
       {sheet?.kind === "sampleHand" && <SampleHandSheet editor={editor} />}
-      {sheet?.kind === "export" && <ExportSheet deck={deck} onClose={closeSheet} />}
+      {sheet?.kind === "export" && deck && <ExportSheet deck={deck} onClose={closeSheet} />}
       <DeckMenu
         deck={sheet?.kind === "menu" ? deck : null}
         onClose={closeSheet}

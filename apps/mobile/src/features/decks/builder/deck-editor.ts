@@ -1,12 +1,13 @@
 import {
   getEntryKey,
   getZoneEntries,
+  groupEntriesByColor,
   groupEntriesByType,
   validateDeck,
   type DeckEntry,
   type DeckProblem,
   type DeckZone,
-  type TypeGroup,
+  type EntryGroupKey,
 } from "@cardloft/rules/deck";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -15,7 +16,7 @@ import { isPoolDeck } from "../deck-details";
 import type { Deck } from "../deck-queries";
 
 export interface DeckSection {
-  typeGroup: TypeGroup;
+  groupKey: EntryGroupKey;
   entryKeys: string[];
 }
 
@@ -26,14 +27,19 @@ export type BuilderSheet =
 
 export interface DeckEditorState {
   deck: Deck;
+  /** The entries of `deck` by `getEntryKey`. */
+  entryByKey: ReadonlyMap<string, DeckEntry>;
   problems: DeckProblem[];
   zone: DeckZone;
   /** The layout of `zone`. Keeps its identity while only counts change. */
   sections: DeckSection[];
+  /** Owned copies by oracle id, or null while they load. */
+  ownedQuantities: ReadonlyMap<string, number> | null;
   sheet: BuilderSheet | null;
   /** True from a failed save until the next successful one. The edits stay in `deck`. */
   hasSaveFailed: boolean;
   selectZone(zone: DeckZone): void;
+  setOwnedQuantities(ownedQuantities: ReadonlyMap<string, number> | null): void;
   openSheet(sheet: BuilderSheet): void;
   closeSheet(): void;
   /** Shows `deck` at once and saves it. */
@@ -44,22 +50,25 @@ export interface DeckEditorState {
   adoptStoredDeck(deck: Deck): void;
 }
 
-/** Passed as a prop, because the content of a sheet sees none of its screen's contexts. */
+/**
+ * Passed as a prop, because the content of a sheet sees none of its screen's contexts. Components
+ * read data with `useStore`; `getState` is for actions and event handlers.
+ */
 export type DeckEditor = StoreApi<DeckEditorState>;
-
-export function findEntryByKey(state: DeckEditorState, entryKey: string): DeckEntry | undefined {
-  return state.deck.entries.find((entry) => getEntryKey(entry) === entryKey);
-}
 
 function deriveState(deck: Deck, requestedZone: DeckZone, previousSections: DeckSection[] = []) {
   const zone =
     requestedZone === "commander" && deck.format !== "commander" ? "main" : requestedZone;
-  const sections = groupEntriesByType(getZoneEntries(deck.entries, zone)).map(
-    ({ typeGroup, entries }) => ({ typeGroup, entryKeys: entries.map(getEntryKey) }),
+  // A Limited player chooses colours first, so the pool is grouped by them.
+  const groupEntries =
+    isPoolDeck(deck) && zone === "side" ? groupEntriesByColor : groupEntriesByType;
+  const sections = groupEntries(getZoneEntries(deck.entries, zone)).map(
+    ({ groupKey, entries }) => ({ groupKey, entryKeys: entries.map(getEntryKey) }),
   );
   return {
     deck,
     zone,
+    entryByKey: new Map(deck.entries.map((entry) => [getEntryKey(entry), entry])),
     problems: validateDeck(deck.format, deck.entries),
     sections: replaceEqualDeep(previousSections, sections),
   };
@@ -96,9 +105,11 @@ export function createDeckEditor(
     };
     return {
       ...deriveState(initialDeck, getInitialZone(initialDeck)),
+      ownedQuantities: null,
       sheet: null,
       hasSaveFailed: false,
       selectZone: (zone) => set(({ deck, sections }) => deriveState(deck, zone, sections)),
+      setOwnedQuantities: (ownedQuantities) => set({ ownedQuantities }),
       openSheet: (sheet) => set({ sheet }),
       closeSheet: () => set({ sheet: null }),
       updateDeck(deck) {

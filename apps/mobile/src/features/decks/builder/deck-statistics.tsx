@@ -7,16 +7,16 @@ import {
   isAvailableEntry,
 } from "@cardloft/rules/deck";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { COLOR_NAMES, ManaCurve, ManaSymbol } from "../../../components/card";
 import { formatCount } from "../../../components/format";
 import { Panel, Text } from "../../../components/ui";
 import type { DeckEditor } from "./deck-editor";
+import { useDeferredEntries } from "./use-deck-cost";
 
 /** The mana curve, mana symbols and land count of the main deck and the commanders. */
 export function DeckStatistics({ editor }: { editor: DeckEditor }) {
-  const entries = useStore(editor, (state) => state.deck.entries);
+  const entries = useDeferredEntries(editor);
   const cardCounts = getZoneEntries(entries, "main", "commander").filter(isAvailableEntry);
   const symbolCountByColor = countManaSymbols(cardCounts);
   const colors = MANA_COLORS.filter((color) => symbolCountByColor[color] > 0);

@@ -21,22 +21,23 @@ import { BuilderFooter } from "./builder-footer";
 import { BuilderSheets } from "./builder-sheets";
 import type { DeckEditor } from "./deck-editor";
 import { EntryList } from "./entry-list";
+import { useDeckPriceLabel, useOwnedQuantitiesLoader } from "./use-deck-cost";
 import { useDeckEditor } from "./use-deck-editor";
-import { useDeckPriceLabel } from "./use-deck-value";
 import { useUnsavedEditsGuard } from "./use-unsaved-edits-guard";
 
 function BuilderHeader({ editor }: { editor: DeckEditor }) {
-  const deck = useStore(editor, (state) => state.deck);
+  const name = useStore(editor, ({ deck }) => deck.name);
+  const format = useStore(editor, ({ deck }) => deck.format);
   // A draft pool is picked from while the validity banner is scrolled out of view.
-  const sizeLabel =
-    isPoolDeck(deck) && `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT.limited.deckSize}`;
+  const sizeLabel = useStore(
+    editor,
+    ({ deck }) =>
+      isPoolDeck(deck) && `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT.limited.deckSize}`,
+  );
   const priceLabel = useDeckPriceLabel(editor);
   const { openSheet } = editor.getState();
   return (
-    <BackHeader
-      title={deck.name}
-      subtitle={joinDetails([FORMAT_LABELS[deck.format], sizeLabel, priceLabel])}
-    >
+    <BackHeader title={name} subtitle={joinDetails([FORMAT_LABELS[format], sizeLabel, priceLabel])}>
       <IconButton
         icon={Hand}
         label="Sample hand"
@@ -49,6 +50,7 @@ function BuilderHeader({ editor }: { editor: DeckEditor }) {
 
 function Deckbuilder({ storedDeck }: { storedDeck: Deck }) {
   const editor = useDeckEditor(storedDeck);
+  useOwnedQuantitiesLoader(editor);
   useUnsavedEditsGuard(editor);
   return (
     <Screen header={<BuilderHeader editor={editor} />} footer={<BuilderFooter editor={editor} />}>

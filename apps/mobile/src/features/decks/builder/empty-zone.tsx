@@ -6,6 +6,7 @@ import { EmptyState } from "../../../components/ui";
 import { ComingSoon } from "../../access";
 import { isPoolDeck } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
+import { useIsZoneDisabled } from "./zone-tabs";
 
 const CONSTRUCTED_STATES = {
   main: { icon: Layers, title: "No cards yet", message: "Search by name, type or rules text." },
@@ -34,7 +35,8 @@ const POOL_STATES = {
   },
 };
 
-export function EmptyZone({ editor, isDisabled }: { editor: DeckEditor; isDisabled: boolean }) {
+export function EmptyZone({ editor }: { editor: DeckEditor }) {
+  const isDisabled = useIsZoneDisabled(editor);
   const state = useStore(
     editor,
     ({ deck, zone }) => (isPoolDeck(deck) ? POOL_STATES : CONSTRUCTED_STATES)[zone],

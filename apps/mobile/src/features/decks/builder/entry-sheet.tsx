@@ -9,7 +9,7 @@ import { CardView } from "../../../components/card";
 import { Button, MenuList, Sheet, Text } from "../../../components/ui";
 import { useFeatureFlag } from "../../access";
 import { PrintingPickerSheet } from "../../collection";
-import { findEntryByKey, type DeckEditor } from "./deck-editor";
+import type { DeckEditor } from "./deck-editor";
 import { buildEntryActions } from "./entry-actions";
 import { getEntryName } from "./entry-commands";
 import { EntryControl } from "./entry-control";
@@ -18,7 +18,7 @@ const CARD_WIDTH = 150;
 
 /** One entry with its count, printing and moves. Closes when the entry is gone. */
 export function EntrySheet({ editor, entryKey }: { editor: DeckEditor; entryKey: string }) {
-  const entry = useStore(editor, (state) => findEntryByKey(state, entryKey));
+  const entry = useStore(editor, ({ entryByKey }) => entryByKey.get(entryKey));
   const { closeSheet, openSheet, editEntries } = editor.getState();
   const isSideboardEnabled = useFeatureFlag("sideboard");
   const [isChoosingPrinting, setIsChoosingPrinting] = useState(false);

@@ -1,22 +1,22 @@
 import { getEntryKey, sumCounts, type DeckEntry } from "@cardloft/rules/deck";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
-import { CARD_ASPECT_RATIO, CardView } from "../../../components/card";
+import { CARD_ASPECT_RATIO, CardView, useGridCardWidth } from "../../../components/card";
 import { IconBadge, ListItem, Panel, Text } from "../../../components/ui";
 import { CardRow } from "../../card-search";
 import { PROBLEM_NOTES } from "../problem-text";
-import { findEntryByKey, type DeckEditor, type DeckEditorState } from "./deck-editor";
+import type { DeckEditor, DeckEditorState } from "./deck-editor";
 import { getEntryName } from "./entry-commands";
 import { EntryControl } from "./entry-control";
+import { GRID_COLUMN_COUNT } from "./list-items";
 
 interface EntryViewProps {
   editor: DeckEditor;
   entryKey: string;
-  /** By oracle id. Undefined when ownership is not shown. */
-  ownedQuantities: ReadonlyMap<string, number> | undefined;
 }
 
 function getProblemNote({ problems }: DeckEditorState, entry: DeckEntry): string | undefined {
@@ -26,12 +26,9 @@ function getProblemNote({ problems }: DeckEditorState, entry: DeckEntry): string
     .find(Boolean);
 }
 
-function getOwnershipNote(
-  { deck }: DeckEditorState,
-  { card }: DeckEntry,
-  ownedQuantities: EntryViewProps["ownedQuantities"],
-) {
-  if (!card || !ownedQuantities) {
+function getOwnershipNote({ deck, ownedQuantities }: DeckEditorState, { card }: DeckEntry) {
+  // When no card of the deck is owned, a note on every row would say nothing.
+  if (!card || !ownedQuantities?.size) {
     return undefined;
   }
   const ownedQuantity = ownedQuantities.get(card.oracleId) ?? 0;
@@ -45,18 +42,16 @@ function getOwnershipNote(
 }
 
 /** Subscribes to one entry, so that a change to another does not render the caller. */
-function useEntry({ editor, entryKey, ownedQuantities }: EntryViewProps) {
-  const entry = useStore(editor, (state) => findEntryByKey(state, entryKey));
-  const problemNote = useStore(editor, (state) => {
-    const currentEntry = findEntryByKey(state, entryKey);
-    return currentEntry && getProblemNote(state, currentEntry);
-  });
-  const ownershipNote = useStore(
+function useEntry({ editor, entryKey }: EntryViewProps) {
+  return useStore(
     editor,
-    (state) => entry && getOwnershipNote(state, entry, ownedQuantities),
+    useShallow((state) => {
+      const entry = state.entryByKey.get(entryKey);
+      const problemNote = entry && getProblemNote(state, entry);
+      const note = problemNote ?? (entry && getOwnershipNote(state, entry));
+      return { entry, note, noteColor: problemNote ? "negative" : "warning" } as const;
+    }),
   );
-  const noteColor = problemNote ? "negative" : "warning";
-  return { entry, note: problemNote ?? ownershipNote, noteColor } as const;
 }
 
 export function openEntry(editor: DeckEditor, entry: DeckEntry): void {
@@ -81,7 +76,7 @@ export function UnavailableRow({
   );
 }
 
-export const EntryRow = memo(function EntryRow(props: EntryViewProps) {
+export function EntryRow(props: EntryViewProps) {
   const { editor } = props;
   const { entry, note, noteColor } = useEntry(props);
   if (!entry) {
@@ -103,10 +98,11 @@ export const EntryRow = memo(function EntryRow(props: EntryViewProps) {
       {...rowProps}
     />
   );
-});
+}
 
-export const EntryTile = memo(function EntryTile(props: EntryViewProps & { width: number }) {
-  const { editor, width } = props;
+export function EntryTile(props: EntryViewProps) {
+  const { editor } = props;
+  const width = useGridCardWidth(GRID_COLUMN_COUNT);
   const { entry, note, noteColor } = useEntry(props);
   if (!entry) {
     return null;
@@ -132,4 +128,4 @@ export const EntryTile = memo(function EntryTile(props: EntryViewProps & { width
       )}
     </View>
   );
-});
+}

@@ -5,10 +5,15 @@ export const GRID_COLUMN_COUNT = 3;
 export type ViewMode = "list" | "grid";
 
 export type DeckListItem = { key: string } & (
+  | { type: "overview" | "empty" }
   | { type: "heading"; section: DeckSection }
   | { type: "row"; isFirst: boolean; isLast: boolean }
   | { type: "tiles"; entryKeys: string[] }
 );
+
+/** An item, because FlashList adds the height of a list header to the area that it mounts rows in. */
+const OVERVIEW_ITEM: DeckListItem = { type: "overview", key: "overview" };
+const EMPTY_ITEM: DeckListItem = { type: "empty", key: "empty" };
 
 function buildRows({ entryKeys }: DeckSection): DeckListItem[] {
   return entryKeys.map((key, index) => ({
@@ -19,10 +24,10 @@ function buildRows({ entryKeys }: DeckSection): DeckListItem[] {
   }));
 }
 
-function buildTileRows({ typeGroup, entryKeys }: DeckSection): DeckListItem[] {
+function buildTileRows({ groupKey, entryKeys }: DeckSection): DeckListItem[] {
   return Array.from({ length: Math.ceil(entryKeys.length / GRID_COLUMN_COUNT) }, (_, index) => ({
     type: "tiles",
-    key: `${typeGroup}:${index}`,
+    key: `${groupKey}:${index}`,
     entryKeys: entryKeys.slice(index * GRID_COLUMN_COUNT, (index + 1) * GRID_COLUMN_COUNT),
   }));
 }
@@ -32,8 +37,9 @@ export function buildListItems(
   sections: readonly DeckSection[],
   viewMode: ViewMode,
 ): DeckListItem[] {
-  return sections.flatMap((section) => [
-    { type: "heading", key: section.typeGroup, section },
+  const items = sections.flatMap((section): DeckListItem[] => [
+    { type: "heading", key: section.groupKey, section },
     ...(viewMode === "list" ? buildRows(section) : buildTileRows(section)),
   ]);
+  return [OVERVIEW_ITEM, ...(items.length > 0 ? items : [EMPTY_ITEM])];
 }

@@ -14,7 +14,8 @@ import { openEntry, UnavailableRow } from "./entry-views";
 import { getProblemAppearance } from "./validity-banner";
 
 function ProblemBanner({ editor, problem }: { editor: DeckEditor; problem: DeckProblem }) {
-  const { deck, selectZone, openSheet } = editor.getState();
+  const format = useStore(editor, ({ deck }) => deck.format);
+  const { selectZone, openSheet } = editor.getState();
   const openCommanderSearch = () => {
     selectZone("commander");
     openSheet({ kind: "search" });
@@ -23,7 +24,7 @@ function ProblemBanner({ editor, problem }: { editor: DeckEditor; problem: DeckP
     <View className="pb-1 pt-2">
       <Banner
         {...getProblemAppearance(problem)}
-        message={describeProblem(problem, deck.format)}
+        message={describeProblem(problem, format)}
         onPress={problem.kind === "missingCommander" ? openCommanderSearch : undefined}
       />
     </View>
@@ -48,7 +49,8 @@ function FaultRow({ editor, entry }: { editor: DeckEditor; entry: DeckEntry }) {
 /** Lists every problem with the cards at fault, which can be removed in place. */
 export function ProblemsSheet({ editor }: { editor: DeckEditor }) {
   const problems = useStore(editor, (state) => state.problems);
-  const { deck, closeSheet } = editor.getState();
+  const format = useStore(editor, ({ deck }) => deck.format);
+  const { closeSheet } = editor.getState();
   const isSideboardEnabled = useFeatureFlag("sideboard");
   const items = problems.flatMap((problem, index) => [
     { key: String(index), problem, entry: null },
@@ -61,7 +63,7 @@ export function ProblemsSheet({ editor }: { editor: DeckEditor }) {
       isOpen
       onClose={closeSheet}
       title="Deck check"
-      subtitle={`${FORMAT_LABELS[deck.format]} rules`}
+      subtitle={`${FORMAT_LABELS[format]} rules`}
       size="full"
     >
       <SheetList

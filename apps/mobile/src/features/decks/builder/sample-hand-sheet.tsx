@@ -15,6 +15,7 @@ import Hand from "lucide-react-native/icons/hand";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useState } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { CardView, useGridCardWidth } from "../../../components/card";
 import { formatCount } from "../../../components/format";
@@ -32,10 +33,11 @@ function describeHand({ hand, library }: SampleHand): string {
 export function SampleHandSheet({ editor }: { editor: DeckEditor }) {
   const { random } = useServices();
   const playHaptic = useHaptics();
-  const { deck, closeSheet } = editor.getState();
+  const entries = useStore(editor, ({ deck }) => deck.entries);
+  const { closeSheet } = editor.getState();
   const dealHand = () =>
     dealSampleHand(
-      expandCardCounts(getZoneEntries(deck.entries, "main").filter(isAvailableEntry)),
+      expandCardCounts(getZoneEntries(entries, "main").filter(isAvailableEntry)),
       random,
     );
   const [state, setState] = useState(dealHand);

@@ -1,68 +1,90 @@
 import { getDeckSize, isWarning, type DeckProblem } from "@cardloft/rules/deck";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Gavel from "lucide-react-native/icons/gavel";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
-import { formatCount } from "../../../components/format";
-import { Banner, Text } from "../../../components/ui";
+import { Icon, MAX_FONT_SCALE, Text, TEXT_STYLES } from "../../../components/ui";
+import { usePalette } from "../../../theme";
+import { joinDetails } from "../../collection";
 import { FORMAT_LABELS } from "../deck-details";
-import { describeProblem } from "../problem-text";
-import type { DeckEditor } from "./deck-editor";
+import { describeProblem, summarizeProblem } from "../problem-text";
+import type { DeckEditor, DeckEditorState } from "./deck-editor";
 
-const MAX_LINE_COUNT = 3;
+const LINE_COUNT = 2;
+
+const APPEARANCES = {
+  valid: { icon: CircleCheck, colorRole: "positive" },
+  error: { icon: TriangleAlert, colorRole: "warning" },
+  warning: { icon: Gavel, colorRole: "informative" },
+} as const;
+const MESSAGE_KINDS = ["valid", "error", "warning"] as const;
 
 export function getProblemAppearance(problem: DeckProblem) {
-  return isWarning(problem)
-    ? ({ icon: Gavel, colorRole: "informative" } as const)
-    : ({ icon: TriangleAlert, colorRole: "warning" } as const);
+  return APPEARANCES[isWarning(problem) ? "warning" : "error"];
 }
 
-/** One banner for `problems`. It opens the full list, unless they concern only the deck's size. */
-function ProblemGroup({ editor, problems }: { editor: DeckEditor; problems: DeckProblem[] }) {
-  const { deck, openSheet } = editor.getState();
-  const [firstProblem] = problems;
-  if (!firstProblem) {
-    return null;
-  }
-  const shownCount = problems.length > MAX_LINE_COUNT ? MAX_LINE_COUNT - 1 : problems.length;
-  const otherLines = problems
-    .slice(1, shownCount)
-    .map((problem) => describeProblem(problem, deck.format));
-  if (problems.length > shownCount) {
-    otherLines.push(`And ${formatCount(problems.length - shownCount, "more problem")}.`);
-  }
-  const appearance = getProblemAppearance(firstProblem);
-  const isOnlySize = problems.every(
-    ({ kind }) => kind === "tooFewCards" || kind === "tooManyCards",
-  );
-  return (
-    <Banner
-      {...appearance}
-      message={describeProblem(firstProblem, deck.format)}
-      onPress={isOnlySize ? undefined : () => openSheet({ kind: "problems" })}
-    >
-      {otherLines.map((line) => (
-        <Text key={line} variant="captionStrong" color={appearance.colorRole}>
-          {line}
-        </Text>
-      ))}
-    </Banner>
-  );
+/** Returns a text for each kind of message, which is empty when the deck has none of that kind. */
+function getMessages({ deck, problems }: DeckEditorState) {
+  const describeProblems = (group: DeckProblem[]) =>
+    problems.length === 1
+      ? group.map((problem) => describeProblem(problem, deck.format)).join()
+      : joinDetails([...new Set(group.map(summarizeProblem))]);
+  return {
+    valid:
+      problems.length === 0
+        ? `Ready to play: ${getDeckSize(deck.entries)} cards, legal in ${FORMAT_LABELS[deck.format]}.`
+        : "",
+    error: describeProblems(problems.filter((problem) => !isWarning(problem))),
+    warning: describeProblems(problems.filter(isWarning)),
+  };
 }
 
-/** Shows the deck's errors and, separately, its warnings. */
+function hasDetails({ problems }: DeckEditorState): boolean {
+  return problems.some(({ kind }) => kind !== "tooFewCards" && kind !== "tooManyCards");
+}
+
+/**
+ * Shows the deck's errors and, on a separate line, its warnings. It is always two lines high, so
+ * that an edit never moves the cards below it.
+ */
 export function ValidityBanner({ editor }: { editor: DeckEditor }) {
-  const { format, entries } = useStore(editor, (state) => state.deck);
-  const problems = useStore(editor, (state) => state.problems);
-  if (problems.length === 0) {
-    const message = `Ready to play: ${getDeckSize(entries)} cards, legal in ${FORMAT_LABELS[format]}.`;
-    return <Banner icon={CircleCheck} colorRole="positive" message={message} />;
-  }
+  const messages = useStore(editor, useShallow(getMessages));
+  const isPressable = useStore(editor, hasDetails);
+  const palette = usePalette();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const kinds = MESSAGE_KINDS.filter((kind) => messages[kind] !== "");
+  const { colorRole } = APPEARANCES[kinds[0] ?? "valid"];
   return (
-    <>
-      <ProblemGroup editor={editor} problems={problems.filter((problem) => !isWarning(problem))} />
-      <ProblemGroup editor={editor} problems={problems.filter(isWarning)} />
-    </>
+    <Pressable
+      role={isPressable ? "button" : undefined}
+      disabled={!isPressable}
+      onPress={() => editor.getState().openSheet({ kind: "problems" })}
+      className="flex-row items-center gap-2 rounded-field px-3.5 py-2 active:opacity-70"
+      style={{ backgroundColor: palette[colorRole].container }}
+    >
+      <View
+        className="flex-1 justify-center"
+        style={{ minHeight: LINE_COUNT * TEXT_STYLES.captionStrong.lineHeight * fontScale }}
+      >
+        {kinds.map((kind) => (
+          <View key={kind} className="flex-row items-center gap-2.5">
+            <Icon icon={APPEARANCES[kind].icon} size={16} color={APPEARANCES[kind].colorRole} />
+            <Text
+              variant="captionStrong"
+              color={APPEARANCES[kind].colorRole}
+              numberOfLines={LINE_COUNT / kinds.length}
+              className="flex-1"
+            >
+              {messages[kind]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {isPressable && <Icon icon={ChevronRight} size={18} color={colorRole} />}
+    </Pressable>
   );
 }

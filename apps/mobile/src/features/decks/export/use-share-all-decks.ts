@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
-import { countDecks, listDecks } from "../deck-queries";
+import { getDeck, listDeckSummaries } from "../deck-queries";
 
 /** A mutation that shares every deck, as plain text lists in one file. */
 export function useShareAllDecks() {
@@ -12,8 +12,9 @@ export function useShareAllDecks() {
   const { files } = useServices();
   return useMutation({
     mutationFn: async () => {
-      const decks = await listDecks(database, { offset: 0, limit: await countDecks(database) });
-      const text = decks.map((deck) => writeDecklist(deck, "text")).join("\n\n");
+      const summaries = await listDeckSummaries(database);
+      const decks = await Promise.all(summaries.map(({ id }) => getDeck(database, id)));
+      const text = decks.flatMap((deck) => (deck ? writeDecklist(deck, "text") : [])).join("\n\n");
       await files.shareTextFile({ name: "cardloft-decks.txt", mimeType: "text/plain", text });
     },
     onError: () => showErrorToast("Your decks couldn't be shared. Please try again."),

@@ -6,14 +6,12 @@ import {
   sumCounts,
   type DeckEntry,
 } from "@cardloft/rules/deck";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useMemo, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { formatCount } from "../../../components/format";
-import { BackHeader, Button, Screen } from "../../../components/ui";
-import { GAP, GUTTER } from "../../../theme";
+import { BackHeader, Button, List, Screen, type ListRef } from "../../../components/ui";
 import { fitDeckName, ZONE_LABELS } from "../deck-details";
 import { NameAndFormatFields, useDeckDetailsForm } from "../deck-details-sheet";
 import { useCreateDeck } from "../use-create-deck";
@@ -54,10 +52,10 @@ export function ImportPreview({ decklist, onBack, onCreated }: ImportPreviewProp
   const { control, handleSubmit } = useDeckDetailsForm(defaultDetails);
   const isCommanderDeck = useWatch({ control, name: "format" }) === "commander";
   const creation = useCreateDeck(onCreated);
-  const listRef = useRef<FlashListRef<PreviewItem>>(null);
+  const listRef = useRef<ListRef<PreviewItem>>(null);
 
-  const listedEntries = useMemo(() => buildEntries(lines), [lines]);
-  const foundCommanders = useMemo(() => findCommanders(lines), [lines]);
+  const listedEntries = buildEntries(lines);
+  const foundCommanders = findCommanders(lines);
   const commanders = confirmedCommanders ?? foundCommanders.cards;
   const entries = assignCommanders(listedEntries, isCommanderDeck ? commanders : []);
 
@@ -80,14 +78,11 @@ export function ImportPreview({ decklist, onBack, onCreated }: ImportPreviewProp
         />
       }
     >
-      <FlashList
+      <List
         ref={listRef}
         data={buildPreviewItems(lines, entries)}
         getItemType={(item) => item.type}
         renderItem={({ item }) => <PreviewRow item={item} onFix={setSelectedLine} />}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GAP }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View className="gap-3 pt-1">
             <ImportNotes lines={lines} />

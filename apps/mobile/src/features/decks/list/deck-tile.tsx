@@ -8,17 +8,20 @@ import {
   validateDeck,
   type DeckEntry,
 } from "@cardloft/rules/deck";
+import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo } from "react";
 import { View } from "react-native";
 
 import { ART_PALETTES, CardArt, getCardPalette, ManaSymbolRow } from "../../../components/card";
 import { formatCount } from "../../../components/format";
 import { Badge, IconButton, Panel, Text } from "../../../components/ui";
+import { joinDetails } from "../../collection";
 import { FORMAT_LABELS } from "../deck-details";
-import type { Deck } from "../deck-queries";
+import type { Deck, DeckSummary } from "../deck-queries";
+import { getDeckPath } from "../use-create-deck";
+import { useDeck } from "../use-decks";
 
 /** The commander, or else the rarest spell of the main deck, or else of the sideboard. */
 function selectCoverCard(entries: readonly DeckEntry[]): Card | undefined {
@@ -43,49 +46,59 @@ function describeValidity({ format, entries }: Deck) {
   return { label, icon: TriangleAlert, colorRole: "warning" } as const;
 }
 
-interface DeckTileProps {
-  deck: Deck;
-  onOpen: (deck: Deck) => void;
-  onOpenMenu: (deck: Deck) => void;
+function DeckCover({ deck }: { deck: Deck }) {
+  const coverCard = selectCoverCard(deck.entries);
+  return (
+    <CardArt
+      seed={coverCard?.faces[0].name ?? deck.name}
+      palette={coverCard ? getCardPalette(coverCard) : ART_PALETTES.colorless}
+      aspectRatio={3.6}
+    />
+  );
 }
 
-export const DeckTile = memo(function DeckTile({ deck, onOpen, onOpenMenu }: DeckTileProps) {
-  const coverCard = selectCoverCard(deck.entries);
-  const validity = describeValidity(deck);
-  const summary = `${FORMAT_LABELS[deck.format]} · ${formatCount(getDeckSize(deck.entries), "card")}`;
+interface DeckTileProps {
+  summary: DeckSummary;
+  onOpenMenu: (deckId: string) => void;
+}
+
+/** Shows `summary` at once, and the cover, size and validity when the deck's cards have loaded. */
+export function DeckTile({ summary: { id, name, format }, onOpenMenu }: DeckTileProps) {
+  const { data: deck } = useDeck(id);
+  const validity = deck && describeValidity(deck);
+  const details = joinDetails([
+    FORMAT_LABELS[format],
+    deck && formatCount(getDeckSize(deck.entries), "card"),
+  ]);
   return (
     <View className="pb-3">
       <Panel
         className="overflow-hidden"
-        accessibilityLabel={`${deck.name}, ${summary}, ${validity.label}`}
-        onPress={() => onOpen(deck)}
+        accessibilityLabel={[name, details, validity?.label].filter(Boolean).join(", ")}
+        onPress={() => router.navigate(getDeckPath(id))}
       >
-        <View className="h-24 flex-row items-start justify-between p-3">
-          <CardArt
-            seed={coverCard?.faces[0].name ?? deck.name}
-            palette={coverCard ? getCardPalette(coverCard) : ART_PALETTES.colorless}
-            aspectRatio={3.6}
-          />
-          <Badge {...validity} />
-          <ManaSymbolRow symbols={getDeckColors(deck.entries)} size={26} />
+        <View className="h-24 flex-row items-start justify-between bg-brand-container p-3">
+          {deck && <DeckCover deck={deck} />}
+          {validity && <Badge {...validity} />}
+          {deck && <ManaSymbolRow symbols={getDeckColors(deck.entries)} size={26} />}
         </View>
         <View className="py-3 pl-4 pr-14">
           <Text variant="headline" numberOfLines={1}>
-            {deck.name}
+            {name}
           </Text>
           <Text variant="caption" color="subtle" isTabular>
-            {summary}
+            {details}
           </Text>
         </View>
       </Panel>
       <View className="absolute bottom-6 right-2">
         <IconButton
           icon={Ellipsis}
-          label={`Options for ${deck.name}`}
+          label={`Options for ${name}`}
           variant="plain"
-          onPress={() => onOpenMenu(deck)}
+          onPress={() => onOpenMenu(id)}
         />
       </View>
     </View>
   );
-});
+}

@@ -1,35 +1,19 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import Plus from "lucide-react-native/icons/plus";
-import Swords from "lucide-react-native/icons/swords";
 import { useState } from "react";
 import { View } from "react-native";
 
-import {
-  Badge,
-  Button,
-  EmptyState,
-  QueryState,
-  Screen,
-  TabHeader,
-  useListPadding,
-} from "../../../components/ui";
+import { Badge, Button, QueryState, Screen, TabHeader } from "../../../components/ui";
 import { FREE_DECK_LIMIT, useFeatureAccess } from "../../access";
 import { DeckDetailsSheet } from "../deck-details-sheet";
 import { DeckMenu } from "../deck-menu";
-import type { Deck } from "../deck-queries";
 import { getDeckPath, useCreateDeck } from "../use-create-deck";
 import { useDeckActions } from "../use-deck-actions";
-import { useDeckCount, useDeckList } from "../use-decks";
-import { DeckTile } from "./deck-tile";
+import { useDeck, useDeckSummaries } from "../use-decks";
+import { DeckList } from "./deck-list";
 
-function openDeck(deck: Deck): void {
-  router.navigate(getDeckPath(deck.id));
-}
-
-function DeckLimitBadge() {
-  const { data: deckCount = 0 } = useDeckCount();
+function DeckLimitBadge({ deckCount }: { deckCount: number }) {
   const { isUnlocked, requestAccess } = useFeatureAccess("unlimitedDecks");
   if (isUnlocked || deckCount === 0) {
     return null;
@@ -48,42 +32,11 @@ function DeckLimitBadge() {
   );
 }
 
-function DeckList({ onOpenMenu }: { onOpenMenu: (deck: Deck) => void }) {
-  const query = useDeckList();
-  const padding = useListPadding();
-  return (
-    <QueryState query={query} subject="your decks">
-      {(decks) =>
-        decks.length === 0 ? (
-          <EmptyState
-            icon={Swords}
-            colorRole="informative"
-            title="No decks yet"
-            message="Start a new deck, bring one over from Moxfield, Archidekt or Arena, or build one from a draft."
-          />
-        ) : (
-          <FlashList
-            data={decks}
-            keyExtractor={(deck) => deck.id}
-            renderItem={({ item }) => (
-              <DeckTile deck={item} onOpen={openDeck} onOpenMenu={onOpenMenu} />
-            )}
-            contentContainerStyle={padding}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() =>
-              query.hasNextPage && !query.isFetching && void query.fetchNextPage()
-            }
-            onEndReachedThreshold={1}
-          />
-        )
-      }
-    </QueryState>
-  );
-}
-
 export function DecksScreen() {
+  const query = useDeckSummaries();
   const [isCreating, setIsCreating] = useState(false);
-  const [menuDeck, setMenuDeck] = useState<Deck | null>(null);
+  const [menuDeckId, setMenuDeckId] = useState<string | null>(null);
+  const { data: menuDeck = null } = useDeck(menuDeckId);
   const { updateDeck, duplicateDeck, deleteDeck } = useDeckActions();
   const creation = useCreateDeck((deckId) => {
     setIsCreating(false);
@@ -93,7 +46,7 @@ export function DecksScreen() {
     <Screen
       header={
         <TabHeader title="Decks">
-          <DeckLimitBadge />
+          <DeckLimitBadge deckCount={query.data?.length ?? 0} />
         </TabHeader>
       }
       footer={
@@ -113,10 +66,12 @@ export function DecksScreen() {
         </View>
       }
     >
-      <DeckList onOpenMenu={setMenuDeck} />
+      <QueryState query={query} subject="your decks">
+        {(summaries) => <DeckList summaries={summaries} onOpenMenu={setMenuDeckId} />}
+      </QueryState>
       <DeckMenu
         deck={menuDeck}
-        onClose={() => setMenuDeck(null)}
+        onClose={() => setMenuDeckId(null)}
         onUpdate={updateDeck}
         onDuplicate={duplicateDeck}
         onDelete={deleteDeck}
