@@ -1,7 +1,10 @@
 import { openNodeConnection } from "@cardloft/catalog/node-sqlite";
+import { createQueryBuilder } from "@cardloft/catalog/sqlite";
+import { Migrator } from "kysely";
 
 import { writeCatalogFile } from "../../test/test-database";
 import { openAppDatabase } from "./app-database";
+import { MIGRATIONS } from "./migrations";
 
 async function listTableNames(filePath) {
   const connection = openNodeConnection(filePath);
@@ -21,4 +24,17 @@ test("a failed migration leaves the user's database as it was", async () => {
   const tableNames = await listTableNames(userPath);
   expect(tableNames).toContain("decks");
   expect(tableNames).not.toContain("drafts");
+});
+
+test("a database of an earlier version receives the remaining migrations", async () => {
+  const catalogPath = await writeCatalogFile({ cards: [] });
+  const userPath = `${catalogPath}.user`;
+  const earlierDatabase = createQueryBuilder(openNodeConnection(userPath));
+  const provider = { getMigrations: async () => MIGRATIONS };
+  await new Migrator({ db: earlierDatabase, provider }).migrateTo("0001-drafts");
+  await earlierDatabase.destroy();
+
+  await (await openAppDatabase(openNodeConnection(userPath), catalogPath)).destroy();
+
+  expect(await listTableNames(userPath)).toContain("decks");
 });

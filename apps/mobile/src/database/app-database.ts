@@ -1,6 +1,6 @@
 import { CATALOG_CACHE_SIZE, type CatalogTables } from "@cardloft/catalog/schema";
 import { createQueryBuilder, type SqlConnection } from "@cardloft/catalog/sqlite";
-import { Migrator, sql, type Kysely } from "kysely";
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Kysely } from "kysely";
 
 import { MIGRATIONS } from "./migrations";
 import type { UserTables } from "./tables";
@@ -10,6 +10,19 @@ export type AppDatabase = Kysely<CatalogTables & UserTables>;
 
 /** Value for `pragma cache_size`, in negated KiB, that holds a large collection's indexes. */
 const USER_CACHE_SIZE = -16_384;
+
+/** Spares most starts the `Migrator`, which reads the schema of every table twice. */
+async function isSchemaCurrent(database: AppDatabase): Promise<boolean> {
+  const migrationTable = sql.table(DEFAULT_MIGRATION_TABLE);
+  const tables = await sql`pragma table_list(${migrationTable})`.execute(database);
+  if (tables.rows.length === 0) {
+    return false;
+  }
+  const { rows } = await sql<{
+    name: string;
+  }>`select max(name) as name from ${migrationTable}`.execute(database);
+  return rows[0]?.name === Object.keys(MIGRATIONS).at(-1);
+}
 
 async function applyMigrations(database: AppDatabase): Promise<void> {
   const migrator = new Migrator({
@@ -40,7 +53,9 @@ export async function openAppDatabase(
     await sql`pragma main.journal_mode = wal`.execute(database);
     await sql`pragma main.cache_size = ${sql.lit(USER_CACHE_SIZE)}`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
-    await applyMigrations(database);
+    if (!(await isSchemaCurrent(database))) {
+      await applyMigrations(database);
+    }
     await attachCatalog(database, catalogPath);
     return database;
   } catch (error) {
