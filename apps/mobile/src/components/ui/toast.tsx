@@ -3,6 +3,7 @@ import { createTamagui, TamaguiProvider } from "@tamagui/core";
 import { toast, Toast, type ToastItemRenderProps } from "@tamagui/toast";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import { startTransition } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,12 +23,19 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+let nextToastId = 1;
+
 /** Returns a function that dismisses the toast early. */
 export function showToast(message: string, { action }: ToastOptions = {}): () => void {
-  const toastId = toast.success(message, {
-    duration: action ? ACTION_DURATION_MS : DURATION_MS,
-    action: action && { label: action.label },
-    data: { onActionPress: action?.onPress },
+  const toastId = nextToastId++;
+  // As a transition, the toast does not delay the change that it reports.
+  startTransition(() => {
+    toast.success(message, {
+      id: toastId,
+      duration: action ? ACTION_DURATION_MS : DURATION_MS,
+      action: action && { label: action.label },
+      data: { onActionPress: action?.onPress },
+    });
   });
   return () => void toast.dismiss(toastId);
 }

@@ -1,5 +1,5 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { Appearance, useColorScheme } from "react-native";
 
 import { THEME_PREFERENCE, useStoredValue } from "../../services";
@@ -7,7 +7,8 @@ import { PALETTES, ThemeScope } from "../../theme";
 
 /** Applies the user's theme preference, or the system's colour scheme. */
 export function AppTheme({ children }: { children: ReactNode }) {
-  const { value: preference } = useStoredValue(THEME_PREFERENCE);
+  // Recolouring every mounted screen is slow, so the control that changed the theme updates first.
+  const preference = useDeferredValue(useStoredValue(THEME_PREFERENCE).value);
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = preference === "system" ? systemColorScheme : preference;
   useEffect(() => {

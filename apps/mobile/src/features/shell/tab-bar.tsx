@@ -39,7 +39,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       ...MODULE_APPEARANCES[module],
     })),
   ];
-  const activeIndex = tabs.findIndex((tab) => tab.routeName === state.routes[state.index]?.name);
+  const activeRouteName = state.routes[state.index]?.name;
+  const activeIndex = tabs.findIndex((tab) => tab.routeName === activeRouteName);
   const { hasAllLabels, inactiveWidth, activeWidth } = useTabWidths(tabs.length);
   const selectorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(activeIndex * inactiveWidth, { duration: 200 }) }],
@@ -50,6 +51,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     // `useScrollToTop` listens for this event.
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
     navigation.navigate(routeName);
+  }
+
+  /** Mounts a tab's screen while the finger is still down, so that its queries start early. */
+  function preloadTab(routeName: string): void {
+    if (routeName !== activeRouteName) {
+      navigation.preload(routeName);
+    }
   }
 
   return (
@@ -89,6 +97,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
+            onPressIn={() => preloadTab(routeName)}
             onPress={() => selectTab(routeName)}
             className="items-center justify-center gap-0.5 active:opacity-60"
             style={{ width: isActive ? activeWidth : inactiveWidth }}
