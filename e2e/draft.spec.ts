@@ -91,6 +91,27 @@ test("a double tap on Confirm picks once", async ({ page }) => {
   await expect(getButton(page, "Your pool, 1 card")).toBeVisible();
 });
 
+test("the next pack is shown from its first row", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await startDraft(page);
+  await getPackCards(page).last().click();
+
+  await getButton(page, /^Confirm /).click();
+
+  await expect(getPickHeading(page, 1)).toBeVisible();
+  await expect(getPackCards(page).first()).toBeInViewport({ ratio: 1 });
+});
+
+test("the lobby shows the current pick after leaving", async ({ page }) => {
+  await startDraft(page);
+  await playPicks(page, 0, 2);
+  await expect(getPickHeading(page, 2)).toBeVisible();
+
+  await leaveDraft(page);
+
+  await expect(getButton(page, "Resume Emberfall · Pack 1 · Pick 3")).toBeVisible();
+});
+
 test("a restarted app resumes at the same pack", async ({ page }) => {
   await startDraft(page);
   await playPicks(page, 0, 2);

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getPackCards, getPickHeading, playPicks } from "./support/draft";
 import { getButton, openTab } from "./support/navigation";
-import { createPod, joinPodByLink, test } from "./support/online-draft";
+import { createAccount, createPod, joinPodByLink, test } from "./support/online-draft";
 import { expect } from "./support/test";
 
 function getSeats(page: Page, name: RegExp) {
@@ -96,6 +96,20 @@ test("a restarted app rejoins its draft at the same pack", async ({ page }) => {
   await page.goto("/");
 
   await expect(getPackCards(page)).toHaveText(expectedPack);
+});
+
+test("a host who has just unlocked hard bots can start their pod", async ({ page }) => {
+  await page.getByRole("button", { name: "Sign in to draft with friends" }).click();
+  await createAccount(page);
+  await page.getByRole("tab", { name: "Hard, locked" }).click();
+  await getButton(page, /Get Premium/).click();
+  await expect(page.getByRole("tab", { name: "Hard", exact: true, selected: true })).toBeVisible();
+
+  await getButton(page, "Create pod").click();
+  await expect(page.getByText("1 of 8")).toBeVisible();
+  await getButton(page, "Start draft").click();
+
+  await expect(getSeats(page, /, hard bot$/)).toHaveCount(7);
 });
 
 test("a started pod refuses a new player", async ({ page, guestPage }) => {

@@ -1,4 +1,5 @@
 import { captureScreen, setDatabaseFault } from "../support/capture";
+import { executeSql } from "../support/database";
 import { getPackCards, getPickHeading, playPicks } from "../support/draft";
 import { getButton, openTab } from "../support/navigation";
 import { expect, test } from "../support/test";
@@ -8,6 +9,10 @@ test("Offline draft", async ({ page }) => {
   await openTab(page, "Draft");
   await expect(page.getByText("You + 7 bots")).toBeVisible();
   await captureScreen(page, "draft/lobby");
+
+  await page.getByRole("tab", { name: "Hard, locked" }).click();
+  await captureScreen(page, "draft/lobby-locked");
+  await getButton(page, "Close").click();
 
   await page.getByRole("tab", { name: "History" }).click();
   await captureScreen(page, "draft/history-empty");
@@ -23,14 +28,30 @@ test("Offline draft", async ({ page }) => {
   await captureScreen(page, "draft/pool");
   await getButton(page, "Close").click();
 
-  await getButton(page, /^Confirm /).click();
-  await playPicks(page, 5, 42);
+  await getButton(page, "Back").click();
+  await captureScreen(page, "draft/pick-leave");
+  await getButton(page, "Leave draft").click();
+  await expect(getButton(page, /^Resume Emberfall/)).toBeVisible();
+  await captureScreen(page, "draft/lobby-resume");
+
+  await getButton(page, /^Resume Emberfall/).click();
+  await playPicks(page, 4, 42);
   await expect(getButton(page, "Build deck")).toBeEnabled();
   await captureScreen(page, "draft/result");
-  for (const name of ["Picks", "Pod"]) {
-    await page.getByRole("tab", { name }).click();
-    await captureScreen(page, `draft/result-${name.toLowerCase()}`);
-  }
+
+  await page.getByRole("tab", { name: "Picks" }).click();
+  await captureScreen(page, "draft/result-picks");
+  await getButton(page, /^Pack 1, pick 1:/).click();
+  await captureScreen(page, "draft/result-pick-review");
+  await getButton(page, "Close").click();
+
+  await page.getByRole("tab", { name: "Pod" }).click();
+  await captureScreen(page, "draft/result-pod");
+  await getButton(page, /Seat 5/)
+    .first()
+    .click();
+  await captureScreen(page, "draft/result-seat-deck");
+  await getButton(page, "Close").click();
 
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "History" }).click();
@@ -45,4 +66,10 @@ test("Offline draft", async ({ page }) => {
   await setDatabaseFault(page, { kind: "failure", sqlFragment: "draftPacks" });
   await expect(page.getByText("Couldn't load your draft")).toBeVisible();
   await captureScreen(page, "draft/error");
+
+  await setDatabaseFault(page, null);
+  await executeSql(page, `update draftPacks set cardIds = '["mtg:removed"]'`);
+  await getButton(page, "Try again").click();
+  await expect(page.getByText("These cards aren't available")).toBeVisible();
+  await captureScreen(page, "draft/cards-unavailable");
 });

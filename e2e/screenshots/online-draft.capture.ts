@@ -4,10 +4,16 @@ import { getButton } from "../support/navigation";
 import { createAccount, createPod, joinPodByLink, test } from "../support/online-draft";
 import { expect } from "../support/test";
 
+const UNKNOWN_POD_URL = "/draft/online/00000000-0000-4000-8000-000000000000";
+
 test("pod", async ({ page, context, guestPage }) => {
   await captureScreen(page, "draft/online-setup");
+  await context.setOffline(true);
+  await page.getByText(/^You're offline/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "draft/online-setup-offline");
+  await context.setOffline(false);
 
-  await joinPodByLink(guestPage, await createPod(page, 45));
+  await joinPodByLink(guestPage, await createPod(page, 30));
   await expect(guestPage.getByText("2 of 8")).toBeVisible();
   await captureScreen(guestPage, "draft/pod-guest");
   await captureScreen(page, "draft/pod-host");
@@ -36,6 +42,21 @@ test("pod", async ({ page, context, guestPage }) => {
   await captureScreen(page, "draft/online-history");
 });
 
+test("result download", async ({ page }) => {
+  await createPod(page, 90);
+  await getButton(page, "Start draft").click();
+  await page.route("**/result", (route) => route.abort());
+  await playPicks(page, 0, 42);
+  await expect(page.getByText("Couldn't fetch your result")).toBeVisible();
+  await captureScreen(page, "draft/online-result-error");
+});
+
+test("signed out", async ({ page }) => {
+  await page.goto(UNKNOWN_POD_URL);
+  await expect(page.getByText("Sign in to rejoin")).toBeVisible();
+  await captureScreen(page, "draft/pod-signed-out");
+});
+
 test("join", async ({ page }) => {
   await getButton(page, "Join by code").click();
   await page.getByLabel("Pod code").fill("000000");
@@ -52,7 +73,7 @@ test("join", async ({ page }) => {
   await expect(page.getByText(/Newer Set/)).toBeVisible();
   await captureScreen(page, "draft/join-missing-set");
 
-  await page.goto("/draft/online/00000000-0000-4000-8000-000000000000");
+  await page.goto(UNKNOWN_POD_URL);
   await expect(page.getByText("This pod is closed")).toBeVisible();
   await captureScreen(page, "draft/pod-closed");
 });

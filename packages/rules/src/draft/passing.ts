@@ -17,6 +17,11 @@ export function getPickPosition(pickIndex: number): PickPosition {
   return { packNo: Math.floor(pickIndex / PACK_SIZE) + 1, pickNo: (pickIndex % PACK_SIZE) + 1 };
 }
 
+/** The inverse of `getPickPosition`. */
+export function getPickIndex({ packNo, pickNo }: PickPosition): number {
+  return (packNo - 1) * PACK_SIZE + pickNo - 1;
+}
+
 export function getPassDirection(packNo: number): PassDirection {
   return packNo % 2 === 1 ? "left" : "right";
 }

@@ -1,6 +1,7 @@
 import { chooseBotPick, type BotDifficulty } from "@cardloft/rules/bots";
 import {
   dealDraft,
+  getPickIndex,
   getPickPosition,
   getSeatView,
   isDraftFinished,
@@ -8,7 +9,6 @@ import {
 } from "@cardloft/rules/draft";
 
 import type { ApiSchemas } from "../../../src/api";
-import { getPickIndex } from "../../../src/features/draft/online/pod-state";
 import {
   broadcastMessage,
   broadcastSeats,

@@ -1,9 +1,8 @@
 import Bot from "lucide-react-native/icons/bot";
-import UserRound from "lucide-react-native/icons/user-round";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
 
-import { GradientFill, Icon, type IconComponent } from "../../components/ui";
+import { GradientFill, Icon, Text, type IconComponent } from "../../components/ui";
 import { usePalette, type ColorRole } from "../../theme";
 import type { DraftSeat } from "./draft-session";
 
@@ -15,34 +14,48 @@ const HUMAN_COLOR_ROLES: ColorRole[] = ["informative", "brand", "decorative", "p
 interface SeatAvatarProps {
   seat: DraftSeat;
   size?: number;
-  /** Replaces the occupant's icon. */
+  /** Replaces the occupant's icon or initial. */
   icon?: IconComponent;
 }
 
 function getAppearance({ seatNo, botDifficulty, isDisconnected }: DraftSeat) {
   const getRole = (roles: ColorRole[]) => roles[seatNo % roles.length] ?? "brand";
   if (botDifficulty !== null) {
-    return { icon: Bot, colorRole: getRole(BOT_COLOR_ROLES), isFilled: false };
+    return { occupantIcon: Bot, colorRole: getRole(BOT_COLOR_ROLES) };
   }
   return isDisconnected
-    ? { icon: WifiOff, colorRole: "negative" as const, isFilled: false }
-    : { icon: UserRound, colorRole: getRole(HUMAN_COLOR_ROLES), isFilled: true };
+    ? { occupantIcon: WifiOff, colorRole: "negative" as const }
+    : { occupantIcon: null, colorRole: getRole(HUMAN_COLOR_ROLES) };
 }
 
+/** A connected human is an initial on a gradient. Bots and disconnected humans are icons. */
 export function SeatAvatar({ seat, size = SEAT_AVATAR_SIZE, icon }: SeatAvatarProps) {
-  const { icon: occupantIcon, colorRole, isFilled } = getAppearance(seat);
+  const { occupantIcon, colorRole } = getAppearance(seat);
   const colors = usePalette()[colorRole];
+  const isFilled = occupantIcon === null;
+  const shownIcon = icon ?? occupantIcon;
   return (
     <View
+      aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size, backgroundColor: colors.container }}
     >
       {isFilled && <GradientFill colors={colors.gradient} />}
-      <Icon
-        icon={icon ?? occupantIcon}
-        size={Math.max(14, size / 2)}
-        color={isFilled ? "white" : colorRole}
-      />
+      {shownIcon ? (
+        <Icon
+          icon={shownIcon}
+          size={Math.max(14, size / 2)}
+          color={isFilled ? "white" : colorRole}
+        />
+      ) : (
+        <Text
+          variant={size < SEAT_AVATAR_SIZE ? "tiny" : "headline"}
+          color="white"
+          allowFontScaling={false}
+        >
+          {[...seat.name][0]?.toUpperCase()}
+        </Text>
+      )}
     </View>
   );
 }

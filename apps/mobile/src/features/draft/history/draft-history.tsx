@@ -1,5 +1,4 @@
 import { getPickPosition } from "@cardloft/rules/draft";
-import { FlashList } from "@shopify/flash-list";
 import History from "lucide-react-native/icons/history";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { View } from "react-native";
@@ -10,12 +9,12 @@ import {
   Button,
   EmptyState,
   IconButton,
+  List,
   ListItem,
   Panel,
   QueryState,
   Text,
   useConfirmation,
-  useListPadding,
 } from "../../../components/ui";
 import { DIFFICULTY_LABELS, formatPickPosition } from "../labels";
 import { usePods } from "../online/pod-hooks";
@@ -79,7 +78,6 @@ function HistoryRow({ summary }: { summary: DraftSummary }) {
 export function DraftHistory({ onNewDraft }: { onNewDraft: () => void }) {
   const query = useDraftHistory();
   const { data: pods = [] } = usePods();
-  const padding = useListPadding();
   return (
     <QueryState query={query} subject="your drafts">
       {(summaries) =>
@@ -92,7 +90,7 @@ export function DraftHistory({ onNewDraft }: { onNewDraft: () => void }) {
             <Button label="Set up a draft" variant="tonal" onPress={onNewDraft} />
           </EmptyState>
         ) : (
-          <FlashList
+          <List
             data={[...pods, ...summaries].sort(
               (first, second) => second.createdAt - first.createdAt,
             )}
@@ -100,8 +98,6 @@ export function DraftHistory({ onNewDraft }: { onNewDraft: () => void }) {
             renderItem={({ item }) =>
               "status" in item ? <PodRow pod={item} /> : <HistoryRow summary={item} />
             }
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ ...padding, paddingTop: 4 }}
           />
         )
       }

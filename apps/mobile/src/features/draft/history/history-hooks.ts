@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useCallback } from "react";
 
 import { useDatabase } from "../../../database";
 import { deleteDraft, listDraftSummaries } from "./history-queries";
@@ -48,10 +47,7 @@ export function useCacheDraft(): (storedDraft: StoredDraft) => void {
 
 export function useRefreshHistory(): () => void {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: HISTORY_KEY }),
-    [queryClient],
-  );
+  return () => void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
 }
 
 export function useDeleteDraft() {

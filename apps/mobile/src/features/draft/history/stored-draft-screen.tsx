@@ -1,6 +1,6 @@
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
 import Layers from "lucide-react-native/icons/layers";
-import { useCallback, useMemo } from "react";
+import { useCallback } from "react";
 
 import {
   BackHeader,
@@ -26,13 +26,13 @@ const UNAVAILABLE_TEXTS = {
 };
 
 export function StoredDraftSession({ storedDraft }: { storedDraft: StoredDraft }) {
-  const session = useMemo(() => toDraftSession(storedDraft), [storedDraft]);
-  const { mutate: confirmPick } = useConfirmPick(storedDraft);
+  const session = toDraftSession(storedDraft);
+  const { mutate: confirmPick, isPending } = useConfirmPick(storedDraft);
   const refreshHistory = useRefreshHistory();
   // The screens that list drafts are covered until this one loses focus.
   useFocusEffect(useCallback(() => refreshHistory, [refreshHistory]));
   return session.status === "picking" ? (
-    <PickScreen session={session} onPick={confirmPick} />
+    <PickScreen session={session} onPick={confirmPick} isSaving={isPending} />
   ) : (
     <ResultScreen session={session} />
   );

@@ -1,6 +1,5 @@
 import { BOT_DIFFICULTIES, type BotDifficulty } from "@cardloft/rules/bots";
 import type { CardSet } from "@cardloft/rules/cards";
-import { useMemo } from "react";
 import { z } from "zod";
 
 import { useCardSets } from "../../../database";
@@ -28,10 +27,7 @@ const SET_PREFERENCE: StoredValue<string | null> = {
 export function useDraftSetChoice() {
   const setsQuery = useCardSets("mtg");
   const { value: preferredSetId, setValue: selectSetId } = useStoredValue(SET_PREFERENCE);
-  const sets = useMemo(
-    () => setsQuery.data?.filter((set) => set.isDraftable) ?? [],
-    [setsQuery.data],
-  );
+  const sets = setsQuery.data?.filter((set) => set.isDraftable) ?? [];
   const selectedSet: CardSet | undefined = sets.find((set) => set.id === preferredSetId) ?? sets[0];
   return { setsQuery, sets, selectedSet, selectSetId };
 }

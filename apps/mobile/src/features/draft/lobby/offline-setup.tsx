@@ -22,11 +22,11 @@ export function OfflineSeats({ difficulty }: { difficulty: BotDifficulty }) {
 
 export function OfflineActions({ set }: { set: CardSet }) {
   const { difficulty, requestAccess } = useDifficultyChoice();
-  const startMutation = useStartDraft();
+  const startMutation = useStartDraft(set);
 
   async function startDraft() {
     if (await requestAccess()) {
-      startMutation.mutateOnce({ set, difficulty });
+      startMutation.mutateOnce(difficulty);
     }
   }
 

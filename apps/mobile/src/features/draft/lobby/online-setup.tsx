@@ -80,12 +80,12 @@ export function OnlineActions({ set }: { set: CardSet }) {
       <Button
         label="Join by code"
         variant="outlined"
-        className="flex-1"
+        className="flex-auto"
         onPress={() => router.navigate("/draft/join")}
       />
       <Button
         label="Create pod"
-        className="flex-1"
+        className="flex-auto"
         isLoading={createMutation.isPending}
         onPress={() => void createPod()}
       />

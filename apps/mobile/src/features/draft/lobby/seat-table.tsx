@@ -1,4 +1,5 @@
 import { SEAT_COUNT, SEAT_NUMBERS } from "@cardloft/rules/draft";
+import Bot from "lucide-react-native/icons/bot";
 import Crown from "lucide-react-native/icons/crown";
 import { View } from "react-native";
 
@@ -43,9 +44,11 @@ function Seat({ seatNo, occupant, ownSeatNo, isHost }: SeatProps) {
         <SeatAvatar seat={occupant} />
       ) : (
         <View
-          className="rounded-full border-2 border-dashed border-border"
+          className="items-center justify-center rounded-full border-2 border-dashed border-border"
           style={{ width: SEAT_AVATAR_SIZE, height: SEAT_AVATAR_SIZE }}
-        />
+        >
+          <Icon icon={Bot} color="subtle" />
+        </View>
       )}
       {isHost && (
         <View className="absolute -top-1 right-2 rounded-full bg-premium-container p-1">
@@ -75,7 +78,10 @@ export function SeatTable({ seats, ownSeatNo, hostSeatNo, title, caption }: Seat
   return (
     <Panel className="px-2 py-4">
       <View className="items-center justify-center" style={{ height: TABLE_HEIGHT }}>
-        <View className="mb-3 h-[84px] w-[44%] items-center justify-center rounded-full bg-brand-container">
+        <View
+          className="mb-4 h-[96px] w-[48%] items-center justify-center bg-brand-container"
+          style={{ borderRadius: "50%" }}
+        >
           <Text variant="headline" maxFontSizeMultiplier={1.3}>
             {title}
           </Text>

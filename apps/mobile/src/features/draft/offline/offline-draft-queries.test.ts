@@ -1,4 +1,4 @@
-import { getSet } from "@cardloft/catalog/queries";
+import { getSet, listBoosterCards } from "@cardloft/catalog/queries";
 import { PLAY_BOOSTER_SLOTS } from "@cardloft/rules/booster";
 import { buildBoosterCards } from "@cardloft/rules/draft-testing";
 import { createSeededRandom } from "@cardloft/rules/random";
@@ -24,7 +24,9 @@ afterEach(() => database.destroy());
 
 async function startDraft(id = "draft-1", createdAt = 1) {
   const set = await getSet(database, "mtg:tst");
-  return createOfflineDraft(database, { id, set, difficulty: "medium", createdAt }, random);
+  const boosterCards = await listBoosterCards(database, set.id);
+  const newDraft = { id, set, boosterCards, difficulty: "medium", createdAt };
+  return createOfflineDraft(database, newDraft, random);
 }
 
 function buildPickRequest(offlineDraft) {

@@ -1,9 +1,8 @@
-import { listBoosterCards } from "@cardloft/catalog/queries";
 import { chooseBotPick, type BotDifficulty } from "@cardloft/rules/bots";
-import type { CardSet } from "@cardloft/rules/cards";
+import type { Card, CardSet } from "@cardloft/rules/cards";
 import {
   dealDraft,
-  getPickPosition,
+  getPickIndex,
   isDraftFinished,
   playRound,
   SEAT_NUMBERS,
@@ -24,6 +23,7 @@ export const OFFLINE_SEAT_NO = 1;
 
 interface NewDraft extends Pick<StoredDraft, "id" | "difficulty" | "createdAt"> {
   set: CardSet;
+  boosterCards: Card[];
 }
 
 export function listOfflineSeats(difficulty: BotDifficulty): DraftSeat[] {
@@ -37,7 +37,7 @@ export function listOfflineSeats(difficulty: BotDifficulty): DraftSeat[] {
 /** Deals and stores all packs of a new draft. */
 export async function createOfflineDraft(
   database: AppDatabase,
-  { set, ...fields }: NewDraft,
+  { set, boosterCards, ...fields }: NewDraft,
   random: RandomSource,
 ): Promise<StoredDraft> {
   if (!set.isDraftable || set.boosterSlots === null) {
@@ -50,7 +50,7 @@ export async function createOfflineDraft(
     setName: set.name,
     ownSeatNo: OFFLINE_SEAT_NO,
     seats: listOfflineSeats(fields.difficulty),
-    draft: dealDraft(await listBoosterCards(database, set.id), set.boosterSlots, random),
+    draft: dealDraft(boosterCards, set.boosterSlots, random),
     automaticPickIndexes: [],
     evaluations: [],
   };
@@ -59,7 +59,7 @@ export async function createOfflineDraft(
 }
 
 /**
- * Plays the user's pick and the seven bot picks, and stores the round in one transaction. Returns
+ * Plays the user's pick and the seven bot picks, and stores the round atomically. Returns
  * `offlineDraft` unchanged when `request` is not for its current pick.
  */
 export async function confirmOfflinePick(
@@ -69,8 +69,7 @@ export async function confirmOfflinePick(
 ): Promise<StoredDraft> {
   const { difficulty, ownSeatNo } = offlineDraft;
   const roundIndex = offlineDraft.draft.rounds.length;
-  const position = getPickPosition(roundIndex);
-  if (request.packNo !== position.packNo || request.pickNo !== position.pickNo) {
+  if (getPickIndex(request) !== roundIndex) {
     return offlineDraft;
   }
   const draft = playRound(offlineDraft.draft, (view, seatNo) =>
@@ -78,8 +77,10 @@ export async function confirmOfflinePick(
   );
   const evaluations = isDraftFinished(draft) ? evaluateSeats(draft) : [];
   const nextDraft = { ...offlineDraft, draft, evaluations };
-  await database
-    .transaction()
-    .execute((transaction) => insertRounds(transaction, nextDraft, roundIndex));
+  const storeRound = (target: AppDatabase) => insertRounds(target, nextDraft, roundIndex);
+  // Without evaluations the round is one statement, which is atomic by itself.
+  await (evaluations.length > 0
+    ? database.transaction().execute(storeRound)
+    : storeRound(database));
   return nextDraft;
 }

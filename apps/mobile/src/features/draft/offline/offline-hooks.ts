@@ -1,23 +1,30 @@
 import type { BotDifficulty } from "@cardloft/rules/bots";
 import type { CardSet } from "@cardloft/rules/cards";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useExclusiveMutation, useServices } from "../../../services";
+import { getBoosterCardsQuery } from "../booster-cards";
 import type { PickRequest } from "../draft-session";
 import { getDraftKey, openStoredDraft, useCacheDraft } from "../history/history-hooks";
 import type { StoredDraft } from "../history/stored-draft-queries";
 import { confirmOfflinePick, createOfflineDraft } from "./offline-draft-queries";
 
-/** Creates a draft and opens it. */
-export function useStartDraft() {
+/** Creates a draft of `set` and opens it. Loads the set's cards ahead of that. */
+export function useStartDraft(set: CardSet) {
   const database = useDatabase();
   const { createId, now, random } = useServices();
+  const queryClient = useQueryClient();
   const cacheDraft = useCacheDraft();
+  const boosterCardsQuery = getBoosterCardsQuery(database, set.id);
+  useQuery({ ...boosterCardsQuery, notifyOnChangeProps: [] });
   return useExclusiveMutation({
-    mutationFn: (options: { set: CardSet; difficulty: BotDifficulty }) =>
-      createOfflineDraft(database, { ...options, id: createId(), createdAt: now() }, random),
+    mutationFn: async (difficulty: BotDifficulty) => {
+      const boosterCards = await queryClient.fetchQuery(boosterCardsQuery);
+      const newDraft = { id: createId(), set, boosterCards, difficulty, createdAt: now() };
+      return createOfflineDraft(database, newDraft, random);
+    },
     onSuccess: (offlineDraft) => {
       cacheDraft(offlineDraft);
       openStoredDraft(offlineDraft.id);

@@ -1,7 +1,6 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useKeepAwake } from "expo-keep-awake";
 import DoorClosed from "lucide-react-native/icons/door-closed";
-import { useMemo } from "react";
 
 import { ApiError } from "../../../api";
 import { Button, EmptyState, navigateBack, QueryState } from "../../../components/ui";
@@ -31,7 +30,7 @@ export function ConnectedDraft(address: SeatAddress) {
   const { status, errorCode, podState } = state;
   const setQuery = useSetCards(podState?.pod.setId);
   const setCards = setQuery.data;
-  const session = useMemo(() => setCards && toPickingSession(state, setCards), [state, setCards]);
+  const session = setCards && toPickingSession(state, setCards);
   const isReconnecting = status === "reconnecting";
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

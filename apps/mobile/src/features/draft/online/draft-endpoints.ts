@@ -49,8 +49,7 @@ const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   pod_unavailable: "Pod is full or already started.",
   unknown_draft_code: "No pod has this code. Check it with your host.",
   set_not_draftable: "This set can't be drafted online. Choose another.",
-  premium_required:
-    "Hard bots need Premium or an unlock on the host's account. A new unlock takes a moment to sync.",
+  premium_required: "Hard bots need Premium or an unlock on the host's account.",
   not_host: "Only the host can start the draft.",
   not_found: "You no longer have a seat in this pod.",
   draft_abandoned: "Everyone left, or the pod waited for an hour without starting.",

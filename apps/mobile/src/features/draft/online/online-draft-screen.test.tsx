@@ -147,6 +147,12 @@ describe("during the draft", () => {
     expect(services.haptics.play).toHaveBeenCalledWith("warning");
   });
 
+  test("the pool sheet repeats the timer", async () => {
+    await pressButton("Your pool, 0 cards");
+
+    expect(screen.getAllByRole("timer", { includeHiddenElements: true })).toHaveLength(2);
+  });
+
   test("a notice names the player whose seat a bot takes", async () => {
     await act(() => leavePod(guest.client, pod.id));
 

@@ -1,12 +1,11 @@
 import type { Card } from "@cardloft/rules/cards";
-import { getEarlierHolder } from "@cardloft/rules/draft";
+import { getEarlierHolder, getPickIndex } from "@cardloft/rules/draft";
 
 import type { ApiSchemas } from "../../../api";
 import type { DraftSeat, PickingSession } from "../draft-session";
 import { getBotName, OWN_SEAT_NAME } from "../labels";
 import type { ConnectionState } from "./draft-connection";
 import type { Pod } from "./draft-endpoints";
-import { getPickIndex } from "./pod-state";
 
 export interface SetCards {
   setName: string;

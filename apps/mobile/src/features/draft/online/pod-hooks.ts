@@ -1,12 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useCallback } from "react";
 
 import { useApiClient, useSession, type ApiSchemas } from "../../../api";
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useCanReachServer, useExclusiveMutation } from "../../../services";
-import { createPod, describeDraftError, leavePod, startPod } from "./draft-endpoints";
+import { useEntitlementUpload } from "../../account";
+import { createPod, describeDraftError, leavePod, startPod, type Pod } from "./draft-endpoints";
 import { listPodSummaries, type PodSummary } from "./online-draft-queries";
 
 export type { PodSummary };
@@ -46,17 +46,28 @@ export function useActivePod(): PodSummary | undefined {
 
 export function useRefreshPods(): () => void {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: PODS_KEY }),
-    [queryClient],
-  );
+  return () => void queryClient.invalidateQueries({ queryKey: PODS_KEY });
+}
+
+/** The server checks access to hard bots, so it must hear of a new unlock or purchase first. */
+function useDifficultyPreparation() {
+  const uploadEntitlements = useEntitlementUpload();
+  return async (difficulty: Pod["difficulty"]) => {
+    if (difficulty === "hard") {
+      await uploadEntitlements();
+    }
+  };
 }
 
 /** Creates a pod and opens its lobby. */
 export function useCreatePod() {
   const client = useApiClient();
+  const prepareDifficulty = useDifficultyPreparation();
   return useExclusiveMutation({
-    mutationFn: (settings: ApiSchemas["DraftSettings"]) => createPod(client, settings),
+    mutationFn: async (settings: ApiSchemas["DraftSettings"]) => {
+      await prepareDifficulty(settings.difficulty);
+      return createPod(client, settings);
+    },
     onSuccess: (pod) => openPod(pod.id),
     onError: showDraftError,
   });
@@ -64,8 +75,12 @@ export function useCreatePod() {
 
 export function useStartPod() {
   const client = useApiClient();
+  const prepareDifficulty = useDifficultyPreparation();
   return useMutation({
-    mutationFn: (draftId: string) => startPod(client, draftId),
+    mutationFn: async (pod: Pod) => {
+      await prepareDifficulty(pod.difficulty);
+      return startPod(client, pod.id);
+    },
     onError: showDraftError,
   });
 }

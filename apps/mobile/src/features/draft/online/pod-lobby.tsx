@@ -36,7 +36,7 @@ function StartButton({ pod, isDisabled }: { pod: Pod; isDisabled: boolean }) {
   async function startDraft() {
     const needsHardBots = pod.difficulty === "hard" && pod.seats.length < SEAT_COUNT;
     if (!needsHardBots || (await hardBots.requestAccess())) {
-      startMutation.mutate(pod.id);
+      startMutation.mutate(pod);
     }
   }
 
@@ -74,7 +74,7 @@ export function PodLobby({ pod, setName, isReconnecting }: PodLobbyProps) {
     <Screen
       header={
         <BackHeader
-          title="Online draft"
+          title={`Pod ${pod.code}`}
           subtitle={`${setName} · ${pod.pickSeconds} seconds a pick`}
         />
       }

@@ -1,4 +1,4 @@
-import { PACK_SIZE, type PickPosition } from "@cardloft/rules/draft";
+import { getPickIndex, type PickPosition } from "@cardloft/rules/draft";
 
 import type { ApiSchemas, ServerMessage } from "../../../api";
 import type { Pod } from "./draft-endpoints";
@@ -17,10 +17,6 @@ export interface PodState {
   /** Null until the first pack. */
   round: Round | null;
   waitingSeatNos: number[];
-}
-
-export function getPickIndex({ packNo, pickNo }: PickPosition): number {
-  return (packNo - 1) * PACK_SIZE + pickNo - 1;
 }
 
 /** Returns whether the seat has yet to make the pick at `position`, and holds its pack. */

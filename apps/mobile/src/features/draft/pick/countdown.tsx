@@ -17,10 +17,10 @@ interface CountdownProps {
   /** On the time line of `getMonotonicTime`. */
   deadline: number;
   /** Whether the last `WARNING_SECONDS` change the colour and play haptics. */
-  isUrgencyEnabled: boolean;
+  isUrgencyEnabled?: boolean;
 }
 
-export function Countdown({ deadline, isUrgencyEnabled }: CountdownProps) {
+export function Countdown({ deadline, isUrgencyEnabled = false }: CountdownProps) {
   const { getMonotonicTime } = useServices();
   const seconds = useSyncExternalStore(subscribeToTicks, () =>
     Math.max(0, Math.ceil((deadline - getMonotonicTime()) / 1000)),

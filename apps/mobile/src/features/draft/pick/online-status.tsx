@@ -8,7 +8,7 @@ import { describeOccupant } from "../labels";
 import { ReconnectBanner } from "../online/reconnect-banner";
 import { SeatAvatar } from "../seat-avatar";
 
-const AVATAR_SIZE = 22;
+const AVATAR_SIZE = 20;
 
 function describeWaitingSeats(waitingSeats: DraftSeat[], ownSeatNo: number): string {
   const isOwnPickOpen = waitingSeats.some((seat) => seat.seatNo === ownSeatNo);
@@ -40,7 +40,13 @@ export function OnlineStatus({ session, round }: { session: PickingSession; roun
         {seats.map((seat) => (
           <SeatStatus key={seat.seatNo} seat={seat} isWaiting={waitingSeats.includes(seat)} />
         ))}
-        <Text variant="label" color="brand" numberOfLines={1} className="flex-1 text-right">
+        <Text
+          variant="label"
+          color="brand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          className="flex-1 text-right"
+        >
           {describeWaitingSeats(waitingSeats, round.ownSeatNo)}
         </Text>
       </View>

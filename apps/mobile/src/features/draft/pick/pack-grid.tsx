@@ -1,7 +1,8 @@
 import type { Card } from "@cardloft/rules/cards";
 import { getPassDirection, type SeatView } from "@cardloft/rules/draft";
+import { useEffect, useLayoutEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
-import Animated, { FadeInLeft, FadeInRight } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import {
   CARD_GRID_GAP,
@@ -13,42 +14,71 @@ import { GUTTER } from "../../../theme";
 import { sortPack } from "./sort-pack";
 
 const ENTRANCE_DURATION_MS = 160;
+const ENTRANCE_DISTANCE = 48;
+
+/** Returns the style that slides each new pack in from the side of the passing neighbour. */
+function useEntranceStyle({ packNo, pickNo }: SeatView) {
+  const offset = useSharedValue(0);
+  useLayoutEffect(() => {
+    offset.set(getPassDirection(packNo) === "left" ? ENTRANCE_DISTANCE : -ENTRANCE_DISTANCE);
+    offset.set(withTiming(0, { duration: ENTRANCE_DURATION_MS }));
+  }, [offset, packNo, pickNo]);
+  return useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+}
+
+interface PackCardProps {
+  card: Card;
+  width: number;
+  isSelected: boolean;
+  onSelect: ((card: Card) => void) | null;
+}
+
+function PackCard({ card, width, isSelected, onSelect }: PackCardProps) {
+  const handlePress = isSelected || onSelect === null ? openCardViewer : onSelect;
+  return (
+    <CardView card={card} width={width} isSelected={isSelected} onPress={() => handlePress(card)} />
+  );
+}
 
 interface PackGridProps {
   view: SeatView;
   selectedCard: Card | null;
-  onSelect: (card: Card) => void;
+  /** Null once the pick is confirmed. A press then opens the card, as it does on `selectedCard`. */
+  onSelect: ((card: Card) => void) | null;
 }
 
-/** Slides in from the side of the passing neighbour on mount, so give each pick its own `key`. */
 export function PackGrid({ view, selectedCard, onSelect }: PackGridProps) {
   const cardWidth = useGridCardWidth();
-  const entrance = getPassDirection(view.packNo) === "left" ? FadeInRight : FadeInLeft;
+  const entranceStyle = useEntranceStyle(view);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const pickIndex = view.pool.length;
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pickIndex]);
   return (
-    <Animated.View entering={entrance.duration(ENTRANCE_DURATION_MS)} style={{ flex: 1 }}>
-      <ScrollView
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: CARD_GRID_GAP }}
-      >
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: CARD_GRID_GAP }}
+    >
+      <Animated.View style={entranceStyle}>
         <View
           role="radiogroup"
           aria-label="Pack"
           className="flex-row flex-wrap"
           style={{ gap: CARD_GRID_GAP }}
         >
-          {sortPack(view.pack).map((card) => {
-            const isSelected = card.id === selectedCard?.id;
-            return (
-              <CardView
-                key={card.id}
-                card={card}
-                width={cardWidth}
-                isSelected={isSelected}
-                onPress={() => (isSelected ? openCardViewer(card) : onSelect(card))}
-              />
-            );
-          })}
+          {sortPack(view.pack).map((card, index) => (
+            // Keyed by position, so that the next pack reuses the mounted faces.
+            <PackCard
+              key={index}
+              card={card}
+              width={cardWidth}
+              isSelected={card.id === selectedCard?.id}
+              onSelect={onSelect}
+            />
+          ))}
         </View>
-      </ScrollView>
-    </Animated.View>
+      </Animated.View>
+    </ScrollView>
   );
 }

@@ -1,46 +1,30 @@
 import type { Card } from "@cardloft/rules/cards";
-import { getPassDirection, PACK_SIZE, type SeatView } from "@cardloft/rules/draft";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { openCardViewer } from "../../../components/card";
-import {
-  BackHeader,
-  Badge,
-  Button,
-  Icon,
-  Screen,
-  StepProgress,
-  Text,
-} from "../../../components/ui";
+import { BackHeader, Button, Icon, Screen, Text } from "../../../components/ui";
 import { useHaptics } from "../../../services";
 import type { PickingSession, PickRequest } from "../draft-session";
 import { formatPickPosition } from "../labels";
 import { useLeaveConfirmation } from "../use-leave-confirmation";
 import { Countdown } from "./countdown";
 import { getLeaveRequest } from "./leave-requests";
-import { OnlineStatus } from "./online-status";
 import { PackGrid } from "./pack-grid";
+import { PassBadge, PickStatus } from "./pick-status";
 import { PoolBar } from "./pool-bar";
 
-const DIRECTION_LABELS = { left: "Left", right: "Right" };
-
-function describePackOrigin({ seats, view }: PickingSession): string {
-  const passer = seats.find((seat) => seat.seatNo === view.passerSeatNo);
-  const side = getPassDirection(view.packNo) === "left" ? "right" : "left";
-  return passer ? `From ${passer.name}, on your ${side}` : "You opened this pack";
-}
-
-/** The selection belongs to one pick, so the next pack starts without one. */
-function useSelectedCard({ pool }: SeatView) {
+/** The selection belongs to `pickIndex`, so the next pack starts without one. */
+function useSelectedCard(pickIndex: number) {
   const [selection, setSelection] = useState<{ pickIndex: number; card: Card } | null>(null);
-  return {
-    selectedCard: selection?.pickIndex === pool.length ? selection.card : null,
-    selectCard: (card: Card) => setSelection({ pickIndex: pool.length, card }),
-  };
+  const playHaptic = useHaptics();
+
+  function selectCard(card: Card) {
+    playHaptic("selection");
+    setSelection({ pickIndex, card });
+  }
+
+  return [selection?.pickIndex === pickIndex ? selection.card : null, selectCard] as const;
 }
 
 /** Replaces Confirm, at the same height, until the next pack arrives. */
@@ -59,20 +43,22 @@ interface PickScreenProps {
   session: PickingSession;
   /** May be called more than once for a position; the receiver applies only the first request. */
   onPick: (request: PickRequest) => void;
+  /** Disables Confirm while an offline pick is being stored. */
+  isSaving?: boolean;
 }
 
-export function PickScreen({ session, onPick }: PickScreenProps) {
+export function PickScreen({ session, onPick, isSaving = false }: PickScreenProps) {
   const { view, onlineRound } = session;
-  const { selectedCard, selectCard } = useSelectedCard(view);
+  const [selectedCard, selectCard] = useSelectedCard(view.pool.length);
   const confirmedCard = view.pack.find((card) => card.id === onlineRound?.confirmedCardId);
+  const confirmableCard = isSaving ? null : selectedCard;
   const playHaptic = useHaptics();
-  const direction = getPassDirection(view.packNo);
   useLeaveConfirmation(getLeaveRequest(session));
 
   function confirmPick() {
-    if (selectedCard) {
+    if (confirmableCard) {
       playHaptic("light");
-      onPick({ packNo: view.packNo, pickNo: view.pickNo, cardId: selectedCard.id });
+      onPick({ packNo: view.packNo, pickNo: view.pickNo, cardId: confirmableCard.id });
     }
   }
 
@@ -80,56 +66,38 @@ export function PickScreen({ session, onPick }: PickScreenProps) {
     <Screen
       header={
         <BackHeader title={formatPickPosition(view)} subtitle={session.setName}>
-          <Badge
-            label={onlineRound ? DIRECTION_LABELS[direction] : `Pass ${direction}`}
-            icon={direction === "left" ? ArrowLeft : ArrowRight}
-            colorRole="informative"
-          />
-          {onlineRound && (
+          {onlineRound ? (
             <Countdown deadline={onlineRound.deadline} isUrgencyEnabled={!confirmedCard} />
+          ) : (
+            <PassBadge packNo={view.packNo} />
           )}
         </BackHeader>
       }
       footer={
         <>
-          <PoolBar pool={view.pool} automaticPickIndexes={session.automaticPickIndexes} />
+          <PoolBar
+            pool={view.pool}
+            automaticPickIndexes={session.automaticPickIndexes}
+            deadline={onlineRound?.deadline}
+          />
           {confirmedCard ? (
             <ConfirmedPick card={confirmedCard} />
           ) : (
             <Button
-              label={selectedCard ? `Confirm ${selectedCard.faces[0].name}` : "Confirm"}
+              label={confirmableCard ? `Confirm ${confirmableCard.faces[0].name}` : "Confirm"}
               icon={Check}
-              isDisabled={selectedCard === null}
+              isDisabled={confirmableCard === null}
               onPress={confirmPick}
             />
           )}
         </>
       }
     >
-      <View className="gap-1.5 px-4">
-        <StepProgress stepCount={PACK_SIZE} currentIndex={view.pickNo - 1} />
-        <View className="flex-row justify-between gap-2">
-          <Text variant="label" color="subtle" className="shrink">
-            {describePackOrigin(session)}
-          </Text>
-          <Text variant="label" color="subtle">
-            {selectedCard ? "Tap again to read" : "Hold a card to read"}
-          </Text>
-        </View>
-        {onlineRound && <OnlineStatus session={session} round={onlineRound} />}
-      </View>
+      <PickStatus session={session} hasSelection={selectedCard !== null} />
       <PackGrid
-        key={view.pool.length}
         view={view}
         selectedCard={confirmedCard ?? selectedCard}
-        onSelect={(card) => {
-          if (confirmedCard) {
-            openCardViewer(card);
-            return;
-          }
-          playHaptic("selection");
-          selectCard(card);
-        }}
+        onSelect={confirmedCard ? null : selectCard}
       />
     </Screen>
   );

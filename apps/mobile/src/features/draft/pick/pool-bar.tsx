@@ -9,16 +9,19 @@ import { formatCount } from "../../../components/format";
 import { EmptyState, Icon, Sheet, Text } from "../../../components/ui";
 import { countSpellsByColor, selectCardIds } from "../pool/pool-groups";
 import { PoolList } from "../pool/pool-list";
+import { Countdown } from "./countdown";
 
 const SHOWN_COLOR_COUNT = 3;
 
 interface PoolBarProps {
   pool: Card[];
   automaticPickIndexes: number[];
+  /** Of an online pick. The sheet covers the header, so it repeats the timer. */
+  deadline?: number;
 }
 
 /** The pool's size and main colours. Pressing it opens the pool in a sheet. */
-export function PoolBar({ pool, automaticPickIndexes }: PoolBarProps) {
+export function PoolBar({ pool, automaticPickIndexes, deadline }: PoolBarProps) {
   const [isOpen, setIsOpen] = useState(false);
   const cardCount = formatCount(pool.length, "card");
   const automaticCount = automaticPickIndexes.length;
@@ -35,8 +38,8 @@ export function PoolBar({ pool, automaticPickIndexes }: PoolBarProps) {
         </Text>
         {countSpellsByColor(pool)
           .slice(0, SHOWN_COLOR_COUNT)
-          .map(({ color, count }) => (
-            <View key={color} className="flex-row items-center gap-1">
+          .map(({ color, count }, index) => (
+            <View key={index} className="flex-row items-center gap-1">
               <ManaSymbol symbol={color} />
               <Text variant="captionStrong" isTabular>
                 {count}
@@ -52,6 +55,7 @@ export function PoolBar({ pool, automaticPickIndexes }: PoolBarProps) {
         subtitle={
           automaticCount > 0 ? `${cardCount} · ${automaticCount} picked automatically` : cardCount
         }
+        headerActions={deadline !== undefined && <Countdown deadline={deadline} />}
         size={pool.length === 0 ? "content" : "full"}
       >
         {pool.length === 0 ? (

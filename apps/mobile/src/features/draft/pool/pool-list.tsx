@@ -1,5 +1,4 @@
 import type { Card } from "@cardloft/rules/cards";
-import { useMemo } from "react";
 
 import { SheetList } from "../../../components/ui";
 import { PoolCurve } from "./pool-curve";
@@ -8,18 +7,24 @@ import { groupByColor } from "./pool-groups";
 
 interface PoolListProps {
   cards: Card[];
-  automaticCardIds?: string[];
+  automaticCardIds: string[];
 }
 
 /** The body of a full `Sheet` that shows a pool or a deck by colour and curve. */
-export function PoolList({ cards, automaticCardIds = [] }: PoolListProps) {
-  const groups = useMemo(() => groupByColor(cards), [cards]);
+export function PoolList({ cards, automaticCardIds }: PoolListProps) {
+  const rows = ["curve" as const, ...groupByColor(cards)];
   return (
     <SheetList
-      data={groups}
-      keyExtractor={(group) => group.key}
-      ListHeaderComponent={<PoolCurve cards={cards} />}
-      renderItem={({ item }) => <PoolGroupView group={item} automaticCardIds={automaticCardIds} />}
+      data={rows}
+      keyExtractor={(row) => (row === "curve" ? row : row.key)}
+      getItemType={(row) => (row === "curve" ? row : "group")}
+      renderItem={({ item: row }) =>
+        row === "curve" ? (
+          <PoolCurve cards={cards} />
+        ) : (
+          <PoolGroupView group={row} automaticCardIds={automaticCardIds} />
+        )
+      }
     />
   );
 }

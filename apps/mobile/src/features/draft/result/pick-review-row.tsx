@@ -1,3 +1,4 @@
+import { getPickIndex } from "@cardloft/rules/draft";
 import Bot from "lucide-react-native/icons/bot";
 import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
@@ -6,7 +7,20 @@ import { CardThumbnail } from "../../../components/card";
 import { Badge, Divider, Icon, ListItem, SectionTitle, Text } from "../../../components/ui";
 import { matchesHardBot, type PickReview } from "./pick-reviews";
 
-export function PickReviewRow({ review, onPress }: { review: PickReview; onPress: () => void }) {
+export function MatchCount({ reviews }: { reviews: PickReview[] }) {
+  return (
+    <Text variant="caption" color="subtle" className="py-1 text-center">
+      You matched the hard bot on {reviews.filter(matchesHardBot).length} of {reviews.length} picks.
+    </Text>
+  );
+}
+
+interface PickReviewRowProps {
+  review: PickReview;
+  onOpen: (pickIndex: number) => void;
+}
+
+export function PickReviewRow({ review, onOpen }: PickReviewRowProps) {
   const { packNo, pickNo, pickedCard, botCard, isAutomatic } = review;
   const isMatch = matchesHardBot(review);
   const color = isMatch ? "positive" : "subtle";
@@ -34,7 +48,7 @@ export function PickReviewRow({ review, onPress }: { review: PickReview; onPress
         }
         trailing={isAutomatic && <Badge label="Auto" colorRole="warning" />}
         accessibilityLabel={`Pack ${packNo}, pick ${pickNo}: ${pickedCard.name}. ${verdict}`}
-        onPress={onPress}
+        onPress={() => onOpen(getPickIndex(review))}
       />
     </View>
   );

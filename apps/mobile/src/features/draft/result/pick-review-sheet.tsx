@@ -34,8 +34,9 @@ function ReviewedPack({ review: { pack, pickedCard, botCard } }: { review: PickR
       </View>
       {otherCards.length > 0 && <SectionTitle title="Rest of the pack" />}
       <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
-        {otherCards.map((card) => (
-          <CardView key={card.id} card={card} width={cardWidth} />
+        {otherCards.map((card, index) => (
+          // Keyed by position, so that the next pick reuses the mounted faces.
+          <CardView key={index} card={card} width={cardWidth} />
         ))}
       </View>
     </SheetScrollView>

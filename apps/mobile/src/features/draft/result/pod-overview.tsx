@@ -1,4 +1,5 @@
 import { listBasicLands } from "@cardloft/catalog/queries";
+import type { Card } from "@cardloft/rules/cards";
 import { suggestDeck } from "@cardloft/rules/deck";
 import { getOpponentSeatNo, getPool } from "@cardloft/rules/draft";
 import { useQuery } from "@tanstack/react-query";
@@ -44,26 +45,23 @@ function SeatRow({ seat, onPress }: { seat: EvaluatedSeat; onPress: () => void }
   );
 }
 
-function SeatDeck({ session, seatNo }: { session: FinishedSession; seatNo: number }) {
+function useBasicLands(setId: string) {
   const database = useDatabase();
-  const query = useQuery({
-    queryKey: ["drafts", "seatDeck", session.id, seatNo],
-    queryFn: async () => {
-      const basicLands = await listBasicLands(database, session.setId);
-      const { spells, lands } = suggestDeck(getPool(session.draft, seatNo), basicLands);
-      return [...spells, ...lands];
-    },
+  return useQuery({
+    queryKey: ["catalog", "basicLands", setId],
+    queryFn: () => listBasicLands(database, setId),
   });
-  return (
-    <QueryState query={query} subject="the deck">
-      {(cards) => <PoolList cards={cards} />}
-    </QueryState>
-  );
+}
+
+function SuggestedDeck({ pool, basicLands }: { pool: Card[]; basicLands: Card[] }) {
+  const { spells, lands } = suggestDeck(pool, basicLands);
+  return <PoolList cards={[...spells, ...lands]} automaticCardIds={[]} />;
 }
 
 /** The first-round opponent and all seats by score. Pressing a seat opens its deck. */
 export function PodOverview({ session }: { session: FinishedSession }) {
   const [openSeat, setOpenSeat] = useState<EvaluatedSeat | null>(null);
+  const basicLandsQuery = useBasicLands(session.setId);
   const opponentSeatNo = getOpponentSeatNo(session.ownSeat.seatNo);
   const rankedSeats = [...session.seats].sort(
     (first, second) => second.evaluation.score - first.evaluation.score,
@@ -91,7 +89,14 @@ export function PodOverview({ session }: { session: FinishedSession }) {
           subtitle={`${describeSeat(openSeat)} · Score ${openSeat.evaluation.score}`}
           size="full"
         >
-          <SeatDeck session={session} seatNo={openSeat.seatNo} />
+          <QueryState query={basicLandsQuery} subject="the deck">
+            {(basicLands) => (
+              <SuggestedDeck
+                pool={getPool(session.draft, openSeat.seatNo)}
+                basicLands={basicLands}
+              />
+            )}
+          </QueryState>
         </Sheet>
       )}
     </View>

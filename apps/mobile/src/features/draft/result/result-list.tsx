@@ -1,18 +1,16 @@
 import type { Card } from "@cardloft/rules/cards";
-import { FlashList } from "@shopify/flash-list";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
-import ThumbsUp from "lucide-react-native/icons/thumbs-up";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
-import { Banner, SegmentedControl, Text, useListPadding } from "../../../components/ui";
+import { List, SegmentedControl } from "../../../components/ui";
 import type { FinishedSession } from "../draft-session";
 import { PoolCurve } from "../pool/pool-curve";
 import { PoolGroupView } from "../pool/pool-group-view";
 import { groupByColor, selectCardIds, type PoolGroup } from "../pool/pool-groups";
-import { PickReviewRow } from "./pick-review-row";
+import { EvaluationNotes } from "./evaluation-notes";
+import { MatchCount, PickReviewRow } from "./pick-review-row";
 import { PickReviewSheet } from "./pick-review-sheet";
-import { matchesHardBot, type PickReview } from "./pick-reviews";
+import { listPickReviews, type PickReview } from "./pick-reviews";
 import { PodOverview } from "./pod-overview";
 import { ScorePanel } from "./score-panel";
 
@@ -23,83 +21,73 @@ const SECTIONS = [
 ] as const;
 type Section = (typeof SECTIONS)[number]["value"];
 
-const NOTE_APPEARANCES = {
-  strength: { icon: ThumbsUp, colorRole: "positive" },
-  advice: { icon: Lightbulb, colorRole: "warning" },
-} as const;
-
 type ResultRow =
-  | { type: "pool"; key: string; group: PoolGroup }
-  | { type: "picks"; key: string; review: PickReview; pickIndex: number }
-  | { type: "pod"; key: string };
+  | { type: "score" | "notes" | "curve" | "matchCount" | "pod" }
+  | { type: "group"; group: PoolGroup }
+  | { type: "pick"; review: PickReview };
 
-function buildRows(pool: Card[], reviews: PickReview[]): Record<Section, ResultRow[]> {
-  return {
-    pool: groupByColor(pool).map((group) => ({ type: "pool", key: group.key, group })),
-    picks: reviews.map((review, pickIndex) => ({
-      type: "picks",
-      key: String(pickIndex),
-      review,
-      pickIndex,
-    })),
-    pod: [{ type: "pod", key: "pod" }],
-  };
+/** A row, not the list's header, whose height FlashList would add to its draw distance. */
+const SCORE_ROW: ResultRow = { type: "score" };
+
+function buildRows(section: Section, pool: Card[], reviews: PickReview[]): ResultRow[] {
+  switch (section) {
+    case "pool": {
+      const groupRows = groupByColor(pool).map((group) => ({ type: "group" as const, group }));
+      return [SCORE_ROW, { type: "notes" }, ...groupRows, { type: "curve" }];
+    }
+    case "picks": {
+      const pickRows = reviews.map((review) => ({ type: "pick" as const, review }));
+      return [SCORE_ROW, { type: "matchCount" }, ...pickRows];
+    }
+    case "pod":
+      return [SCORE_ROW, { type: "pod" }];
+  }
 }
 
-interface ResultListProps {
-  session: FinishedSession;
-  pool: Card[];
-  reviews: PickReview[];
-}
-
-/** The score and its notes, above the selected one of the pool, the pick review and the pod. */
-export function ResultList({ session, pool, reviews }: ResultListProps) {
+/** The score, above the selected one of the pool, the pick review and the pod. */
+export function ResultList({ session, pool }: { session: FinishedSession; pool: Card[] }) {
   const { evaluation } = session.ownSeat;
   const [section, setSection] = useState<Section>("pool");
   const [openPickIndex, setOpenPickIndex] = useState<number | null>(null);
-  const rowsBySection = useMemo(() => buildRows(pool, reviews), [pool, reviews]);
+  const reviews = section === "picks" ? listPickReviews(session) : [];
   const automaticCardIds = selectCardIds(pool, session.automaticPickIndexes);
-  const padding = useListPadding();
 
   function renderRow({ item: row }: { item: ResultRow }) {
     switch (row.type) {
-      case "pool":
-        return <PoolGroupView group={row.group} automaticCardIds={automaticCardIds} />;
-      case "picks":
+      case "score":
         return (
-          <PickReviewRow review={row.review} onPress={() => setOpenPickIndex(row.pickIndex)} />
+          <View className="gap-2 pb-2 pt-1">
+            <ScorePanel evaluation={evaluation} />
+            <SegmentedControl
+              label="Result"
+              segments={SECTIONS}
+              value={section}
+              onChange={setSection}
+            />
+          </View>
         );
+      case "notes":
+        return <EvaluationNotes notes={evaluation.notes} />;
+      case "group":
+        return <PoolGroupView group={row.group} automaticCardIds={automaticCardIds} />;
+      case "curve":
+        return <PoolCurve cards={pool} />;
+      case "matchCount":
+        return <MatchCount reviews={reviews} />;
+      case "pick":
+        return <PickReviewRow review={row.review} onOpen={setOpenPickIndex} />;
       case "pod":
         return <PodOverview session={session} />;
     }
   }
 
-  const header = (
-    <View className="gap-2 pb-2 pt-1">
-      <ScorePanel evaluation={evaluation} />
-      {evaluation.notes.map(({ kind, text }) => (
-        <Banner key={text} message={text} {...NOTE_APPEARANCES[kind]} />
-      ))}
-      <SegmentedControl label="Result" segments={SECTIONS} value={section} onChange={setSection} />
-      {section === "picks" && (
-        <Text variant="caption" color="subtle" className="pt-1 text-center">
-          You matched the hard bot on {reviews.filter(matchesHardBot).length} of {reviews.length}{" "}
-          picks.
-        </Text>
-      )}
-    </View>
-  );
   return (
     <>
-      <FlashList
-        data={rowsBySection[section]}
-        keyExtractor={(row) => row.key}
+      <List
+        data={buildRows(section, pool, reviews)}
+        keyExtractor={(row, index) => `${row.type}-${index}`}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        ListHeaderComponent={header}
-        ListFooterComponent={section === "pool" ? <PoolCurve cards={pool} /> : null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={padding}
       />
       {openPickIndex !== null && (
         <PickReviewSheet

@@ -1,11 +1,11 @@
+import { getPool } from "@cardloft/rules/draft";
 import Hammer from "lucide-react-native/icons/hammer";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { formatCount } from "../../../components/format";
 import { BackHeader, Button, Screen } from "../../../components/ui";
 import { useOpenDraftDeck } from "../../decks";
 import type { FinishedSession } from "../draft-session";
-import { listPickReviews } from "./pick-reviews";
 import { ResultList } from "./result-list";
 import { ShareResultButton } from "./share-result-button";
 
@@ -39,8 +39,7 @@ function BuildDeckButton({
 }
 
 export function ResultScreen({ session }: { session: FinishedSession }) {
-  const reviews = useMemo(() => listPickReviews(session), [session]);
-  const pool = useMemo(() => reviews.map((review) => review.pickedCard), [reviews]);
+  const pool = getPool(session.draft, session.ownSeat.seatNo);
   return (
     <Screen
       header={
@@ -53,7 +52,7 @@ export function ResultScreen({ session }: { session: FinishedSession }) {
       }
       footer={<BuildDeckButton session={session} poolCardIds={pool.map((card) => card.id)} />}
     >
-      <ResultList session={session} pool={pool} reviews={reviews} />
+      <ResultList session={session} pool={pool} />
     </Screen>
   );
 }
