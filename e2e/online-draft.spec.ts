@@ -112,6 +112,16 @@ test("a host who has just unlocked hard bots can start their pod", async ({ page
   await expect(getSeats(page, /, hard bot$/)).toHaveCount(7);
 });
 
+test("a name chosen in the pod's lobby reaches the other seats", async ({ page, guestPage }) => {
+  await joinPodByLink(guestPage, await createPod(page, 90));
+
+  await getButton(guestPage, "Choose the name your friends will see").click();
+  await guestPage.getByLabel("Name", { exact: true }).fill("Alexandria");
+  await getButton(guestPage, "Save").click();
+
+  await expect(getSeats(page, /^Seat 2: Alexandria$/)).toBeVisible();
+});
+
 test("a started pod refuses a new player", async ({ page, guestPage }) => {
   await joinPodByLink(guestPage, await startPodOfOne(page, 90));
 

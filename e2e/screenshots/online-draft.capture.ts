@@ -16,6 +16,10 @@ test("pod", async ({ page, context, guestPage }) => {
   await joinPodByLink(guestPage, await createPod(page, 30));
   await expect(guestPage.getByText("2 of 8")).toBeVisible();
   await captureScreen(guestPage, "draft/pod-guest");
+  await getButton(guestPage, "Choose the name your friends will see").click();
+  await guestPage.getByLabel("Name", { exact: true }).fill("Alexandria Montgomery");
+  await getButton(guestPage, "Save").click();
+  await expect(page.getByText(/Alexandria/)).toBeVisible();
   await captureScreen(page, "draft/pod-host");
 
   await getButton(page, "Start draft").click();

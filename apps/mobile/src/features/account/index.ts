@@ -1,3 +1,4 @@
+export { DisplayNameSheet } from "./account-field-sheets";
 export { AccountHost } from "./account-host";
 export { AccountListItem } from "./account-list-item";
 export { AccountScreen } from "./account-screen";
