@@ -1,7 +1,8 @@
 import { getCard, getCatalogInfo, getSet, listSets } from "@cardloft/catalog/queries";
-import type { GameCode } from "@cardloft/rules/cards";
-import { useQuery } from "@tanstack/react-query";
+import type { Card, GameCode } from "@cardloft/rules/cards";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 
+import type { AppDatabase } from "./app-database";
 import { useDatabase } from "./database-context";
 
 export function useCatalogInfo() {
@@ -15,19 +16,23 @@ export function useCardSets(game: GameCode) {
 }
 
 /** The data is null when the catalog lacks `setId`. */
-export function useCardSet(setId: string) {
-  const database = useDatabase();
-  return useQuery({
+export function getCardSetOptions(database: AppDatabase, setId: string) {
+  return queryOptions({
     queryKey: ["catalog", "set", setId],
     queryFn: async () => (await getSet(database, setId)) ?? null,
   });
 }
 
-/** The data is null when the catalog lacks `cardId`. */
-export function useCard(cardId: string) {
+export function useCardSet(setId: string) {
+  return useQuery(getCardSetOptions(useDatabase(), setId));
+}
+
+/** The data is null when the catalog lacks `cardId`. Given `initialData`, it reads nothing. */
+export function useCard(cardId: string, initialData?: Card | null) {
   const database = useDatabase();
   return useQuery({
     queryKey: ["catalog", "card", cardId],
     queryFn: async () => (await getCard(database, cardId)) ?? null,
+    initialData,
   });
 }

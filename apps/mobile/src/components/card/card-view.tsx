@@ -11,6 +11,7 @@ import { openCardViewer } from "./card-viewer";
 interface CardViewProps extends CardPictureProps {
   /** Defaults to opening the card full size, which a long press always does. */
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Makes the card one option of a group, and draws a ring around it when true. */
   isSelected?: boolean;
   accessibilityLabel?: string;
@@ -22,6 +23,7 @@ const RING_OFFSET = 4;
 /** A pressable card. */
 export function CardView({
   onPress,
+  onPressIn,
   isSelected,
   accessibilityLabel,
   ...pictureProps
@@ -37,6 +39,7 @@ export function CardView({
       accessibilityActions={[{ name: "longpress", label: "Read card" }]}
       onAccessibilityAction={openFullSize}
       onPress={onPress ?? openFullSize}
+      onPressIn={onPressIn}
       onLongPress={openFullSize}
       delayLongPress={350}
       className="active:opacity-80"

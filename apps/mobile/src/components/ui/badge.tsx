@@ -10,10 +10,11 @@ interface BadgeProps {
   colorRole?: ColorRole;
   /** Makes the badge a button with a 44-point touch target. */
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
 /** A small tinted pill that states a fact, such as "Offline" or a price. */
-export function Badge({ label, icon, colorRole = "brand", onPress }: BadgeProps) {
+export function Badge({ label, icon, colorRole = "brand", onPress, onPressIn }: BadgeProps) {
   const backgroundColor = usePalette()[colorRole].container;
   const pill = (
     <View
@@ -34,6 +35,7 @@ export function Badge({ label, icon, colorRole = "brand", onPress }: BadgeProps)
       role="button"
       aria-label={label}
       onPress={onPress}
+      onPressIn={onPressIn}
       className="min-h-11 justify-center active:opacity-70"
     >
       {pill}

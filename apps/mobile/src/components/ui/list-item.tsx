@@ -17,6 +17,7 @@ interface ListItemProps {
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -30,6 +31,7 @@ export function ListItem({
   leading,
   trailing,
   onPress,
+  onPressIn,
   onLongPress,
   hasChevron,
   accessibilityLabel,
@@ -61,6 +63,7 @@ export function ListItem({
           role="button"
           aria-label={accessibilityLabel}
           onPress={onPress}
+          onPressIn={onPressIn}
           onLongPress={onLongPress}
           className={`${CONTENT_CLASSES} active:opacity-60`}
         >

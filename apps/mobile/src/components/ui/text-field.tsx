@@ -1,7 +1,7 @@
 import { useBottomSheetInternal } from "@gorhom/bottom-sheet";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { FONT_FAMILIES, usePalette } from "../../theme";
@@ -94,6 +94,7 @@ interface SearchFieldProps extends TextInputProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField(props: SearchFieldProps) {

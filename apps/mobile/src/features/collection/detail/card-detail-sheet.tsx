@@ -1,11 +1,10 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
-import { sumQuantities } from "@cardloft/rules/collection";
 import { getGame, getRarityLabel } from "@cardloft/rules/games";
 import { router } from "expo-router";
 import CircleHelp from "lucide-react-native/icons/circle-question-mark";
 import Plus from "lucide-react-native/icons/plus";
 import Share from "lucide-react-native/icons/share";
-import { useState } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 
 import {
   Button,
@@ -24,10 +23,17 @@ import { CardExportSheet } from "./card-export-sheet";
 import { CardBadges, CardShowcase, DecksSection, PrintingsSection } from "./card-sections";
 import { CardText, Legalities } from "./card-text";
 import { OwnedCopies } from "./owned-copies";
-import { useCardEntries } from "./use-card-entries";
+import { useStoredCardName } from "./use-card-detail";
+
+/** Mounts content that starts below the fold in a background render, after the visible content. */
+function Deferred({ children }: { children: ReactNode }) {
+  return useDeferredValue(children, null);
+}
 
 interface CardDetailSheetProps {
   cardId: string;
+  /** The card of `cardId`, from a caller that has it, so that the sheet opens complete. */
+  initialCard?: Card | null;
   initialVariant?: Variant;
   onClose: () => void;
 }
@@ -35,16 +41,20 @@ interface CardDetailSheetProps {
 /** Card Detail. It is open while mounted. */
 export function CardDetailSheet({
   cardId: initialCardId,
+  initialCard,
   initialVariant,
   onClose,
 }: CardDetailSheetProps) {
-  const [selection, setSelection] = useState({ cardId: initialCardId, variant: initialVariant });
+  const [selection, setSelection] = useState({
+    cardId: initialCardId,
+    card: initialCard,
+    variant: initialVariant,
+  });
   const [openSheet, setOpenSheet] = useState<"add" | "export" | "printings" | null>(null);
   const { cardId } = selection;
-  const cardQuery = useCard(cardId);
-  const entriesQuery = useCardEntries(cardId);
-  const card = cardQuery.data ?? null;
-  const groups = entriesQuery.data ?? [];
+  const { data, isError, refetch } = useCard(cardId, selection.card);
+  const storedName = useStoredCardName(cardId);
+  const card = data ?? null;
   const variant = selection.variant ?? card?.variants[0] ?? "nonfoil";
 
   const closeSheet = () => setOpenSheet(null);
@@ -53,6 +63,7 @@ export function CardDetailSheet({
     closeSheet();
     setSelection({
       cardId: printing.id,
+      card: printing,
       variant: printing.variants.includes(variant) ? variant : undefined,
     });
   };
@@ -61,33 +72,24 @@ export function CardDetailSheet({
     router.navigate({ pathname: "/decks/[deckId]", params: { deckId } });
   };
 
-  const ownedCopies = (
-    <QueryState query={entriesQuery} subject="your copies">
-      {() => (
-        <OwnedCopies
-          cardId={cardId}
-          card={card}
-          groups={groups}
-          onPrintingChange={selectPrinting}
-        />
-      )}
-    </QueryState>
-  );
+  const ownedCopies = <OwnedCopies cardId={cardId} card={card} onPrintingChange={selectPrinting} />;
   const renderContent = () =>
     card ? (
       <SheetScrollView>
-        <CardShowcase card={card} variant={variant} />
+        <CardShowcase key={card.id} card={card} variant={variant} />
         <VariantField
           card={card}
           value={variant}
-          onChange={(value) => setSelection({ cardId, variant: value })}
+          onChange={(value) => setSelection({ cardId, card, variant: value })}
         />
         {ownedCopies}
         <CardBadges card={card} variant={variant} onShowPrintings={showPrintings} />
         <CardText card={card} />
-        {getGame(card.game).modules.includes("decks") && <Legalities card={card} />}
-        <PrintingsSection card={card} onSelect={selectPrinting} onShowAll={showPrintings} />
-        <DecksSection card={card} onOpenDeck={openDeck} />
+        <Deferred>
+          {getGame(card.game).modules.includes("decks") && <Legalities card={card} />}
+          <PrintingsSection card={card} onSelect={selectPrinting} onShowAll={showPrintings} />
+          <DecksSection card={card} onOpenDeck={openDeck} />
+        </Deferred>
       </SheetScrollView>
     ) : (
       <SheetScrollView>
@@ -96,7 +98,7 @@ export function CardDetailSheet({
           title="Card unavailable"
           message="This printing is not in the card catalogue on this phone. Any copies you own are kept."
         />
-        {groups.length > 0 && ownedCopies}
+        {ownedCopies}
       </SheetScrollView>
     );
 
@@ -105,7 +107,7 @@ export function CardDetailSheet({
       <Sheet
         isOpen
         onClose={onClose}
-        title={card?.name ?? groups[0]?.cardName ?? "Card"}
+        title={card?.name ?? storedName ?? "Card"}
         subtitle={
           card
             ? joinDetails([card.setName, `No. ${card.collectorNo}`, getRarityLabel(card)])
@@ -113,7 +115,7 @@ export function CardDetailSheet({
         }
         size="full"
         headerActions={
-          (card || groups.length > 0) && (
+          (card || storedName !== undefined) && (
             <IconButton icon={Share} label="Export" onPress={() => setOpenSheet("export")} />
           )
         }
@@ -121,7 +123,7 @@ export function CardDetailSheet({
           card && <Button label="Add copies" icon={Plus} onPress={() => setOpenSheet("add")} />
         }
       >
-        <QueryState query={cardQuery} subject="the card">
+        <QueryState query={{ data, isError, refetch }} subject="the card">
           {renderContent}
         </QueryState>
       </Sheet>
@@ -137,13 +139,7 @@ export function CardDetailSheet({
         <PrintingPickerSheet card={card} onSelect={selectPrinting} onClose={closeSheet} />
       )}
       {openSheet === "export" && (
-        <CardExportSheet
-          cardId={cardId}
-          card={card}
-          variant={variant}
-          ownedQuantity={sumQuantities(groups)}
-          onClose={closeSheet}
-        />
+        <CardExportSheet cardId={cardId} card={card} variant={variant} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
-import { useQuery } from "@tanstack/react-query";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import Layers from "lucide-react-native/icons/layers";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -19,16 +18,13 @@ import {
   ListPanel,
   SectionTitle,
 } from "../../../components/ui";
-import { useDatabase } from "../../../database";
-import { useServices } from "../../../services";
-import { PrintingItem, usePrintingSummaries } from "../entry/printing-item";
+import { PrintingItem } from "../entry/printing-item";
 import { useCurrentPrices } from "../hooks/use-collection-data";
-import { listDecksUsingCard } from "../queries/ownership-queries";
-import { isPriceStale } from "../queries/value-queries";
+import { useIsPriceStale } from "../hooks/use-is-price-stale";
+import { useDecksUsingCard, useInlinePrintings } from "./use-card-detail";
 
 /** The card's width as a share of the screen's height, which keeps the owned copies in view. */
 const CARD_WIDTH_RATIO = 0.26;
-const INLINE_PRINTING_COUNT = 4;
 
 export function CardShowcase({ card, variant }: { card: Card; variant: Variant }) {
   const [side, setSide] = useState<CardSide>("front");
@@ -55,16 +51,6 @@ export function CardShowcase({ card, variant }: { card: Card; variant: Variant }
   );
 }
 
-/** The key starts with "decks", so that a change to a deck invalidates it. */
-function useDecksUsingCard(oracleId: string) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["decks", "usingCard", oracleId],
-    queryFn: () => listDecksUsingCard(database, oracleId),
-    staleTime: 0,
-  });
-}
-
 interface CardBadgesProps {
   card: Card;
   variant: Variant;
@@ -72,16 +58,16 @@ interface CardBadgesProps {
 }
 
 export function CardBadges({ card, variant, onShowPrintings }: CardBadgesProps) {
-  const { now } = useServices();
+  const isPriceStale = useIsPriceStale();
   const priceDate = useCurrentPrices([card.id]).data?.find(
     (price) => price.variant === variant,
   )?.priceDate;
-  const printingCount = usePrintingSummaries(card.oracleId).data?.length ?? 0;
-  const deckCount = useDecksUsingCard(card.oracleId).data?.length ?? 0;
+  const printingCount = useInlinePrintings(card.oracleId)?.printingCount ?? 0;
+  const deckCount = useDecksUsingCard(card.oracleId)?.length ?? 0;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       {priceDate &&
-        (isPriceStale(priceDate, now()) ? (
+        (isPriceStale(priceDate) ? (
           <Badge
             label={`Stale price of ${formatDate(priceDate)}`}
             icon={ClockAlert}
@@ -112,15 +98,16 @@ interface PrintingsSectionProps {
 }
 
 export function PrintingsSection({ card, onSelect, onShowAll }: PrintingsSectionProps) {
-  const { data: printings } = usePrintingSummaries(card.oracleId);
-  if (!printings) {
+  const overview = useInlinePrintings(card.oracleId);
+  if (!overview) {
     return null;
   }
+  const { printings, printingCount } = overview;
   return (
     <>
       <SectionTitle title="Printings" />
       <ListPanel>
-        {printings.slice(0, INLINE_PRINTING_COUNT).map((printing) => (
+        {printings.map((printing) => (
           <PrintingItem
             key={printing.card.id}
             printing={printing}
@@ -128,9 +115,9 @@ export function PrintingsSection({ card, onSelect, onShowAll }: PrintingsSection
             onPress={() => onSelect(printing.card)}
           />
         ))}
-        {printings.length > INLINE_PRINTING_COUNT && (
+        {printingCount > printings.length && (
           <Button
-            label={`Show all ${formatCount(printings.length, "printing")}`}
+            label={`Show all ${formatCount(printingCount, "printing")}`}
             variant="plain"
             size="small"
             onPress={onShowAll}
@@ -148,8 +135,8 @@ export function DecksSection({
   card: Card;
   onOpenDeck: (deckId: string) => void;
 }) {
-  const { data: decks = [] } = useDecksUsingCard(card.oracleId);
-  if (decks.length === 0) {
+  const decks = useDecksUsingCard(card.oracleId);
+  if (!decks?.length) {
     return null;
   }
   return (

@@ -1,9 +1,8 @@
 import type { Card } from "@cardloft/rules/cards";
-import { sumQuantities } from "@cardloft/rules/collection";
 
 import { formatCount } from "../../../components/format";
 import { ListItem, ListPanel, Panel, Text } from "../../../components/ui";
-import { usePrintingSummaries } from "../entry/printing-item";
+import { useInlinePrintings } from "./use-card-detail";
 
 interface NoCopiesProps {
   card: Card;
@@ -12,12 +11,10 @@ interface NoCopiesProps {
 
 /** Says that a printing is not owned, and leads to an owned printing of the same card. */
 export function NoCopies({ card, onPrintingChange }: NoCopiesProps) {
-  const { data: printings = [] } = usePrintingSummaries(card.oracleId);
-  const ownedPrintings = printings.filter(
-    (printing) => printing.quantity > 0 && printing.card.id !== card.id,
-  );
-  const [firstPrinting] = ownedPrintings;
-  if (!firstPrinting) {
+  const overview = useInlinePrintings(card.oracleId);
+  const ownedPrinting = overview?.printings.find(({ quantity }) => quantity > 0);
+  // Just after a deletion, the overview still lists the copies of `card`.
+  if (!overview || !ownedPrinting || ownedPrinting.card.id === card.id) {
     return (
       <Panel>
         <Text color="subtle" className="text-center">
@@ -29,9 +26,9 @@ export function NoCopies({ card, onPrintingChange }: NoCopiesProps) {
   return (
     <ListPanel>
       <ListItem
-        title={`You own ${formatCount(sumQuantities(ownedPrintings), "copy", "copies")}, but not this printing`}
-        subtitle={`Show ${firstPrinting.card.setName}`}
-        onPress={() => onPrintingChange(firstPrinting.card)}
+        title={`You own ${formatCount(overview.ownedQuantity, "copy", "copies")}, but not this printing`}
+        subtitle={`Show ${ownedPrinting.card.setName}`}
+        onPress={() => onPrintingChange(ownedPrinting.card)}
       />
     </ListPanel>
   );

@@ -12,12 +12,13 @@ import { useState } from "react";
 
 import { isFoilVariant } from "../../../components/card";
 import { formatInteger } from "../../../components/format";
-import { Button, ListItem, ListPanel, Stepper, Text } from "../../../components/ui";
+import { Button, ListItem, ListPanel, QueryState, Stepper, Text } from "../../../components/ui";
 import type { EntryFormOutput } from "../entry/entry-form";
 import { EntrySheet } from "../entry/entry-sheet";
 import { joinDetails } from "../labels";
 import { NoCopies } from "./no-copies";
-import { useEntryEdits } from "./use-card-entries";
+import { useEntryGroups } from "./use-card-detail";
+import { useEntryEdits } from "./use-entry-edits";
 
 const ROW_BATCH_SIZE = 20;
 
@@ -82,14 +83,13 @@ function CopiesItem({
 interface OwnedCopiesProps {
   cardId: string;
   card: Card | null;
-  groups: EntryGroup[];
   /** Called when an edit moves copies to another printing. */
   onPrintingChange: (card: Card) => void;
 }
 
-/** The entries of one printing, each with a quantity stepper and an edit form. */
-export function OwnedCopies({ cardId, card, groups, onPrintingChange }: OwnedCopiesProps) {
-  const { saveGroup, deleteGroup, stepQuantity } = useEntryEdits(cardId);
+function EntryGroups(props: OwnedCopiesProps & { groups: EntryGroup[] }) {
+  const { cardId, card, groups, onPrintingChange } = props;
+  const { saveGroup, isSaving, deleteGroup, stepQuantity } = useEntryEdits(cardId);
   const [editedGroup, setEditedGroup] = useState<EntryGroup | null>(null);
   const [rowLimit, setRowLimit] = useState(ROW_BATCH_SIZE);
 
@@ -106,7 +106,7 @@ export function OwnedCopies({ cardId, card, groups, onPrintingChange }: OwnedCop
         onPrintingChange(printing);
       }
     };
-    saveGroup.mutate({ ...group, ...values, cardId: printing?.id ?? cardId }, { onSuccess });
+    saveGroup({ ...group, ...values, cardId: printing?.id ?? cardId }, { onSuccess });
   };
 
   return (
@@ -144,12 +144,21 @@ export function OwnedCopies({ cardId, card, groups, onPrintingChange }: OwnedCop
           cardName={editedGroup.cardName}
           card={card}
           initialValues={editedGroup}
-          isSaving={saveGroup.isPending}
+          isSaving={isSaving}
           onSave={(values, printing) => saveAndClose(editedGroup, values, printing)}
           onDelete={() => deleteAndClose(editedGroup)}
           onClose={() => setEditedGroup(null)}
         />
       )}
     </>
+  );
+}
+
+/** The entries of one printing, each with a quantity stepper and an edit form. */
+export function OwnedCopies(props: OwnedCopiesProps) {
+  return (
+    <QueryState query={useEntryGroups(props.cardId)} subject="your copies">
+      {(groups) => <EntryGroups {...props} groups={groups} />}
+    </QueryState>
   );
 }

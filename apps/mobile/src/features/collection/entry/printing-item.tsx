@@ -6,19 +6,11 @@ import { View } from "react-native";
 import { CardPicture, openCardViewer } from "../../../components/card";
 import { formatDate } from "../../../components/format";
 import { Badge, Icon, ListItem, Text } from "../../../components/ui";
-import { useServices } from "../../../services";
-import { useCollectionQuery } from "../hooks/use-collection-query";
+import { useIsPriceStale } from "../hooks/use-is-price-stale";
 import { describePrinting, formatPrice, joinDetails } from "../labels";
-import { listPrintingSummaries, type PrintingSummary } from "../queries/ownership-queries";
-import { isPriceStale } from "../queries/value-queries";
+import type { PrintingSummary } from "../queries/ownership-queries";
 
 const PICTURE_WIDTH = 52;
-
-export function usePrintingSummaries(oracleId: string) {
-  return useCollectionQuery(["printings", oracleId], (database) =>
-    listPrintingSummaries(database, oracleId),
-  );
-}
 
 interface PrintingItemProps {
   printing: PrintingSummary;
@@ -32,13 +24,13 @@ export function PrintingItem({
   isSelected,
   onPress,
 }: PrintingItemProps) {
-  const { now } = useServices();
+  const isPriceStale = useIsPriceStale();
   const priceLabels = card.variants.map((variant) => {
     const priceCents = prices.find((price) => price.variant === variant)?.priceCents;
     return `${getVariantLabel(card.game, variant)} ${formatPrice(priceCents).toLowerCase()}`;
   });
   const dateLabels = [...groupBy(prices, (price) => price.priceDate).keys()].map(
-    (date) => `${formatDate(date)}${isPriceStale(date, now()) ? " (stale)" : ""}`,
+    (date) => `${formatDate(date)}${isPriceStale(date) ? " (stale)" : ""}`,
   );
   return (
     <ListItem

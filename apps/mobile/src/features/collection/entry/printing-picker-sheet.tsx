@@ -1,7 +1,8 @@
 import type { Card } from "@cardloft/rules/cards";
 import { normalizeSearchText } from "@cardloft/rules/text";
+import { useQuery } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { formatCount } from "../../../components/format";
@@ -13,23 +14,24 @@ import {
   Sheet,
   SheetList,
 } from "../../../components/ui";
+import { useDatabase } from "../../../database";
+import { getPrintingsOptions } from "../hooks/query-options";
 import { joinDetails } from "../labels";
 import type { PrintingSummary } from "../queries/ownership-queries";
-import { PrintingItem, usePrintingSummaries } from "./printing-item";
+import { PrintingItem } from "./printing-item";
 
 /** Fewer printings fit on one screen and need no search field. */
 const MIN_SEARCHABLE_COUNT = 7;
 
-function usePrintingSearch(printings: PrintingSummary[], searchText: string): PrintingSummary[] {
-  const labels = useMemo(
-    () =>
-      printings.map(({ card }) =>
-        normalizeSearchText(`${card.setName} ${card.setCode} ${card.collectorNo}`),
-      ),
-    [printings],
-  );
+function searchPrintings(printings: PrintingSummary[], searchText: string): PrintingSummary[] {
+  if (searchText === "") {
+    return printings;
+  }
   const words = normalizeSearchText(searchText).split(" ");
-  return printings.filter((_, index) => words.every((word) => labels[index]?.includes(word)));
+  return printings.filter(({ card }) => {
+    const label = normalizeSearchText(`${card.setName} ${card.setCode} ${card.collectorNo}`);
+    return words.every((word) => label.includes(word));
+  });
 }
 
 interface PrintingListProps {
@@ -40,7 +42,7 @@ interface PrintingListProps {
 
 function PrintingList({ printings, selectedCardId, onSelect }: PrintingListProps) {
   const [searchText, setSearchText] = useState("");
-  const matchingPrintings = usePrintingSearch(printings, searchText);
+  const matchingPrintings = searchPrintings(printings, searchText);
   return (
     <>
       {printings.length >= MIN_SEARCHABLE_COUNT && (
@@ -85,10 +87,10 @@ interface PrintingPickerSheetProps {
 
 /** Lists every printing of a card, owned ones first. It is open while mounted. */
 export function PrintingPickerSheet({ card, onClose, onSelect }: PrintingPickerSheetProps) {
-  const query = usePrintingSummaries(card.oracleId);
+  const query = useQuery(getPrintingsOptions(useDatabase(), card.oracleId));
   const subtitle = joinDetails([
     card.name,
-    query.data && formatCount(query.data.length, "printing"),
+    query.data && formatCount(query.data.printingCount, "printing"),
   ]);
   const selectPrinting = (printing: Card) => {
     onClose();
@@ -97,7 +99,7 @@ export function PrintingPickerSheet({ card, onClose, onSelect }: PrintingPickerS
   return (
     <Sheet isOpen onClose={onClose} title="Printings" subtitle={subtitle} size="full">
       <QueryState query={query} subject="the printings">
-        {(printings) => (
+        {({ printings }) => (
           <PrintingList printings={printings} selectedCardId={card.id} onSelect={selectPrinting} />
         )}
       </QueryState>

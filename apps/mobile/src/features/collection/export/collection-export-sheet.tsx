@@ -8,7 +8,7 @@ import { EmptyState, SegmentedControl } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useCollectionQuery } from "../hooks/use-collection-query";
 import { joinDetails } from "../labels";
-import { countActiveFilters, useSearchState } from "../list/search-store";
+import { isSearchNarrowed, useSearchState } from "../list/search-store";
 import { exportCollection } from "../queries/export-queries";
 import { DEFAULT_FILTERS, type GameFilters } from "../queries/filters";
 import { getFilteredTotal } from "../queries/value-queries";
@@ -23,12 +23,11 @@ const SCOPE_SEGMENTS = [
 export function CollectionExportSheet({ game, onClose }: { game: GameCode; onClose: () => void }) {
   const database = useDatabase();
   const { state } = useSearchState(game);
-  const isNarrowed =
-    state.ownership === "owned" && (countActiveFilters(state) > 0 || state.text.trim() !== "");
+  const isNarrowed = state.ownership === "owned" && isSearchNarrowed(state);
   const [scope, setScope] = useState<"whole" | "filtered">(isNarrowed ? "filtered" : "whole");
   const filters: GameFilters =
     scope === "filtered" ? { ...state, game } : { ...DEFAULT_FILTERS, game, virtual: "include" };
-  const { data: totals } = useCollectionQuery(["totals", filters], () =>
+  const { data: totals } = useCollectionQuery(["filteredTotal", filters], () =>
     getFilteredTotal(database, filters),
   );
   const isEmpty = totals?.quantity === 0;

@@ -3,7 +3,3 @@ export const COLLECTION_QUERY_KEY = ["collection"] as const;
 
 /** Prefix of every query that depends on refreshed prices, but not on entries. */
 export const PRICES_QUERY_KEY = ["prices"] as const;
-
-export function getEntriesQueryKey(cardId: string) {
-  return [...COLLECTION_QUERY_KEY, "entries", cardId] as const;
-}

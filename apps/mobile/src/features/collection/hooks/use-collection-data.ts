@@ -4,12 +4,11 @@ import { useQuery } from "@tanstack/react-query";
 import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
 import type { VirtualFilter } from "../queries/filters";
-import { listBinders } from "../queries/list-queries";
 import { getOwnedQuantities } from "../queries/ownership-queries";
-import { getLowestPrices, listCurrentPrices } from "../queries/price-queries";
-import { listSetProgress, listTopSets } from "../queries/progress-queries";
+import { getLowestPrices } from "../queries/price-queries";
+import { listTopSets } from "../queries/progress-queries";
 import { getValueSummary } from "../queries/value-queries";
-import { PRICES_QUERY_KEY } from "./query-keys";
+import { getBindersOptions, getPricesOptions } from "./query-options";
 import { useCollectionQuery, useScreenQuery } from "./use-collection-query";
 
 /** The quantity and value of a game's collection. */
@@ -17,13 +16,6 @@ export function useValueSummary(game: GameCode, virtual: VirtualFilter = "exclud
   const { now } = useServices();
   return useScreenQuery(["summary", game, virtual], (database) =>
     getValueSummary(database, { game, virtual }, now()),
-  );
-}
-
-/** The progress of every set of a game. */
-export function useSetProgress(game: GameCode, virtual: VirtualFilter) {
-  return useScreenQuery(["progress", game, virtual], (database) =>
-    listSetProgress(database, { game, virtual }),
   );
 }
 
@@ -47,11 +39,7 @@ export function useOwnedQuantities(oracleIds: readonly string[]) {
 
 /** The current price of each priced variant of `cardIds`, refreshed prices included. */
 export function useCurrentPrices(cardIds: string[]) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: [...PRICES_QUERY_KEY, "current", cardIds],
-    queryFn: () => listCurrentPrices(database, cardIds),
-  });
+  return useQuery(getPricesOptions(useDatabase(), cardIds));
 }
 
 /** The cents of each card's cheapest variant, by card id. The previous map stays while it loads. */
@@ -64,5 +52,5 @@ export function useLowestPrices(cardIds: string[]) {
 }
 
 export function useBinders(game: GameCode) {
-  return useCollectionQuery(["binders", game], (database) => listBinders(database, game));
+  return useQuery(getBindersOptions(useDatabase(), game));
 }

@@ -77,7 +77,7 @@ export function ImportPreviewView({
       {isOtherGame && (
         <Banner
           icon={Info}
-          message={`These are ${gameName} cards, so they go into your ${gameName} collection. Switch game on Home to see them.`}
+          message={`These are ${gameName} cards, so they go into your ${gameName} collection.`}
         />
       )}
       <Panel className="gap-2 px-4 pb-3 pt-1">

@@ -1,10 +1,14 @@
 import { overrideRole } from "@cardloft/formats/collection";
+import type { GameCode } from "@cardloft/rules/cards";
 import { router } from "expo-router";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import type { ReactNode } from "react";
 
 import { formatCount } from "../../../components/format";
 import { BackHeader, Button, IconButton, Screen } from "../../../components/ui";
+import { useStoredValue } from "../../../services";
+import { ACTIVE_GAME } from "../../games";
+import { INITIAL_SEARCH_STATE, useSearchState } from "../list/search-store";
 import { ImportPreviewView } from "./import-preview-view";
 import { ImportIntroduction, ImportProgress, ImportResult } from "./import-steps";
 import { useImportFlow } from "./use-import-flow";
@@ -23,6 +27,18 @@ function ImportLayout({
       {children}
     </Screen>
   );
+}
+
+/** Opens the owned cards of `game` without a search, so that the imported ones are in the list. */
+function ShowCollectionButton({ game }: { game: GameCode }) {
+  const { setValue: setActiveGame } = useStoredValue(ACTIVE_GAME);
+  const { updateState } = useSearchState(game);
+  const showCollection = () => {
+    setActiveGame(game);
+    updateState(INITIAL_SEARCH_STATE);
+    router.dismissTo("/collection");
+  };
+  return <Button label="See your collection" onPress={showCollection} />;
 }
 
 export function ImportScreen() {
@@ -54,11 +70,7 @@ export function ImportScreen() {
   }
   if (saving.data) {
     return (
-      <ImportLayout
-        footer={
-          <Button label="See your collection" onPress={() => router.dismissTo("/collection")} />
-        }
-      >
+      <ImportLayout footer={<ShowCollectionButton game={preview.game} />}>
         <ImportResult preview={preview} savedImport={saving.data} onUndone={resetFlow} />
       </ImportLayout>
     );

@@ -1,7 +1,7 @@
 import { writeCsv } from "@cardloft/formats/csv";
 import { useMutation } from "@tanstack/react-query";
 import Share from "lucide-react-native/icons/share";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { formatCount } from "../../../components/format";
 import {
@@ -40,7 +40,10 @@ function RemarkItem({ remark }: { remark: RowRemark }) {
   );
 }
 
-/** Shares the rows that are not imported under the file's own header, to correct and import again. */
+/**
+ * Shares the rows that are not imported under the file's own header, to correct and import again.
+ * It reads nothing from the collection, so the Export flag does not apply.
+ */
 export function ShareSkippedRowsButton({ preview }: { preview: ImportPreview }) {
   const { files } = useServices();
   const { mutate: shareRows } = useMutation({
@@ -67,10 +70,7 @@ export function ShareSkippedRowsButton({ preview }: { preview: ImportPreview }) 
 /** The first remarks of one `kind`, with a sheet that lists all of them. */
 export function RemarkSection({ preview, kind }: { preview: ImportPreview; kind: RowRemarkKind }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const remarks = useMemo(
-    () => preview.remarks.filter((remark) => remark.kind === kind),
-    [preview, kind],
-  );
+  const remarks = preview.remarks.filter((remark) => remark.kind === kind);
   if (remarks.length === 0) {
     return null;
   }

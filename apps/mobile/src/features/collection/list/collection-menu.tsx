@@ -13,19 +13,20 @@ import { formatCount } from "../../../components/format";
 import { IconButton, MenuSheet, type MenuAction } from "../../../components/ui";
 import { useServices } from "../../../services";
 import { CollectionExportSheet } from "../export/collection-export-sheet";
+import { useValueSummary } from "../hooks/use-collection-data";
 import { useCollectionMutation, useUndoToast } from "../hooks/use-entry-mutations";
 import { clearVirtualEntries } from "../queries/entry-queries";
 
 interface CollectionMenuProps {
   game: GameCode;
-  virtualQuantity: number;
   /** Undefined in a build without a server. */
   onRefreshPrices?: () => void;
 }
 
 /** The header's "more" button with its sheet of actions. */
-export function CollectionMenu({ game, virtualQuantity, onRefreshPrices }: CollectionMenuProps) {
+export function CollectionMenu({ game, onRefreshPrices }: CollectionMenuProps) {
   const [openSheet, setOpenSheet] = useState<"menu" | "export" | null>(null);
+  const virtualQuantity = useValueSummary(game).data?.virtualQuantity ?? 0;
   const { now } = useServices();
   const showUndoToast = useUndoToast();
   const { mutate: clearVirtualCards } = useCollectionMutation(

@@ -1,6 +1,7 @@
 import { RARITIES } from "@cardloft/rules/cards";
 import { CONDITION_LABELS, CONDITIONS } from "@cardloft/rules/collection";
 import type { GameDefinition } from "@cardloft/rules/games";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 
@@ -95,7 +96,7 @@ function CopyFilters({ game }: { game: GameDefinition }) {
 }
 
 /** Applies each change at once. It is open while mounted. */
-export function FilterSheet({ game, onClose }: { game: GameDefinition; onClose: () => void }) {
+function FilterSheet({ game, onClose }: { game: GameDefinition; onClose: () => void }) {
   const { state, updateState } = useSearchState(game.code);
   const resetButton = (
     <Button
@@ -151,5 +152,20 @@ export function FilterSheet({ game, onClose }: { game: GameDefinition; onClose: 
         </Text>
       </SheetScrollView>
     </Sheet>
+  );
+}
+
+export function FilterButton({ game, filterCount }: { game: GameDefinition; filterCount: number }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Filters"
+        badgeCount={filterCount}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <FilterSheet game={game} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

@@ -1,92 +1,123 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { useGridCardWidth } from "../../../components/card";
-import { Button, Divider, QueryState, useListPadding } from "../../../components/ui";
+import {
+  Button,
+  Divider,
+  List,
+  QueryState,
+  type ListProps,
+  type ListRef,
+} from "../../../components/ui";
 import { CardDetailSheet } from "../detail/card-detail-sheet";
+import { usePrefetchCardDetail } from "../detail/use-card-detail";
 import { useAddCopiesWithUndo } from "../hooks/use-entry-mutations";
-import type { CollectionItem } from "../queries/list-queries";
-import { ItemRow, ItemTile } from "./item-views";
+import type { CollectionItem, CollectionSearch } from "../queries/list-queries";
+import { ItemRow } from "./item-row";
+import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
 import type { ListLayout } from "./search-store";
-import type { CollectionItemsQuery } from "./use-collection-items";
+import { useCollectionItems } from "./use-collection-items";
 
-const COLUMN_ALIGNMENTS = ["flex-start", "center", "flex-end"] as const;
+/** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
+const getPositionKey = (_: CollectionItem, index: number) => String(index);
 
-interface ItemListProps extends Pick<FlashListProps<CollectionItem>, "refreshing" | "onRefresh"> {
-  query: CollectionItemsQuery;
+/** Grid tiles omit their add buttons only while the user browses the owned cards. */
+function needsAddButtons({ ownership, text, setId }: CollectionSearch): boolean {
+  return ownership !== "owned" || text !== "" || setId !== null;
+}
+
+interface ItemListProps extends Pick<ListProps<CollectionItem>, "refreshing" | "onRefresh"> {
+  search: CollectionSearch;
+  /** False while `search` lacks a stored preference. */
+  isSearchLoaded?: boolean;
   layout: ListLayout;
-  /** List rows always have an add button; grid tiles only when this is true. */
-  hasAddButtons: boolean;
-  hasNumbers: boolean;
   header: ReactElement;
   emptyState: ReactElement;
 }
 
-/** A paged, virtualised grid or list of cards, which opens Card Detail and adds copies. */
+/** A paged, virtualised grid or list of the cards of `search`, which opens Card Detail and adds copies. */
 export function ItemList(props: ItemListProps) {
-  const { query, layout, hasAddButtons, hasNumbers, header, emptyState, ...refreshProps } = props;
+  const {
+    search,
+    isSearchLoaded = true,
+    layout,
+    header,
+    emptyState,
+    refreshing,
+    onRefresh,
+  } = props;
   const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
+  const {
+    data,
+    isError,
+    refetch,
+    isPlaceholderData,
+    isFetchNextPageError,
+    hasNextPage,
+    fetchNextPage,
+  } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
   const { mutate: addCopies } = useAddCopiesWithUndo();
-  const tileWidth = useGridCardWidth(COLUMN_ALIGNMENTS.length);
-  const listRef = useRef<FlashListRef<CollectionItem>>(null);
+  const prefetchCardDetail = usePrefetchCardDetail();
+  const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
+  const listRef = useRef<ListRef<CollectionItem>>(null);
   useScrollToTop(listRef);
-  const isGrid = layout === "grid";
 
+  const isGrid = layout === "grid";
+  const shownSearch = data?.search ?? search;
+  const hasNumbers = shownSearch.sort.field === "number";
+  const addFromTile = needsAddButtons(shownSearch) ? addCopies : undefined;
   const loadNextPage = () => {
-    if (query.hasNextPage && !query.isPlaceholderData) {
-      void query.fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && !isPlaceholderData) {
+      void fetchNextPage({ cancelRefetch: false });
     }
   };
-  const renderItem = ({ item, index }: { item: CollectionItem; index: number }) =>
-    isGrid ? (
-      <View style={{ alignItems: COLUMN_ALIGNMENTS[index % COLUMN_ALIGNMENTS.length] }}>
-        <ItemTile
-          item={item}
-          width={tileWidth}
-          hasNumber={hasNumbers}
-          onOpen={setOpenItem}
-          onAdd={hasAddButtons ? addCopies : undefined}
-        />
-      </View>
-    ) : (
-      <ItemRow item={item} onOpen={setOpenItem} onAdd={addCopies} />
-    );
+  const renderTile = ({ item, index }: { item: CollectionItem; index: number }) => (
+    <ItemTile
+      item={item}
+      index={index}
+      width={tileWidth}
+      hasNumber={hasNumbers}
+      onOpen={setOpenItem}
+      onPrefetch={prefetchCardDetail}
+      onAdd={addFromTile}
+    />
+  );
+  const renderRow = ({ item }: { item: CollectionItem }) => (
+    <ItemRow item={item} onOpen={setOpenItem} onPrefetch={prefetchCardDetail} onAdd={addCopies} />
+  );
 
   return (
     <>
-      <FlashList
+      <List
         // FlashList keeps the row heights of the previous column count unless it remounts.
         key={layout}
         ref={listRef}
-        data={query.data}
-        numColumns={isGrid ? COLUMN_ALIGNMENTS.length : 1}
-        keyExtractor={(item) => `${item.cardId} ${item.variant}`}
-        renderItem={renderItem}
+        data={data?.items}
+        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+        keyExtractor={getPositionKey}
+        renderItem={isGrid ? renderTile : renderRow}
         ItemSeparatorComponent={isGrid ? undefined : Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <QueryState query={query} subject="your cards">
-            {() => (query.isPlaceholderData ? null : emptyState)}
+          <QueryState query={{ data, isError, refetch }} subject="your cards">
+            {() => (isPlaceholderData ? null : emptyState)}
           </QueryState>
         }
         ListFooterComponent={
-          query.isFetchNextPageError ? (
+          isFetchNextPageError ? (
             <Button label="Load more cards" variant="tonal" onPress={loadNextPage} />
           ) : null
         }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
-        contentContainerStyle={useListPadding()}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...refreshProps}
+        refreshing={refreshing}
+        onRefresh={onRefresh}
       />
       {openItem && (
         <CardDetailSheet
           cardId={openItem.cardId}
+          initialCard={openItem.card}
           initialVariant={openItem.variant}
           onClose={() => setOpenItem(null)}
         />

@@ -13,9 +13,9 @@ import {
   SegmentedControl,
   Sheet,
 } from "../../../components/ui";
-import { useStoredValue } from "../../../services";
+import { useStoredValue, type StoredValue } from "../../../services";
 import { DEFAULT_SORT, type CollectionSort, type Ownership } from "../queries/list-queries";
-import { LAYOUT_PREFERENCE } from "./search-store";
+import { SORT_PREFERENCE, type ListLayout } from "./search-store";
 
 const OWNERSHIP_SEGMENTS = [
   { value: "owned", label: "Owned" },
@@ -30,8 +30,8 @@ export function OwnershipControl(props: {
   return <SegmentedControl label="Cards to show" segments={OWNERSHIP_SEGMENTS} {...props} />;
 }
 
-export function LayoutButton() {
-  const { value: layout, setValue: setLayout } = useStoredValue(LAYOUT_PREFERENCE);
+export function LayoutButton({ preference }: { preference: StoredValue<ListLayout> }) {
+  const { value: layout, setValue: setLayout } = useStoredValue(preference);
   const otherLayout = layout === "grid" ? "list" : "grid";
   return (
     <IconButton
@@ -53,13 +53,8 @@ const SORT_OPTIONS: (CollectionSort & { label: string })[] = [
   { field: "addedAt", isDescending: false, label: "First added" },
 ];
 
-interface SortButtonProps {
-  sort: CollectionSort;
-  ownership: Ownership;
-  onChange: (sort: CollectionSort) => void;
-}
-
-export function SortButton({ sort, ownership, onChange }: SortButtonProps) {
+export function SortButton({ ownership }: { ownership: Ownership }) {
+  const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
   const [isOpen, setIsOpen] = useState(false);
   const options = SORT_OPTIONS.filter(({ field }) => field !== "addedAt" || ownership === "owned");
   const findOption = ({ field, isDescending }: CollectionSort) =>
@@ -86,7 +81,7 @@ export function SortButton({ sort, ownership, onChange }: SortButtonProps) {
               trailing={option === selectedOption && <Icon icon={Check} color="brand" />}
               onPress={() => {
                 setIsOpen(false);
-                onChange({ field: option.field, isDescending: option.isDescending });
+                setSort({ field: option.field, isDescending: option.isDescending });
               }}
             />
           ))}

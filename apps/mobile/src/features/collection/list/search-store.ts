@@ -1,10 +1,9 @@
 import type { GameCode } from "@cardloft/rules/cards";
-import { useCallback } from "react";
 import { z } from "zod";
 import { create } from "zustand";
 
 import type { StoredValue } from "../../../services";
-import { DEFAULT_FILTERS, type CollectionFilters } from "../queries/filters";
+import { DEFAULT_FILTERS, type CollectionFilters, type VirtualFilter } from "../queries/filters";
 import {
   DEFAULT_SORT,
   SORT_FIELDS,
@@ -16,21 +15,23 @@ export interface SearchState extends CollectionFilters {
   ownership: Ownership;
 }
 
-const INITIAL_STATE: SearchState = { ...DEFAULT_FILTERS, ownership: "owned" };
+export const INITIAL_SEARCH_STATE: SearchState = { ...DEFAULT_FILTERS, ownership: "owned" };
 
 const useSearchStore = create<Partial<Record<GameCode, SearchState>>>(() => ({}));
 
 /** The search text and filters of a game. They last until the app closes. */
 export function useSearchState(game: GameCode) {
-  const state = useSearchStore((stateByGame) => stateByGame[game]) ?? INITIAL_STATE;
-  const updateState = useCallback(
-    (changes: Partial<SearchState>) =>
-      useSearchStore.setState((stateByGame) => ({
-        [game]: { ...INITIAL_STATE, ...stateByGame[game], ...changes },
-      })),
-    [game],
-  );
+  const state = useSearchStore((stateByGame) => stateByGame[game]) ?? INITIAL_SEARCH_STATE;
+  const updateState = (changes: Partial<SearchState>) =>
+    useSearchStore.setState((stateByGame) => ({
+      [game]: { ...INITIAL_SEARCH_STATE, ...stateByGame[game], ...changes },
+    }));
   return { state, updateState };
+}
+
+/** The current virtual filter of a game, for event handlers. */
+export function getVirtualFilter(game: GameCode): VirtualFilter {
+  return (useSearchStore.getState()[game] ?? INITIAL_SEARCH_STATE).virtual;
 }
 
 /** Counts the filters of the filter sheet that currently apply. */
@@ -47,12 +48,22 @@ export function countActiveFilters(state: SearchState): number {
   ].filter(Boolean).length;
 }
 
+/** True when the search text or a filter leaves cards out. */
+export function isSearchNarrowed(state: SearchState): boolean {
+  return countActiveFilters(state) > 0 || state.text.trim() !== "";
+}
+
 export type ListLayout = "grid" | "list";
 
 export const LAYOUT_PREFERENCE: StoredValue<ListLayout> = {
   key: "collection.layout",
   schema: z.enum(["grid", "list"]),
   defaultValue: "grid",
+};
+
+export const BINDER_LAYOUT_PREFERENCE: StoredValue<ListLayout> = {
+  ...LAYOUT_PREFERENCE,
+  key: "collection.binderLayout",
 };
 
 export const SORT_PREFERENCE: StoredValue<CollectionSort> = {

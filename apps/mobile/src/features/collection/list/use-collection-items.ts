@@ -1,7 +1,7 @@
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import { useDatabase } from "../../../database";
+import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "../hooks/query-keys";
 import {
   listCollectionItems,
@@ -10,25 +10,37 @@ import {
   type CollectionSearch,
 } from "../queries/list-queries";
 
-function flattenPages({ pages }: { pages: CollectionItem[][] }): CollectionItem[] {
-  return pages.flat();
+/** Items with the search that found them, which is the previous one while a changed search loads. */
+interface SearchResult {
+  search: CollectionSearch;
+  items: CollectionItem[];
 }
 
-/** The loaded pages of `search`. The previous items stay while a changed search loads. */
-export function useCollectionItems(search: CollectionSearch) {
-  const database = useDatabase();
-  return useInfiniteQuery({
+function mergePages({ pages }: { pages: SearchResult[] }) {
+  return { search: pages[0]?.search, items: pages.flatMap((page) => page.items) };
+}
+
+export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {
+  return infiniteQueryOptions({
     queryKey: [...COLLECTION_QUERY_KEY, "items", search],
-    queryFn: ({ pageParam: offset }) => listCollectionItems(database, search, { offset }),
+    queryFn: async ({ pageParam: offset }): Promise<SearchResult> => ({
+      search,
+      items: await listCollectionItems(database, search, { offset }),
+    }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
-      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
-    select: flattenPages,
-    placeholderData: keepPreviousData,
-    // A cached result can predate an edit, and reading the first page again is fast.
-    gcTime: 0,
-    enabled: useIsFocused(),
+      lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
+    gcTime: UNUSED_RESULT_LIFETIME_MS,
   });
 }
 
-export type CollectionItemsQuery = ReturnType<typeof useCollectionItems>;
+/** The loaded pages of `search`. While `isPaused` or its screen is covered, no page is read again. */
+export function useCollectionItems(search: CollectionSearch, isPaused: boolean) {
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    ...getItemsOptions(useDatabase(), search),
+    select: mergePages,
+    placeholderData: keepPreviousData,
+    enabled: isFocused && !isPaused,
+  });
+}

@@ -1,4 +1,4 @@
-import { listPrintings, selectJsonValues } from "@cardloft/catalog/queries";
+import { getCardsByIds, selectJsonValues } from "@cardloft/catalog/queries";
 import { groupBy } from "@cardloft/rules/arrays";
 import type { Card } from "@cardloft/rules/cards";
 import { sumQuantities } from "@cardloft/rules/collection";
@@ -7,7 +7,6 @@ import { sql } from "kysely";
 import type { AppDatabase } from "../../../database/app-database";
 import type { CardPriceRow } from "../../../database/tables/collection";
 import { queryEntryIndex } from "./entry-index";
-import { listEntries } from "./entry-queries";
 import { matchVirtual, type VirtualFilter } from "./filters";
 import { listCurrentPrices } from "./price-queries";
 
@@ -35,27 +34,32 @@ export interface PrintingSummary {
   quantity: number;
 }
 
-/** Returns every printing of a card: the owned ones, then the others, each newest set first. */
-export async function listPrintingSummaries(
-  database: AppDatabase,
-  oracleId: string,
-): Promise<PrintingSummary[]> {
-  const cards = await listPrintings(database, oracleId);
-  const cardIds = cards.map((card) => card.id);
-  const pricesByCardId = groupBy(
-    await listCurrentPrices(database, cardIds),
-    (price) => price.cardId,
-  );
-  const realEntries = (await listEntries(database, cardIds)).filter((entry) => !entry.isVirtual);
-  const entriesByCardId = groupBy(realEntries, (entry) => entry.cardId);
-  const summaries = cards.map((card) => ({
-    card,
-    prices: pricesByCardId.get(card.id) ?? [],
-    quantity: sumQuantities(entriesByCardId.get(card.id) ?? []),
-  }));
-  return summaries.sort(
-    (first, second) => Number(second.quantity > 0) - Number(first.quantity > 0),
-  );
+/** Returns the owned copies of each printing of a card: owned printings first, then newest set first. */
+async function listPrintingQuantities(database: AppDatabase, oracleId: string) {
+  const { rows } = await sql<{ cardId: string; quantity: number }>`
+    select printings.id as cardId, total(quantity) as quantity
+    from oracleCards cross join printings using (oracleKey)
+      cross join cardSets on cardSets.id = setId
+      left join collectionEntries on cardId = printings.id and not deleted and not virtual
+    where oracleId = ${oracleId}
+    group by printings.id
+    order by total(quantity) > 0 desc, releaseDate desc, setId, collectorIndex`.execute(database);
+  return rows;
+}
+
+/** Returns the first `limit` printings in that order, with the counts over all printings. */
+export async function getPrintingOverview(database: AppDatabase, oracleId: string, limit?: number) {
+  const quantities = await listPrintingQuantities(database, oracleId);
+  const listedQuantities = quantities.slice(0, limit);
+  const cardIds = listedQuantities.map(({ cardId }) => cardId);
+  const cardById = await getCardsByIds(database, cardIds);
+  const prices = await listCurrentPrices(database, cardIds);
+  const pricesByCardId = groupBy(prices, (price) => price.cardId);
+  const printings = listedQuantities.flatMap(({ cardId, quantity }): PrintingSummary[] => {
+    const card = cardById.get(cardId);
+    return card ? [{ card, quantity, prices: pricesByCardId.get(cardId) ?? [] }] : [];
+  });
+  return { printings, printingCount: quantities.length, ownedQuantity: sumQuantities(quantities) };
 }
 
 interface DeckUsage {

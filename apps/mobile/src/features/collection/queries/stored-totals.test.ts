@@ -19,7 +19,7 @@ import { applyQuantityChanges, listEntries, updateEntryGroup } from "./entry-que
 import { toEntry } from "./entry-rows";
 import { listImports, saveImport, undoImport } from "./import-queries";
 import { listSetProgress } from "./progress-queries";
-import { getValueBreakdown, getValueSummary, isPriceStale } from "./value-queries";
+import { getOldestFreshDate, getValueBreakdown, getValueSummary } from "./value-queries";
 
 /** Shares its set and collector number with `BEAR`. */
 const BEAR_MISPRINT = { ...BEAR, id: "id:Bear misprint", rarity: "special" };
@@ -151,7 +151,7 @@ function recountTotals(entries) {
     ...sumEntries(entries),
     unpricedQuantity: sumQuantities(entries.filter((entry) => !entry.isProxy && !entry.isPriced)),
     staleQuantity: sumQuantities(
-      pricedEntries.filter((entry) => isPriceStale(entry.priceDate, NOW)),
+      pricedEntries.filter((entry) => entry.priceDate < getOldestFreshDate(NOW)),
     ),
     priceDate:
       pricedEntries

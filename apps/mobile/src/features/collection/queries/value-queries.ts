@@ -16,13 +16,9 @@ import { listCollectionItems } from "./list-queries";
 const MAX_FRESH_PRICE_AGE_DAYS = 7;
 const TOP_ITEM_COUNT = 10;
 
-function getOldestFreshDate(now: number): string {
+/** Returns the `YYYY-MM-DD` date before which a price is stale. `now` is epoch milliseconds. */
+export function getOldestFreshDate(now: number): string {
   return format(subDays(now, MAX_FRESH_PRICE_AGE_DAYS), "yyyy-MM-dd");
-}
-
-/** `priceDate` is `YYYY-MM-DD`; `now` is epoch milliseconds. */
-export function isPriceStale(priceDate: string, now: number): boolean {
-  return priceDate < getOldestFreshDate(now);
 }
 
 export interface ValueTotal {

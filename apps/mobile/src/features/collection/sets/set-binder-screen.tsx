@@ -19,19 +19,19 @@ import {
   Text,
 } from "../../../components/ui";
 import { useCardSet } from "../../../database";
-import { useStoredValue } from "../../../services";
 import { ComingSoon } from "../../access";
 import { useIsGameAvailable } from "../../games";
 import { useScreenQuery } from "../hooks/use-collection-query";
 import { describeVirtualFilter, joinDetails } from "../labels";
 import { ItemList } from "../list/item-list";
 import { LayoutButton, OwnershipControl } from "../list/list-controls";
-import { LAYOUT_PREFERENCE, useSearchState } from "../list/search-store";
-import { useCollectionItems } from "../list/use-collection-items";
+import { useSearchState } from "../list/search-store";
 import { DEFAULT_FILTERS, type VirtualFilter } from "../queries/filters";
-import type { Ownership } from "../queries/list-queries";
+import type { CollectionSort, Ownership } from "../queries/list-queries";
 import { getSetCompletion, type SetCompletion } from "../queries/progress-queries";
 import { formatPercent, getCompletion } from "./set-order";
+
+const NUMBER_SORT: CollectionSort = { field: "number", isDescending: false };
 
 function describeCost({ missingCount, costCents, unpricedCount }: SetCompletion): string {
   if (missingCount === 0) {
@@ -89,24 +89,19 @@ function Binder({ set }: { set: CardSet }) {
   const isGameAvailable = useIsGameAvailable();
   const [ownership, setOwnership] = useState<Ownership>("all");
   const { virtual } = useSearchState(set.game).state;
-  const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
-  const query = useCollectionItems({
-    ...DEFAULT_FILTERS,
-    game: set.game,
-    setId: set.id,
-    virtual,
-    ownership,
-    sort: { field: "number", isDescending: false },
-  });
   if (!isGameAvailable(game)) {
     return <ComingSoon featureName={game.name} />;
   }
   return (
     <ItemList
-      query={query}
-      layout={layout}
-      hasAddButtons
-      hasNumbers
+      search={{
+        ...DEFAULT_FILTERS,
+        game: set.game,
+        setId: set.id,
+        virtual,
+        ownership,
+        sort: NUMBER_SORT,
+      }}
       header={
         <View className="gap-3 pb-3">
           <CompletionPanel set={set} virtual={virtual} />

@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo, useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 
 import { useSetSearch } from "../../../components/card";
@@ -9,11 +8,12 @@ import {
   BackHeader,
   Divider,
   EmptyState,
+  List,
   QueryState,
   Screen,
   SearchField,
   SegmentedControl,
-  useListPadding,
+  type ListRef,
 } from "../../../components/ui";
 import { useActiveGame } from "../../games";
 import { useSetProgress } from "../hooks/use-collection-data";
@@ -32,32 +32,37 @@ const ORDER_SEGMENTS = [
 function SetList({ sets }: { sets: SetProgress[] }) {
   const [searchText, setSearchText] = useState("");
   const [order, setOrder] = useState<SetOrder>("progress");
-  const sortedSets = useMemo(() => sortSets(sets, order), [sets, order]);
-  const matchingSets = useSetSearch(sortedSets, searchText);
+  const matchingSets = useSetSearch(sortSets(sets, order), searchText);
+  const listRef = useRef<ListRef<SetProgress>>(null);
+  const scrollToTop = () => listRef.current?.scrollToTop({ animated: false });
+  const changeText = (text: string) => {
+    scrollToTop();
+    setSearchText(text);
+  };
+  const changeOrder = (value: SetOrder) => {
+    scrollToTop();
+    setOrder(value);
+  };
   return (
     <>
       <View className="gap-2 px-4 pb-1">
-        <SearchField placeholder="Search sets" value={searchText} onChangeText={setSearchText} />
+        <SearchField placeholder="Search sets" value={searchText} onChangeText={changeText} />
         <SegmentedControl
           label="Sort sets"
           segments={ORDER_SEGMENTS}
           value={order}
-          onChange={setOrder}
+          onChange={changeOrder}
         />
       </View>
-      <FlashList
-        key={order}
+      <List
+        ref={listRef}
         data={matchingSets}
-        keyExtractor={(set) => set.id}
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <SetProgressItem set={item} />}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No set found" message="Try its name or its code." />
         }
-        contentContainerStyle={useListPadding()}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );

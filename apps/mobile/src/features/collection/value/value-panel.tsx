@@ -4,11 +4,11 @@ import { Pressable, View } from "react-native";
 
 import { formatCount, formatDate, formatEuro, formatInteger } from "../../../components/format";
 import { Badge, GradientFill, Panel, Text } from "../../../components/ui";
-import { useServices } from "../../../services";
 import { usePalette } from "../../../theme";
+import { useIsPriceStale } from "../hooks/use-is-price-stale";
 import { joinDetails } from "../labels";
 import type { VirtualFilter } from "../queries/filters";
-import { isPriceStale, type ValueSummary } from "../queries/value-queries";
+import type { ValueSummary } from "../queries/value-queries";
 
 /** From €100,000 the figure does not fit a small phone at its largest size. */
 const LONG_VALUE_CENTS = 10_000_000;
@@ -28,11 +28,11 @@ function describeSummary({ quantity, unpricedQuantity, priceDate }: ValueSummary
 }
 
 function StaleBadge({ summary: { priceDate, staleQuantity } }: { summary: ValueSummary }) {
-  const { now } = useServices();
+  const isPriceStale = useIsPriceStale();
   if (priceDate === null || staleQuantity === 0) {
     return null;
   }
-  const label = isPriceStale(priceDate, now()) ? "Stale" : `${formatInteger(staleQuantity)} stale`;
+  const label = isPriceStale(priceDate) ? "Stale" : `${formatInteger(staleQuantity)} stale`;
   return <Badge label={label} icon={ClockAlert} colorRole="negative" />;
 }
 

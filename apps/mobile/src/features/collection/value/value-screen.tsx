@@ -14,9 +14,10 @@ import {
 } from "../../../components/ui";
 import { useActiveGame } from "../../games";
 import { CardDetailSheet } from "../detail/card-detail-sheet";
+import { usePrefetchCardDetail } from "../detail/use-card-detail";
 import { useValueSummary } from "../hooks/use-collection-data";
 import { useScreenQuery } from "../hooks/use-collection-query";
-import { ItemRow } from "../list/item-views";
+import { ItemRow } from "../list/item-row";
 import { useSearchState } from "../list/search-store";
 import type { TotalsScope } from "../queries/filters";
 import type { CollectionItem } from "../queries/list-queries";
@@ -27,6 +28,7 @@ import { ValuePanel } from "./value-panel";
 /** Has its own query, because the ranking reads every entry and the charts need not wait for it. */
 function MostValuableCards({ scope }: { scope: TotalsScope }) {
   const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
+  const prefetchCardDetail = usePrefetchCardDetail();
   const query = useScreenQuery(["mostValuable", scope], (database) =>
     listMostValuableItems(database, scope),
   );
@@ -37,7 +39,12 @@ function MostValuableCards({ scope }: { scope: TotalsScope }) {
         {(items) => (
           <ListPanel>
             {items.map((item) => (
-              <ItemRow key={`${item.cardId} ${item.variant}`} item={item} onOpen={setOpenItem} />
+              <ItemRow
+                key={`${item.cardId} ${item.variant}`}
+                item={item}
+                onOpen={setOpenItem}
+                onPrefetch={prefetchCardDetail}
+              />
             ))}
           </ListPanel>
         )}
@@ -45,6 +52,7 @@ function MostValuableCards({ scope }: { scope: TotalsScope }) {
       {openItem && (
         <CardDetailSheet
           cardId={openItem.cardId}
+          initialCard={openItem.card}
           initialVariant={openItem.variant}
           onClose={() => setOpenItem(null)}
         />

@@ -1,30 +1,16 @@
-import {
-  groupEqualEntries,
-  type CollectionEntry,
-  type EntryGroup,
-} from "@cardloft/rules/collection";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import type { EntryGroup } from "@cardloft/rules/collection";
+import { useQueryClient } from "@tanstack/react-query";
 
 import { useDatabase } from "../../../database";
 import { useHaptics, useServices } from "../../../services";
-import { getEntriesQueryKey } from "../hooks/query-keys";
+import { getEntriesOptions } from "../hooks/query-options";
 import { useCollectionMutation, useUndoToast } from "../hooks/use-entry-mutations";
 import {
   applyQuantityChanges,
   deleteEntryGroup,
-  listEntries,
   updateEntryGroup,
   type QuantityChange,
 } from "../queries/entry-queries";
-
-export function useCardEntries(cardId: string) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: getEntriesQueryKey(cardId),
-    queryFn: () => listEntries(database, [cardId]),
-    select: groupEqualEntries,
-  });
-}
 
 /** The edits that Card Detail makes to the entries of one printing. */
 export function useEntryEdits(cardId: string) {
@@ -32,10 +18,10 @@ export function useEntryEdits(cardId: string) {
   const queryClient = useQueryClient();
   const playHaptic = useHaptics();
   const showUndoToast = useUndoToast();
-  const queryKey = getEntriesQueryKey(cardId);
+  const { queryKey } = getEntriesOptions(useDatabase(), cardId);
 
-  const saveGroup = useCollectionMutation((database, group: EntryGroup) =>
-    updateEntryGroup(database, group, now()),
+  const { mutate: saveGroup, isPending: isSaving } = useCollectionMutation(
+    (database, group: EntryGroup) => updateEntryGroup(database, group, now()),
   );
   const { mutate: deleteGroup } = useCollectionMutation(
     (database, group: EntryGroup) => deleteEntryGroup(database, group, now()),
@@ -49,7 +35,7 @@ export function useEntryEdits(cardId: string) {
   const stepQuantity = (group: EntryGroup, delta: number) => {
     playHaptic("selection");
     void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<CollectionEntry[]>(queryKey, (entries) =>
+    queryClient.setQueryData(queryKey, (entries) =>
       entries
         ?.map((entry) =>
           entry.id === group.id ? { ...entry, quantity: entry.quantity + delta } : entry,
@@ -62,5 +48,5 @@ export function useEntryEdits(cardId: string) {
       applyChange({ entryId: group.id, delta });
     }
   };
-  return { saveGroup, deleteGroup, stepQuantity };
+  return { saveGroup, isSaving, deleteGroup, stepQuantity };
 }

@@ -1,15 +1,23 @@
+import type { GameCode } from "@cardloft/rules/cards";
 import { router } from "expo-router";
 import FileDown from "lucide-react-native/icons/file-down";
 import Library from "lucide-react-native/icons/library";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
+import Sparkles from "lucide-react-native/icons/sparkles";
 
 import { Button, EmptyState } from "../../../components/ui";
+import { useValueSummary } from "../hooks/use-collection-data";
 import { DEFAULT_FILTERS } from "../queries/filters";
-import { countActiveFilters, type SearchState } from "./search-store";
+import {
+  countActiveFilters,
+  isSearchNarrowed,
+  useSearchState,
+  type SearchState,
+} from "./search-store";
 
-export function EmptyCollection({ onSearch }: { onSearch: () => void }) {
+function EmptyCollection({ onSearch }: { onSearch: () => void }) {
   return (
     <EmptyState icon={Library} colorRole="positive" title="No cards yet – search or scan to add.">
       <Button label="Search for a card" icon={Search} onPress={onSearch} />
@@ -32,10 +40,12 @@ export function EmptyCollection({ onSearch }: { onSearch: () => void }) {
 
 interface NoMatchesProps {
   state: SearchState;
+  /** The search leaves out virtual cards that the user has. */
+  hasHiddenVirtualCards: boolean;
   onChange: (changes: Partial<SearchState>) => void;
 }
 
-export function NoMatches({ state, onChange }: NoMatchesProps) {
+function NoMatches({ state, hasHiddenVirtualCards, onChange }: NoMatchesProps) {
   const title = {
     owned: "None of your cards match",
     missing: "No missing card matches",
@@ -50,6 +60,14 @@ export function NoMatches({ state, onChange }: NoMatchesProps) {
           onPress={() => onChange({ ownership: "all" })}
         />
       )}
+      {hasHiddenVirtualCards && (
+        <Button
+          label="Include virtual cards"
+          icon={Sparkles}
+          variant="tonal"
+          onPress={() => onChange({ virtual: "include" })}
+        />
+      )}
       {countActiveFilters(state) > 0 && (
         <Button
           label="Clear filters"
@@ -58,5 +76,32 @@ export function NoMatches({ state, onChange }: NoMatchesProps) {
         />
       )}
     </EmptyState>
+  );
+}
+
+/** What the Collection tab shows in place of an empty list. */
+export function EmptyResult({
+  game,
+  onFocusSearch,
+}: {
+  game: GameCode;
+  onFocusSearch: () => void;
+}) {
+  const { state, updateState } = useSearchState(game);
+  const { data: summary } = useValueSummary(game, state.virtual);
+  const isOwned = state.ownership === "owned";
+  const searchAllCards = () => {
+    updateState({ ownership: "all" });
+    onFocusSearch();
+  };
+  if (isOwned && !isSearchNarrowed(state)) {
+    return <EmptyCollection onSearch={searchAllCards} />;
+  }
+  return (
+    <NoMatches
+      state={state}
+      hasHiddenVirtualCards={isOwned && state.virtual === "exclude" && !!summary?.virtualQuantity}
+      onChange={updateState}
+    />
   );
 }
