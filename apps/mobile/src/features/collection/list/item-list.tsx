@@ -17,7 +17,7 @@ import type { CollectionItem, CollectionSearch } from "../queries/list-queries";
 import { ItemRow } from "./item-row";
 import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
 import type { ListLayout } from "./search-store";
-import { useCollectionItems } from "./use-collection-items";
+import { useCollectionItems, useStagedItems } from "./use-collection-items";
 
 /** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
 const getPositionKey = (_: CollectionItem, index: number) => String(index);
@@ -57,6 +57,7 @@ export function ItemList(props: ItemListProps) {
     hasNextPage,
     fetchNextPage,
   } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
+  const items = useStagedItems(data);
   const { mutate: addCopies } = useAddCopiesWithUndo();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
@@ -68,7 +69,7 @@ export function ItemList(props: ItemListProps) {
   const hasNumbers = shownSearch.sort.field === "number";
   const addFromTile = needsAddButtons(shownSearch) ? addCopies : undefined;
   const loadNextPage = () => {
-    if (hasNextPage && !isPlaceholderData) {
+    if (hasNextPage && !isPlaceholderData && items === data?.items) {
       void fetchNextPage({ cancelRefetch: false });
     }
   };
@@ -93,7 +94,7 @@ export function ItemList(props: ItemListProps) {
         // FlashList keeps the row heights of the previous column count unless it remounts.
         key={layout}
         ref={listRef}
-        data={data?.items}
+        data={items}
         numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
         keyExtractor={getPositionKey}
         renderItem={isGrid ? renderTile : renderRow}

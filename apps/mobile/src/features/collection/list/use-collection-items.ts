@@ -1,5 +1,6 @@
 import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { useDeferredValue } from "react";
 
 import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "../hooks/query-keys";
@@ -10,14 +11,30 @@ import {
   type CollectionSearch,
 } from "../queries/list-queries";
 
+/** As many items as fit below the search controls of a tall phone. */
+const FIRST_SCREEN_ITEM_COUNT = 9;
+
 /** Items with the search that found them, which is the previous one while a changed search loads. */
 interface SearchResult {
   search: CollectionSearch;
   items: CollectionItem[];
 }
 
-function mergePages({ pages }: { pages: SearchResult[] }) {
-  return { search: pages[0]?.search, items: pages.flatMap((page) => page.items) };
+function mergePages({ pages }: { pages: SearchResult[] }): SearchResult {
+  return pages.reduce((first, second) => ({ ...first, items: [...first.items, ...second.items] }));
+}
+
+/**
+ * Returns the items of `result`. For a new search, the off-screen ones change in a background
+ * render, which the next keystroke interrupts.
+ */
+export function useStagedItems(result: SearchResult | undefined): CollectionItem[] | undefined {
+  const deferredResult = useDeferredValue(result);
+  if (!result || result.search === deferredResult?.search) {
+    return result?.items;
+  }
+  const previousItems = deferredResult?.items.slice(FIRST_SCREEN_ITEM_COUNT, result.items.length);
+  return [...result.items.slice(0, FIRST_SCREEN_ITEM_COUNT), ...(previousItems ?? [])];
 }
 
 export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {

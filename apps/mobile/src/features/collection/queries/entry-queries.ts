@@ -52,6 +52,9 @@ export async function applyQuantityChanges(
   changes: QuantityChange[],
   now: number,
 ): Promise<void> {
+  if (changes.length === 0) {
+    return;
+  }
   // A tombstone from another device can carry its last quantity.
   const changedQuantity = sql`iif(deleted, 0, quantity) + change.delta`;
   await sql`
