@@ -1,5 +1,5 @@
 import type { GameCode } from "@cardloft/rules/cards";
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
@@ -8,6 +8,7 @@ import { getOwnedQuantities } from "../queries/ownership-queries";
 import { getLowestPrices } from "../queries/price-queries";
 import { listTopSets } from "../queries/progress-queries";
 import { getValueSummary } from "../queries/value-queries";
+import { PRICES_QUERY_KEY } from "./query-keys";
 import { getBindersOptions, getPricesOptions } from "./query-options";
 import { useCollectionQuery, useScreenQuery } from "./use-collection-query";
 
@@ -31,9 +32,7 @@ export function useOwnedQuantities(oracleIds: readonly string[]) {
   return useCollectionQuery(
     ["owned", oracleIds],
     (database) => getOwnedQuantities(database, oracleIds),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
 }
 
@@ -44,11 +43,12 @@ export function useCurrentPrices(cardIds: string[]) {
 
 /** The cents of each card's cheapest variant, by card id. The previous map stays while it loads. */
 export function useLowestPrices(cardIds: string[]) {
-  return useCollectionQuery(
-    ["lowestPrices", cardIds],
-    (database) => getLowestPrices(database, cardIds),
-    { keepsPreviousData: true },
-  );
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [...PRICES_QUERY_KEY, "lowest", cardIds],
+    queryFn: () => getLowestPrices(database, cardIds),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useBinders(game: GameCode) {

@@ -13,6 +13,8 @@ import {
 
 /** As many items as fit below the search controls of a tall phone. */
 const FIRST_SCREEN_ITEM_COUNT = 9;
+/** Long enough for a prefetch. An older result could predate an edit, and a page is quick to read. */
+const UNUSED_RESULT_LIFETIME_MS = 1000;
 
 /** Items with the search that found them, which is the previous one while a changed search loads. */
 interface SearchResult {

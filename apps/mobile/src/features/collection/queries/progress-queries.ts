@@ -8,13 +8,13 @@ import { selectVariantPrices } from "./price-queries";
 
 export interface SetProgress extends Pick<
   CardSet,
-  "id" | "code" | "name" | "releaseDate" | "cardCount"
+  "id" | "game" | "code" | "name" | "releaseDate" | "cardCount"
 > {
   /** Distinct collector numbers with at least one copy. Never above `cardCount`. */
   ownedCount: number;
 }
 
-const SET_COLUMNS = sql`id, code, name, releaseDate, cardCount`;
+const SET_COLUMNS = sql`id, cardSets.game, code, name, releaseDate, cardCount`;
 
 /** Returns the progress of the sets of a game, newest first: all of them, or the first `limit`. */
 export function listSetProgress(

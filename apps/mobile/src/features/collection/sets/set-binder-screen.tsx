@@ -1,5 +1,6 @@
 import type { CardSet } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
+import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -18,20 +19,20 @@ import {
   Screen,
   Text,
 } from "../../../components/ui";
-import { useCardSet } from "../../../database";
+import { useCardSet, useDatabase } from "../../../database";
+import { useStoredValue } from "../../../services";
 import { ComingSoon } from "../../access";
 import { useIsGameAvailable } from "../../games";
-import { useScreenQuery } from "../hooks/use-collection-query";
+import { getCompletionOptions } from "../hooks/query-options";
 import { describeVirtualFilter, joinDetails } from "../labels";
 import { ItemList } from "../list/item-list";
 import { LayoutButton, OwnershipControl } from "../list/list-controls";
-import { useSearchState } from "../list/search-store";
-import { DEFAULT_FILTERS, type VirtualFilter } from "../queries/filters";
-import type { CollectionSort, Ownership } from "../queries/list-queries";
-import { getSetCompletion, type SetCompletion } from "../queries/progress-queries";
+import { BINDER_LAYOUT_PREFERENCE, useSearchState } from "../list/search-store";
+import type { VirtualFilter } from "../queries/filters";
+import type { Ownership } from "../queries/list-queries";
+import type { SetCompletion } from "../queries/progress-queries";
+import { createBinderSearch } from "./binder-navigation";
 import { formatPercent, getCompletion } from "./set-order";
-
-const NUMBER_SORT: CollectionSort = { field: "number", isDescending: false };
 
 function describeCost({ missingCount, costCents, unpricedCount }: SetCompletion): string {
   if (missingCount === 0) {
@@ -45,9 +46,7 @@ function describeCost({ missingCount, costCents, unpricedCount }: SetCompletion)
 }
 
 function CompletionPanel({ set, virtual }: { set: CardSet; virtual: VirtualFilter }) {
-  const query = useScreenQuery(["completion", set.id, virtual], (database) =>
-    getSetCompletion(database, set.id, virtual),
-  );
+  const query = useQuery(getCompletionOptions(useDatabase(), set.id, virtual));
   const renderCompletion = (completion: SetCompletion) => {
     const counts = {
       cardCount: set.cardCount,
@@ -89,19 +88,14 @@ function Binder({ set }: { set: CardSet }) {
   const isGameAvailable = useIsGameAvailable();
   const [ownership, setOwnership] = useState<Ownership>("all");
   const { virtual } = useSearchState(set.game).state;
+  const { value: layout } = useStoredValue(BINDER_LAYOUT_PREFERENCE);
   if (!isGameAvailable(game)) {
     return <ComingSoon featureName={game.name} />;
   }
   return (
     <ItemList
-      search={{
-        ...DEFAULT_FILTERS,
-        game: set.game,
-        setId: set.id,
-        virtual,
-        ownership,
-        sort: NUMBER_SORT,
-      }}
+      search={{ ...createBinderSearch(set, virtual), ownership }}
+      layout={layout}
       header={
         <View className="gap-3 pb-3">
           <CompletionPanel set={set} virtual={virtual} />
@@ -139,7 +133,7 @@ export function SetBinderScreen() {
           title={query.data?.name ?? "Set"}
           subtitle={query.data ? describeSet(query.data) : undefined}
         >
-          <LayoutButton />
+          <LayoutButton preference={BINDER_LAYOUT_PREFERENCE} />
         </BackHeader>
       }
     >

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 
 import { SetThumbnail } from "../../../components/card";
@@ -6,21 +5,20 @@ import { formatInteger } from "../../../components/format";
 import { ProgressBar, Text } from "../../../components/ui";
 import { joinDetails } from "../labels";
 import type { SetProgress } from "../queries/progress-queries";
+import { openSetBinder, usePrefetchBinder } from "./binder-navigation";
 import { formatPercent, getCompletion } from "./set-order";
-
-export function openSetBinder(setId: string): void {
-  router.push({ pathname: "/collection/sets/[setId]", params: { setId } });
-}
 
 /** A row with the owned and total counts of a set. Opens the set's binder. */
 export function SetProgressItem({ set }: { set: SetProgress }) {
   const [ownedCount, cardCount] = [set.ownedCount, set.cardCount].map(formatInteger);
   const isComplete = set.ownedCount === set.cardCount;
+  const prefetchBinder = usePrefetchBinder();
   return (
     <Pressable
       role="button"
       aria-label={`${set.name}, ${ownedCount} of ${cardCount} owned, ${formatPercent(set)}`}
       onPress={() => openSetBinder(set.id)}
+      onPressIn={() => prefetchBinder(set)}
       className="flex-row items-center gap-3 py-2.5 active:opacity-60"
     >
       <SetThumbnail set={set} />

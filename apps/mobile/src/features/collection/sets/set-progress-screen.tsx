@@ -1,3 +1,5 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useRef, useState } from "react";
 import { View } from "react-native";
@@ -15,8 +17,9 @@ import {
   SegmentedControl,
   type ListRef,
 } from "../../../components/ui";
+import { useDatabase } from "../../../database";
 import { useActiveGame } from "../../games";
-import { useSetProgress } from "../hooks/use-collection-data";
+import { getSetProgressOptions } from "../hooks/query-options";
 import { describeVirtualFilter, joinDetails } from "../labels";
 import { useSearchState } from "../list/search-store";
 import type { SetProgress } from "../queries/progress-queries";
@@ -71,7 +74,10 @@ function SetList({ sets }: { sets: SetProgress[] }) {
 export function SetProgressScreen() {
   const game = useActiveGame();
   const { virtual } = useSearchState(game.code).state;
-  const query = useSetProgress(game.code, virtual);
+  const query = useQuery({
+    ...getSetProgressOptions(useDatabase(), { game: game.code, virtual }),
+    enabled: useIsFocused(),
+  });
   const startedCount = query.data?.filter((set) => set.ownedCount > 0).length ?? 0;
   const subtitle = joinDetails([
     query.data

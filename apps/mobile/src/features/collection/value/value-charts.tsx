@@ -8,7 +8,7 @@ import { formatCount, formatEuro } from "../../../components/format";
 import { Button, Panel, ProgressBar, Text } from "../../../components/ui";
 import { usePalette, type ColorRole } from "../../../theme";
 import type { RarityValue, SetValue } from "../queries/value-queries";
-import { openSetBinder } from "../sets/set-progress-item";
+import { openSetBinder } from "../sets/binder-navigation";
 
 const RING_SIZE = 104;
 const RING_WIDTH = 18;
