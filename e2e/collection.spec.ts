@@ -52,6 +52,24 @@ test("Acceptance check 9: Set quantity to 0 in Card Detail → the entry is remo
   await expect(page.getByText(/^0 of \d+$/)).toBeVisible();
 });
 
+test("Search for a card focuses the search over all cards", async ({ page }) => {
+  await openCollection(page);
+  await getButton(page, "Search for a card").click();
+  await expect(page.getByRole("searchbox", { name: "Search cards" })).toBeFocused();
+  await expect(page.getByRole("tab", { name: "All cards", selected: true })).toBeVisible();
+});
+
+test("a binder loads its later pages as it scrolls", async ({ page }) => {
+  await openCollection(page);
+  await getButton(page, "Sets").click();
+  await getButton(page, /^Emberfall, 0 of/).click();
+  await getButton(page, /, Emberfall 1, /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, /, Emberfall 70, /)).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
 test("a deleted entry comes back with Undo", async ({ page }) => {
   await openCollection(page);
   await importCards(page, "Count,Name,Set,Notes\n2,Gravebloom,EMB,Signed");

@@ -20,7 +20,10 @@ function buildTotalsTrigger(event: "insert" | "delete"): string {
         valueCents = valueCents + excluded.valueCents`;
   };
 
-  return `create trigger indexedEntries_${event}_totals after ${event} on indexedEntries begin
+  // A full rebuild empties the totals first, which spares each deletion this work.
+  const condition = event === "delete" ? "when exists (select 1 from valueTotals)" : "";
+
+  return `create trigger indexedEntries_${event}_totals after ${event} on indexedEntries ${condition} begin
     insert into valueTotals
     values (${entry}.game, ${entry}.virtual, coalesce(${entry}.rarity, ''),
       iif(${isPriced}, coalesce(${entry}.priceDate, ''), ''),

@@ -8,7 +8,7 @@ import { formatCount } from "../../../components/format";
 import { BackHeader, Button, IconButton, Screen } from "../../../components/ui";
 import { useStoredValue } from "../../../services";
 import { ACTIVE_GAME } from "../../games";
-import { INITIAL_SEARCH_STATE, useSearchState } from "../list/search-store";
+import { resetSearchState } from "../list/search-store";
 import { ImportPreviewView } from "./import-preview-view";
 import { ImportIntroduction, ImportProgress, ImportResult } from "./import-steps";
 import { useImportFlow } from "./use-import-flow";
@@ -32,10 +32,9 @@ function ImportLayout({
 /** Opens the owned cards of `game` without a search, so that the imported ones are in the list. */
 function ShowCollectionButton({ game }: { game: GameCode }) {
   const { setValue: setActiveGame } = useStoredValue(ACTIVE_GAME);
-  const { updateState } = useSearchState(game);
   const showCollection = () => {
     setActiveGame(game);
-    updateState(INITIAL_SEARCH_STATE);
+    resetSearchState(game);
     router.dismissTo("/collection");
   };
   return <Button label="See your collection" onPress={showCollection} />;

@@ -15,7 +15,7 @@ export interface SearchState extends CollectionFilters {
   ownership: Ownership;
 }
 
-export const INITIAL_SEARCH_STATE: SearchState = { ...DEFAULT_FILTERS, ownership: "owned" };
+const INITIAL_SEARCH_STATE: SearchState = { ...DEFAULT_FILTERS, ownership: "owned" };
 
 const useSearchStore = create<Partial<Record<GameCode, SearchState>>>(() => ({}));
 
@@ -27,6 +27,10 @@ export function useSearchState(game: GameCode) {
       [game]: { ...INITIAL_SEARCH_STATE, ...stateByGame[game], ...changes },
     }));
   return { state, updateState };
+}
+
+export function resetSearchState(game: GameCode): void {
+  useSearchStore.setState({ [game]: INITIAL_SEARCH_STATE });
 }
 
 /** The current virtual filter of a game, for event handlers. */

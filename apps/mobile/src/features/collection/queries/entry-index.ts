@@ -17,6 +17,9 @@ const INDEX_STATUS_QUERY = sql<{ isCatalogChanged: 0 | 1; hasStaleCards: 0 | 1 }
 const CATALOG_CHANGE_STATEMENTS = [
   sql`insert or ignore into staleCards
     select cardId from indexedEntries union all select defaultPrintingId from oracleCards`,
+  sql`delete from valueTotals`,
+  sql`delete from setTotals`,
+  sql`delete from indexedEntries`,
   sql`delete from indexedCards`,
   sql`update indexedCatalog set contentVersion = (select contentVersion from catalogInfo)`,
 ];
