@@ -38,8 +38,11 @@ test("Empty collection and import", async ({ page }) => {
   await getButton(page, /^Total value/).click();
   await captureScreen(page, "collection/value-empty");
   await getButton(page, "Back").click();
+  await chooseMenuAction(page, /^Export/);
+  await captureSheet(page, "collection/export-empty");
 
   await getButton(page, "Import from another app").click();
+  await captureScreen(page, "collection/import");
   await chooseFile(page, "bank.csv", "Date,Amount\n2026-01-01,3");
   await captureScreen(page, "collection/import-error");
   await chooseFile(page, "cards.csv", CSV_TEXT);
@@ -54,6 +57,10 @@ test("Empty collection and import", async ({ page }) => {
   await setDatabaseFault(page, null);
   await getButton(page, /^Import \d+ cards$/).click();
   await captureScreen(page, "collection/import-done");
+  await getButton(page, "Back").click();
+  await chooseMenuAction(page, /^Import/);
+  await page.getByText("Earlier imports").scrollIntoViewIfNeeded();
+  await captureScreen(page, "collection/import-history");
 });
 
 test("Filled collection", async ({ page, context }) => {
@@ -67,6 +74,9 @@ test("Filled collection", async ({ page, context }) => {
   await expect(getButton(page, "Show 2 virtual")).toBeVisible();
   await context.setOffline(true);
   await captureScreen(page, "collection/grid");
+  await chooseMenuAction(page, /^Refresh prices/);
+  await expect(page.getByText(/^Couldn't refresh prices/)).toBeVisible();
+  await captureScreen(page, "collection/refresh-offline");
   await getButton(page, "Filters").click();
   await captureSheet(page, "collection/filters");
   await getButton(page, "Name A–Z").click();
@@ -79,6 +89,8 @@ test("Filled collection", async ({ page, context }) => {
   await getButton(page, /^Total value/).click();
   await expect(page.getByText("By rarity")).toBeVisible();
   await captureScreen(page, "collection/value");
+  await page.getByText("Most valuable cards").evaluate((title) => title.scrollIntoView());
+  await captureScreen(page, "collection/value-cards");
   await getButton(page, "Back").click();
   await getButton(page, "Sets").click();
   await captureScreen(page, "collection/sets");
@@ -109,4 +121,46 @@ test("Filled collection", async ({ page, context }) => {
   await captureScreen(page, "collection/entry-invalid");
   await getButton(page, /^Printing: /).click();
   await captureScreen(page, "collection/printings");
+});
+
+test("Set Progress, a binder and Card Detail without their data", async ({ page }) => {
+  await page.goto("/collection");
+  await setDatabaseFault(page, { kind: "delay", sqlFragment: "setTotals" });
+  await getButton(page, "Sets").click();
+  await captureScreen(page, "collection/sets-loading");
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "setTotals" });
+  await captureScreen(page, "collection/sets-error");
+  await setDatabaseFault(page, null);
+  await getButton(page, "Try again").click();
+  await getButton(page, /^Emberfall, 0 of/).click();
+  await page.getByRole("tab", { name: "Owned" }).click();
+  await captureScreen(page, "collection/binder-empty");
+
+  await page.getByRole("tab", { name: "All cards" }).click();
+  await setDatabaseFault(page, { kind: "failure", sqlFragment: "collectionEntries" });
+  await getButton(page, /, Emberfall 1, /).click();
+  await captureScreen(page, "collection/card-error");
+  await page.goto("/collection/sets/unknown");
+  await expect(page.getByText("Set not found")).toBeVisible();
+  await captureScreen(page, "collection/binder-not-found");
+});
+
+test("Pokémon collection with Export switched off", async ({ page }) => {
+  await page.addInitScript(() =>
+    localStorage.setItem("featureFlags", '{"sideboard":true,"export":false,"betaModules":true}'),
+  );
+  await page.goto("/");
+  await page.getByRole("radio", { name: "Pokémon, Beta" }).click();
+  await openTab(page, "Collection");
+  await getButton(page, "Search for a card").click();
+  await getButton(page, /^Add /).first().click();
+  await captureScreen(page, "collection/pokemon");
+  await getButton(page, /, missing, /)
+    .first()
+    .click();
+  await captureScreen(page, "collection/pokemon-card");
+  await getButton(page, "Export").click();
+  await captureSheet(page, "collection/export-locked");
+  await getButton(page, "Add copies").click();
+  await captureScreen(page, "collection/add-copies");
 });

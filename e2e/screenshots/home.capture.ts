@@ -1,4 +1,6 @@
 import { captureScreen } from "../support/capture";
+import { importCards } from "../support/collection";
+import { openTab } from "../support/navigation";
 import { expect, test } from "../support/test";
 
 test("Home", async ({ page, context }) => {
@@ -10,6 +12,15 @@ test("Home", async ({ page, context }) => {
   await context.setOffline(true);
   await expect(page.getByText("Offline", { exact: true })).toBeVisible();
   await captureScreen(page, "home/pokemon-offline");
+});
+
+test("Home with a collection", async ({ page }) => {
+  const rows = Array.from({ length: 120 }, (_, index) => `40,EMB,${index + 1}`);
+  await page.goto("/collection");
+  await importCards(page, ["Count,Set,Number", ...rows].join("\n"));
+  await openTab(page, "Home");
+  await page.getByText("Your sets").evaluate((title) => title.scrollIntoView());
+  await captureScreen(page, "home/collection");
 });
 
 test("Unknown link", async ({ page }) => {

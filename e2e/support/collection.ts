@@ -12,6 +12,6 @@ export async function chooseMenuAction(page: Page, name: RegExp): Promise<void> 
 export async function importCards(page: Page, csvText: string): Promise<void> {
   await chooseMenuAction(page, /^Import/);
   await chooseFile(page, "cards.csv", csvText);
-  await getButton(page, /^Import \d+ cards?$/).click();
+  await getButton(page, /^Import [\d,]+ cards?$/).click();
   await getButton(page, "See your collection").click();
 }

@@ -1,7 +1,13 @@
-import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor, within } from "expo-router/testing-library";
 
 import { BEAR, BEAR_REPRINT } from "../../../../test/collection-fixture";
-import { createCollector, disableExport, findButton, pressLast, pressTwice } from "../../../../test/collection-screens";
+import {
+  createCollector,
+  disableExport,
+  findButton,
+  pressLast,
+  pressTwice,
+} from "../../../../test/collection-screens";
 import { pressButton } from "../../../../test/press-button";
 import { renderApp } from "../../../../test/render-app";
 import { listEntries } from "../queries/entry-queries";
@@ -55,7 +61,14 @@ test("the form saves each of its fields", async () => {
   fireEvent(screen.getByLabelText("Proxy"), "valueChange", true);
   await pressButton("Add to collection");
   await expectEntries(database, [
-    { variant: "foil", quantity: 2, condition: "D", binder: "Trade", language: "de", isProxy: true },
+    {
+      variant: "foil",
+      quantity: 2,
+      condition: "D",
+      binder: "Trade",
+      language: "de",
+      isProxy: true,
+    },
   ]);
 });
 
@@ -71,7 +84,8 @@ test("an edit moves copies to another printing", async () => {
   await pressButton(/^Near mint/);
   await pressButton(/^Printing: /);
   await screen.findByText("Bear · 2 printings");
-  await pressLast("button", /^Second Set/);
+  const picker = within(screen.getByLabelText("Printings"));
+  fireEvent.press(picker.getByRole("button", { name: /^Second Set/ }));
   await pressButton("Save");
   await expectEntries(database, [{ cardId: BEAR_REPRINT.id, quantity: 2 }]);
 });

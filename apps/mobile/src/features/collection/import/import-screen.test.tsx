@@ -1,7 +1,13 @@
 import { screen, waitFor } from "expo-router/testing-library";
 
 import { BEAR, SPARKMOUSE } from "../../../../test/collection-fixture";
-import { createCollector, disableExport, findButton, pressLast, pressTwice } from "../../../../test/collection-screens";
+import {
+  createCollector,
+  disableExport,
+  findButton,
+  pressLast,
+  pressTwice,
+} from "../../../../test/collection-screens";
 import { pressButton } from "../../../../test/press-button";
 import { renderApp } from "../../../../test/render-app";
 import { listEntries } from "../queries/entry-queries";

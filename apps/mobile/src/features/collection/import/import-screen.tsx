@@ -41,7 +41,8 @@ function ShowCollectionButton({ game }: { game: GameCode }) {
 }
 
 export function ImportScreen() {
-  const { reading, saving, progress, chooseFile, changeRoles, resetFlow } = useImportFlow();
+  const { reading, saving, progress, chooseFile, changeRoles, savePreview, resetFlow } =
+    useImportFlow();
 
   if (reading.isPending) {
     return (
@@ -85,7 +86,7 @@ export function ImportScreen() {
         <Button
           label={importLabel}
           isDisabled={matchedQuantity === 0}
-          onPress={() => saving.mutateOnce(preview)}
+          onPress={() => savePreview(preview)}
         />
       }
     >

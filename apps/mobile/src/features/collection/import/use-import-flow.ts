@@ -32,7 +32,6 @@ export function useImportFlow() {
     mutationFn: async ({ loadFile, roleOverrides }: ReadRequest) => {
       readController.current = new AbortController();
       const { signal } = readController.current;
-      setProgress(0);
       const file = await loadFile();
       const options = { activeGame, now: now(), roleOverrides, onProgress: setProgress, signal };
       return { file, roleOverrides, preview: await prepareImport(database, file, options) };
@@ -41,13 +40,19 @@ export function useImportFlow() {
     gcTime: 0,
   });
   const saving = useCollectionMutation(
-    (_, preview: ImportPreview) => {
-      setProgress(0);
-      return saveImport(database, preview, { now, createId, onProgress: setProgress });
-    },
+    (_, preview: ImportPreview) =>
+      saveImport(database, preview, { now, createId, onProgress: setProgress }),
     { onError: suppressErrorToast },
   );
 
+  const startReading = (request: ReadRequest) => {
+    setProgress(0);
+    reading.mutate(request);
+  };
+  const savePreview = (preview: ImportPreview) => {
+    setProgress(0);
+    saving.mutateOnce(preview);
+  };
   const resetFlow = () => {
     readController.current?.abort();
     reading.reset();
@@ -58,7 +63,7 @@ export function useImportFlow() {
     onSuccess: (pickedFile) => {
       if (pickedFile) {
         resetFlow();
-        reading.mutate({ loadFile: () => openImportFile(pickedFile), roleOverrides: {} });
+        startReading({ loadFile: () => openImportFile(pickedFile), roleOverrides: {} });
       }
     },
     onError: () => showErrorToast("That file couldn't be opened. Please try again."),
@@ -66,8 +71,16 @@ export function useImportFlow() {
   const changeRoles = (roleOverrides: RoleOverrides) => {
     const file = reading.data?.file;
     if (file) {
-      reading.mutate({ loadFile: async () => file, roleOverrides });
+      startReading({ loadFile: async () => file, roleOverrides });
     }
   };
-  return { reading, saving, progress, chooseFile: () => chooseFile(), changeRoles, resetFlow };
+  return {
+    reading,
+    saving,
+    progress,
+    chooseFile: () => chooseFile(),
+    changeRoles,
+    savePreview,
+    resetFlow,
+  };
 }

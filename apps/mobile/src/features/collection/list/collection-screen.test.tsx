@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { BEAR, BEAR_REPRINT, BOLT, UNPRICED_WALL } from "../../../../test/collection-fixture";
-import { createCollector, findButton, getButtonTitles, pressLast } from "../../../../test/collection-screens";
+import {
+  createCollector,
+  findButton,
+  getButtonTitles,
+  pressLast,
+} from "../../../../test/collection-screens";
 import { pressButton } from "../../../../test/press-button";
 import { renderApp } from "../../../../test/render-app";
 

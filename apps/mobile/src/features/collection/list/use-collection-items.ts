@@ -60,6 +60,7 @@ export function useCollectionItems(search: CollectionSearch, isPaused: boolean) 
     ...getItemsOptions(useDatabase(), search),
     select: mergePages,
     placeholderData: keepPreviousData,
-    enabled: isFocused && !isPaused,
+    // A tab that is preloaded has no focus yet, and reads its first page.
+    enabled: ({ state }) => !isPaused && (isFocused || state.data === undefined),
   });
 }
