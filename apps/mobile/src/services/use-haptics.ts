@@ -1,5 +1,3 @@
-import { useCallback } from "react";
-
 import type { HapticEffect } from "./haptics";
 import { HAPTICS_PREFERENCE } from "./preferences";
 import { useServices } from "./services-context";
@@ -9,12 +7,9 @@ import { useStoredValue } from "./use-stored-value";
 export function useHaptics(): (effect: HapticEffect) => void {
   const { haptics } = useServices();
   const { value: isEnabled } = useStoredValue(HAPTICS_PREFERENCE);
-  return useCallback(
-    (effect) => {
-      if (isEnabled) {
-        haptics.play(effect);
-      }
-    },
-    [haptics, isEnabled],
-  );
+  return (effect) => {
+    if (isEnabled) {
+      haptics.play(effect);
+    }
+  };
 }

@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback } from "react";
 
 import { getCatalogRelease, hasErrorCode, useApiClient } from "../../api";
 import { useCatalogInfo } from "../../database";
@@ -30,8 +29,5 @@ export function useCatalogRelease() {
 /** Returns a function that repeats the check before the daily one is due. */
 export function useRefreshCatalogRelease(): () => void {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: RELEASE_QUERY_KEY }),
-    [queryClient],
-  );
+  return () => void queryClient.invalidateQueries({ queryKey: RELEASE_QUERY_KEY });
 }

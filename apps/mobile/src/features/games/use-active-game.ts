@@ -1,5 +1,6 @@
 import { GAME_CODES, type GameCode } from "@cardloft/rules/cards";
 import { getGame, type GameDefinition } from "@cardloft/rules/games";
+import { useDeferredValue } from "react";
 import { z } from "zod";
 
 import { useStoredValue, type StoredValue } from "../../services";
@@ -18,8 +19,13 @@ export function useIsGameAvailable(): (game: GameDefinition) => boolean {
 }
 
 /** The game chosen on Home, or the default game while the chosen one is unavailable. */
-export function useActiveGame(): GameDefinition {
+export function useSelectedGame(): GameDefinition {
   const chosenGame = getGame(useStoredValue(ACTIVE_GAME).value);
   const isGameAvailable = useIsGameAvailable();
   return isGameAvailable(chosenGame) ? chosenGame : getGame(ACTIVE_GAME.defaultValue);
+}
+
+/** `useSelectedGame` for screens, which follow a switch after the switcher has shown it. */
+export function useActiveGame(): GameDefinition {
+  return useDeferredValue(useSelectedGame());
 }

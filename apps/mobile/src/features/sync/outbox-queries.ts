@@ -31,6 +31,15 @@ function buildJsonProperty(column: string) {
     : sql`${sql.lit(column)}, ${value}`;
 }
 
+/** Returns the tables that have rows to push, in the order of `SYNCED_TABLE_NAMES`. */
+export async function listPendingTableNames(database: AppDatabase): Promise<SyncedTableName[]> {
+  const { rows } = await sql<{ name: SyncedTableName }>`
+    select value as name from json_each(${JSON.stringify(SYNCED_TABLE_NAMES)})
+    where exists (select 1 from syncOutbox where tableName = value and rejection is null)
+    order by key`.execute(database);
+  return rows.map(({ name }) => name);
+}
+
 /** Returns the next pending rows of `tableName` that fit in one push. */
 export async function getPendingRows<Name extends SyncedTableName>(
   database: AppDatabase,

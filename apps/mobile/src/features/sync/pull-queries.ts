@@ -51,12 +51,17 @@ async function upsertRows(transaction: AppDatabase, tableName: SyncedTableName, 
     where tableName = ${tableName} and recordId in ${selectIds(rows)}`.execute(transaction);
 }
 
-async function replaceDeckCards(transaction: AppDatabase, decks: SyncedRow[]): Promise<void> {
+async function replaceDeckCards(
+  transaction: AppDatabase,
+  decks: SyncedRow<"decks">[],
+): Promise<void> {
+  const tuples = decks.flatMap(({ id, cards }) =>
+    cards.map(({ cardId, zone, count }) => [id, cardId, zone, count]),
+  );
   await sql`delete from deckCards where deckId in ${selectIds(decks)}`.execute(transaction);
   await sql`insert into deckCards (deckId, cardId, zone, count)
-    select deck.value ->> 'id', card.value ->> 'cardId', card.value ->> 'zone', card.value ->> 'count'
-    from json_each(${JSON.stringify(decks)}) as deck,
-      json_each(deck.value, '$.cards') as card`.execute(transaction);
+    select value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    from json_each(${JSON.stringify(tuples)})`.execute(transaction);
 }
 
 /** Stores one pulled `page` with its cursor, and returns the number of rows written. */
@@ -66,7 +71,7 @@ export async function applyPage(transaction: AppDatabase, page: ApiSchemas["Sync
     const rows = await selectWinningRows(transaction, tableName, page[tableName]);
     await upsertRows(transaction, tableName, rows);
     if (tableName === "decks") {
-      await replaceDeckCards(transaction, rows);
+      await replaceDeckCards(transaction, rows as SyncedRow<"decks">[]);
     }
     writtenRowCount += rows.length;
   }

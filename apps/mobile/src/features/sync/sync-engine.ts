@@ -6,11 +6,11 @@ import {
   acknowledgeRows,
   getPendingRows,
   hasPendingRows,
+  listPendingTableNames,
   redateFutureRows,
 } from "./outbox-queries";
 import { adoptRows, enqueueAllRows, getOwner } from "./owner-queries";
 import { applyPage } from "./pull-queries";
-import { SYNCED_TABLE_NAMES } from "./synced-tables";
 
 /** A smaller difference between the clock and the server's time is left alone. */
 export const CLOCK_TOLERANCE_MS = 5000;
@@ -28,22 +28,28 @@ export interface SyncContext extends AccountContext {
   onRowsPulled?: () => void;
 }
 
+/** Rejects when `database` has another owner than `userId`. */
+async function requireOwner(database: AppDatabase, userId: string): Promise<SyncOwnerRow> {
+  const owner = await getOwner(database);
+  if (owner?.userId !== userId) {
+    throw new Error("Sync aborted: syncOwner.userId differs from the session's userId");
+  }
+  return owner;
+}
+
 /** Runs `operation` in a transaction, and rejects when the database has changed its owner. */
 function runAsOwner<Result>(
   { database, userId }: AccountContext,
-  operation: (transaction: AppDatabase, owner: SyncOwnerRow) => Promise<Result>,
+  operation: (transaction: AppDatabase) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    const owner = await getOwner(transaction);
-    if (owner?.userId !== userId) {
-      throw new Error("Sync aborted: syncOwner.userId differs from the session's userId");
-    }
-    return operation(transaction, owner);
+    await requireOwner(transaction, userId);
+    return operation(transaction);
   });
 }
 
-function getCursor(context: SyncContext): Promise<string | undefined> {
-  return runAsOwner(context, async (_transaction, owner) => owner.cursor ?? undefined);
+async function getCursor({ database, userId }: SyncContext): Promise<string | undefined> {
+  return (await requireOwner(database, userId)).cursor ?? undefined;
 }
 
 /** Sends a request, and corrects `clock` when `serverTime` lies outside the request's interval. */
@@ -100,7 +106,7 @@ async function pullChanges(context: SyncContext): Promise<void> {
 
 async function pushAndPull(context: SyncContext): Promise<void> {
   await runAsOwner(context, (transaction) => adoptRows(transaction, context.userId));
-  for (const tableName of SYNCED_TABLE_NAMES) {
+  for (const tableName of await listPendingTableNames(context.database)) {
     await pushTable(context, tableName);
   }
   await pullChanges(context);
