@@ -128,6 +128,13 @@ test.describe("a second account on a phone with the first one's deck", () => {
     await otherPage.context().close();
   });
 
+  test("signs out and keeps the deck when the user cancels", async ({ page }) => {
+    await getButton(page, "Cancel and sign out").click();
+    await expect(page.getByText("Sync your collection and decks")).toBeVisible();
+    await getButton(page, "Back").click();
+    await expectDeck(page, "Shared brew");
+  });
+
   test("starts empty when the user removes it", async ({ page }) => {
     await getButton(page, "Remove from this phone").click();
     await getButton(page, "Remove").click();

@@ -44,6 +44,10 @@ test("Settings", async ({ page, context }) => {
   await captureScreen(page, "settings/catalog-current");
 
   await getButton(page, "Close").click();
+  await getButton(page, "Clear saved card images").click();
+  await captureScreen(page, "settings/clear-images");
+
+  await getButton(page, "Cancel").click();
   await getButton(page, /^Reset app/).click();
   await captureScreen(page, "settings/reset");
 

@@ -30,6 +30,18 @@ async function renderSignedInApp() {
   return app;
 }
 
+async function openAccountScreen() {
+  await renderSignedInApp();
+  await pressButton(/Account · /);
+}
+
+async function requestLink() {
+  renderApp(services, "/sign-in");
+  fireEvent.changeText(await screen.findByLabelText("Email"), EMAIL);
+  await pressButton("Email me a link instead");
+  await screen.findByText("Check your email");
+}
+
 beforeEach(() => {
   server = createMemoryServer({ now: () => Date.now(), createId: randomUUID });
   account = createAccount(server.state, EMAIL, PASSWORD);
@@ -60,6 +72,34 @@ describe("Sign-in", () => {
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
   });
 
+  it("reveals the password on request", async () => {
+    renderApp(services, "/sign-in");
+    await pressButton("Show password");
+    expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
+  });
+
+  it("mails one link on a double tap", async () => {
+    renderApp(services, "/sign-in");
+    fireEvent.changeText(await screen.findByLabelText("Email"), EMAIL);
+    const linkButton = screen.getByRole("button", { name: "Email me a link instead" });
+    fireEvent.press(linkButton);
+    fireEvent.press(linkButton);
+    await screen.findByText("Check your email");
+    expect(server.state.magicLinks).toHaveLength(1);
+  });
+
+  it("mails another link on request", async () => {
+    await requestLink();
+    await pressButton("Send it again");
+    await waitFor(() => expect(server.state.magicLinks).toHaveLength(2));
+  });
+
+  it("keeps the email when the user returns from a link to the form", async () => {
+    await requestLink();
+    await pressButton("Use another way");
+    expect(await screen.findByLabelText("Email")).toHaveDisplayValue(EMAIL);
+  });
+
   it("says so when the server is unreachable", async () => {
     renderApp({ ...services, apiAdapter: () => Promise.reject(new Error()) }, "/settings");
     await submitCredentials();
@@ -82,6 +122,12 @@ describe("a magic link", () => {
     renderApp(services, "/auth/magic?token=mailed");
     await screen.findByText(/Continue as ana@example.com/);
     expect(await services.secureStorage.getItem("session")).toBeNull();
+  });
+
+  it("revokes its token when the user declines the address", async () => {
+    renderApp(services, "/auth/magic?token=mailed");
+    await pressButton("That's not me");
+    await waitFor(() => expect(server.state.accountByToken.size).toBe(0));
   });
 
   it("offers a new password after it has cleared the old one", async () => {
@@ -148,10 +194,35 @@ describe("a session", () => {
     await waitFor(async () => expect(await services.secureStorage.getItem("session")).toBeNull());
     expect(await screen.findByText("Unlocked")).toBeOnTheScreen();
   });
+});
+
+describe("Account", () => {
+  it("changes the password", async () => {
+    await openAccountScreen();
+    await pressButton("Change password");
+    fireEvent.changeText(await screen.findByLabelText("New password"), "even longer");
+    await pressButton("Save");
+    await waitFor(() => expect(account.password).toBe("even longer"));
+  });
+
+  it("mails a link to confirm the address", async () => {
+    await openAccountScreen();
+    await pressButton(/confirm your email/);
+    await waitFor(() => expect(server.state.magicLinks).toMatchObject([{ email: EMAIL }]));
+  });
+
+  it("recovers from a failed sync with Sync now", async () => {
+    services.apiAdapter = jest.fn(server.adapter);
+    await openAccountScreen();
+    services.apiAdapter.mockRejectedValueOnce(new Error());
+    await pressButton("Sync now");
+    await screen.findByText(/Cardloft keeps trying/);
+    await pressButton("Sync now");
+    expect(await screen.findByText("Up to date")).toBeOnTheScreen();
+  });
 
   it("deletes the account after a confirmation", async () => {
-    await renderSignedInApp();
-    await pressButton(/Account · /);
+    await openAccountScreen();
     await pressButton("Delete account");
     await pressButton("Delete for good");
     await screen.findByText("Sync your collection and decks");

@@ -42,6 +42,11 @@ describe("a rendering error", () => {
     expect(services.crashReporter.reportUnhandledError).toHaveBeenCalledWith(FAILURE);
   });
 
+  it("offers a restart", () => {
+    fireEvent.press(screen.getByRole("button", { name: "Restart Cardloft" }));
+    expect(services.restartApp).toHaveBeenCalled();
+  });
+
   it("can be retried", async () => {
     services.ads.isAvailable.mockRestore();
     fireEvent.press(screen.getByRole("button", { name: "Try again" }));

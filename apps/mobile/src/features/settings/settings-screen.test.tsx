@@ -20,9 +20,24 @@ describe("Settings", () => {
     expect(await screen.findByRole("tab", { name: "Dark", selected: true })).toBeOnTheScreen();
   });
 
-  it("clears the image cache", async () => {
+  it("stores the haptics preference", async () => {
+    renderApp(services, "/settings");
+    fireEvent(await screen.findByLabelText("Haptics"), "valueChange", false);
+    await waitFor(async () =>
+      expect(await services.keyValueStorage.getItem("preferences.haptics")).toBe("false"),
+    );
+  });
+
+  it("leads to the fan project notice", async () => {
+    renderApp(services, "/settings");
+    await pressButton(/About Cardloft/);
+    expect(await screen.findByText(/no tie to any game publisher/)).toBeOnTheScreen();
+  });
+
+  it("clears the image cache after a confirmation", async () => {
     renderApp(services, "/settings");
     await pressButton("Clear saved card images");
+    await pressButton("Clear images");
     await waitFor(() => expect(services.imageCache.clear).toHaveBeenCalled());
   });
 });

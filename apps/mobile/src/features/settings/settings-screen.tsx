@@ -1,6 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import Images from "lucide-react-native/icons/images";
 import Info from "lucide-react-native/icons/info";
 import Palette from "lucide-react-native/icons/palette";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -10,7 +8,6 @@ import { View } from "react-native";
 
 import {
   BackHeader,
-  Button,
   IconBadge,
   ListItem,
   ListPanel,
@@ -18,14 +15,13 @@ import {
   ScreenScrollView,
   SectionTitle,
   SegmentedControl,
-  showErrorToast,
-  showToast,
   SwitchItem,
 } from "../../components/ui";
-import { HAPTICS_PREFERENCE, THEME_PREFERENCE, useServices, useStoredValue } from "../../services";
+import { HAPTICS_PREFERENCE, THEME_PREFERENCE, useStoredValue } from "../../services";
 import { PremiumListItem } from "../access";
 import { AccountListItem } from "../account";
 import { CatalogListItem } from "../catalog-update";
+import { ImageCacheItem } from "./image-cache-item";
 import { ResetSheet } from "./reset-sheet";
 
 const THEMES = [
@@ -60,32 +56,6 @@ function PreferencesPanel() {
         onChange={haptics.setValue}
       />
     </ListPanel>
-  );
-}
-
-function ImageCacheItem() {
-  const { imageCache } = useServices();
-  const clearing = useMutation({
-    mutationFn: () => imageCache.clear(),
-    onSuccess: () => showToast("Saved card images cleared"),
-    onError: () => showErrorToast("The images couldn't be cleared. Please try again."),
-  });
-  return (
-    <ListItem
-      title="Card images"
-      subtitle="Kept for offline use"
-      leading={<IconBadge icon={Images} colorRole="informative" size={40} />}
-      trailing={
-        <Button
-          label="Clear"
-          accessibilityLabel="Clear saved card images"
-          variant="tonal"
-          size="small"
-          isLoading={clearing.isPending}
-          onPress={() => clearing.mutate()}
-        />
-      }
-    />
   );
 }
 
