@@ -30,6 +30,8 @@ export interface CardPictureProps {
   variant?: Variant;
   /** Drawn over the drawn face and under the image, which it therefore never tints. */
   faceOverlay?: ReactNode;
+  /** Omits the drawn face below its art, which the next card of a stack hides. */
+  isCovered?: boolean;
 }
 
 function useImageUrl({ card, width, side }: CardPictureProps): string | null {
@@ -47,7 +49,7 @@ function useImageUrl({ card, width, side }: CardPictureProps): string | null {
  * tinted or cropped, so a foil image gets a border instead of the sheen. Not interactive.
  */
 export function CardPicture(props: CardPictureProps) {
-  const { card, width, side = "front", variant, faceOverlay } = props;
+  const { card, width, side = "front", variant, faceOverlay, isCovered } = props;
   const Face = FACE_COMPONENTS[getGame(card.game).cardFace];
   const imageUrl = useImageUrl(props);
   // Deferred, so that the drawn faces of a grid appear before its image views mount.
@@ -62,7 +64,7 @@ export function CardPicture(props: CardPictureProps) {
       aria-hidden
       style={{ width, height: width / CARD_ASPECT_RATIO, borderRadius, overflow: "hidden" }}
     >
-      <Face card={card} side={side} width={width} />
+      <Face card={card} side={side} width={width} isCovered={isCovered} />
       {isFoil && (
         <GradientFill
           colors={imageUrl !== null && imageUrl === loadedImageUrl ? FOIL_BORDER : FOIL_SHEEN}

@@ -14,6 +14,7 @@ export interface DrawnFaceProps {
   card: Card;
   side: CardSide;
   width: number;
+  isCovered?: boolean;
 }
 
 /** Printed text scales with the card, not with the system font size. */
@@ -37,7 +38,7 @@ function fitLine(text: string, lineWidth: number, maximum: number): number {
 }
 
 /** A complete, readable Magic card drawn from catalog data. Fills its parent. */
-export function MagicFace({ card, side, width }: DrawnFaceProps) {
+export function MagicFace({ card, side, width, isCovered }: DrawnFaceProps) {
   const faces = getSideFaces(card, side);
   const [face] = faces;
   const palette = getCardPalette(card, face);
@@ -66,28 +67,37 @@ export function MagicFace({ card, side, width }: DrawnFaceProps) {
             {getTypeGlyph(face)}
           </Text>
         </View>
-        <Text {...PRINTED_LINE} style={[styles.typeBar, boxColor, !isCompact && regularTypeStyle]}>
-          {isCompact ? face.typeLine.split(" — ")[0] : face.typeLine}
-        </Text>
-        <View style={[styles.textBox, boxColor, isBasic && styles.landSymbol]}>
-          {isBasic ? (
-            <ManaSymbol symbol={card.colorIdentity[0] ?? "C"} size={28 * unit} />
-          ) : (
-            <RulesText
-              text={getRulesText(faces)}
-              layout={layout}
-              height={(metrics.text - (statistics === undefined ? 0 : metrics.statistics)) * unit}
-            />
-          )}
-        </View>
+        {!isCovered && (
+          <>
+            <Text
+              {...PRINTED_LINE}
+              style={[styles.typeBar, boxColor, !isCompact && regularTypeStyle]}
+            >
+              {isCompact ? face.typeLine.split(" — ")[0] : face.typeLine}
+            </Text>
+            <View style={[styles.textBox, boxColor, isBasic && styles.landSymbol]}>
+              {isBasic ? (
+                <ManaSymbol symbol={card.colorIdentity[0] ?? "C"} size={28 * unit} />
+              ) : (
+                <RulesText
+                  text={getRulesText(faces)}
+                  layout={layout}
+                  height={
+                    (metrics.text - (statistics === undefined ? 0 : metrics.statistics)) * unit
+                  }
+                />
+              )}
+            </View>
+            <View style={[styles.rarityMark, { backgroundColor: RARITY_COLORS[card.rarity] }]} />
+          </>
+        )}
         <ManaSymbolRow
           symbols={costSymbols}
           size={(isCompact ? Math.min(13, 78 / costSymbols.length) : 6.2) * unit}
           style={styles.manaCost}
         />
-        <View style={[styles.rarityMark, { backgroundColor: RARITY_COLORS[card.rarity] }]} />
       </GradientView>
-      {statistics !== undefined && (
+      {statistics !== undefined && !isCovered && (
         <Text {...PRINTED_LINE} style={[styles.statistics, boxColor]}>
           {statistics}
         </Text>

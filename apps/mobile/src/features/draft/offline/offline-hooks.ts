@@ -1,3 +1,4 @@
+import { listBoosterCards } from "@cardloft/catalog/queries";
 import type { BotDifficulty } from "@cardloft/rules/bots";
 import type { CardSet } from "@cardloft/rules/cards";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
@@ -5,7 +6,6 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { showErrorToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useExclusiveMutation, useServices } from "../../../services";
-import { getBoosterCardsQuery } from "../booster-cards";
 import type { PickRequest } from "../draft-session";
 import { getDraftKey, openStoredDraft, useCacheDraft } from "../history/history-hooks";
 import type { StoredDraft } from "../history/stored-draft-queries";
@@ -17,7 +17,10 @@ export function useStartDraft(set: CardSet) {
   const { createId, now, random } = useServices();
   const queryClient = useQueryClient();
   const cacheDraft = useCacheDraft();
-  const boosterCardsQuery = getBoosterCardsQuery(database, set.id);
+  const boosterCardsQuery = {
+    queryKey: ["catalog", "boosterCards", set.id],
+    queryFn: () => listBoosterCards(database, set.id),
+  };
   useQuery({ ...boosterCardsQuery, notifyOnChangeProps: [] });
   return useExclusiveMutation({
     mutationFn: async (difficulty: BotDifficulty) => {

@@ -1,4 +1,4 @@
-import { getSet, listBoosterCards } from "@cardloft/catalog/queries";
+import { getSet, listSetCards } from "@cardloft/catalog/queries";
 import { PACK_COUNT, POOL_SIZE } from "@cardloft/rules/draft";
 
 import type { ApiClient, ApiSchemas } from "../../../api";
@@ -21,9 +21,12 @@ async function getSetName(database: AppDatabase, setId: string): Promise<string>
   return (await getSet(database, setId))?.name ?? "Online draft";
 }
 
-/** `cardById` is empty when the catalog lacks `setId`. */
+/**
+ * `cardById` is empty when the catalog lacks `setId`. It holds every printing of the set, because
+ * the server's catalog can differ on which of them are booster cards.
+ */
 export async function getSetCards(database: AppDatabase, setId: string): Promise<SetCards> {
-  const cards = await listBoosterCards(database, setId);
+  const cards = await listSetCards(database, setId);
   return {
     setName: await getSetName(database, setId),
     cardById: new Map(cards.map((card) => [card.id, card])),

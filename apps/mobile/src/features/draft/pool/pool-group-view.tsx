@@ -61,7 +61,7 @@ function CardStack({ column, width, automaticCardIds }: CardStackProps) {
       )}
       {column.cards.map((card, index) => (
         <View key={index} style={{ marginTop: index === 0 ? 0 : -overlap }}>
-          <CardView card={card} width={width} />
+          <CardView card={card} width={width} isCovered={index < column.cards.length - 1} />
           {isAutomaticPick(column.cards, index, automaticCardIds) && <AutomaticMark />}
         </View>
       ))}
