@@ -2,7 +2,7 @@ import type { GameCode } from "@cardloft/rules/cards";
 import { router } from "expo-router";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import Search from "lucide-react-native/icons/search";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 
 import { SetPickerSheet } from "../../components/card";
 import {
@@ -17,7 +17,7 @@ import {
 } from "../../components/ui";
 import { useCardSets } from "../../database";
 import { useActiveGame } from "../games";
-import { useOpenPack } from "./hooks";
+import { useOpenPack, usePrefetchPackHistory } from "./hooks";
 import { PackHistorySection } from "./pack-history-section";
 import { SetPanel } from "./set-panel";
 import { useSetSelection, type SetSelection } from "./use-set-selection";
@@ -33,6 +33,7 @@ function showPack(packId: string): void {
 }
 
 function GameBoosters({ game }: { game: GameCode }) {
+  usePrefetchPackHistory(game);
   const setsQuery = useCardSets(game);
   const sets = (setsQuery.data ?? []).filter((set) => set.boosterSlots !== null);
   const selection = useSetSelection(game, sets);
@@ -69,7 +70,7 @@ function SetSearch({ selection }: { selection: SetSelection }) {
         onClose={() => setIsOpen(false)}
         sets={sets}
         selectedSetId={selectedSet?.id}
-        onSelect={(set) => changePosition(sets.indexOf(set))}
+        onSelect={(set) => startTransition(() => changePosition(sets.indexOf(set)))}
       />
     </>
   );

@@ -1,7 +1,13 @@
 import { listBoosterCards } from "@cardloft/catalog/queries";
 import type { Card, CardSet, GameCode } from "@cardloft/rules/cards";
 import { computePackOdds } from "@cardloft/rules/pack-odds";
-import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  queryOptions,
+  useMutation,
+  usePrefetchQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 
@@ -19,13 +25,21 @@ import {
   saveRevealedCount,
 } from "./queries/pack-queries";
 
-/** Reloads whenever the screen regains focus, since a reveal can be left at any card. */
-export function usePackHistory(game: GameCode) {
-  const database = useDatabase();
-  const query = useQuery({
+function getHistoryOptions(database: AppDatabase, game: GameCode) {
+  return queryOptions({
     queryKey: ["boosters", "history", game],
     queryFn: () => getPackHistory(database, game),
   });
+}
+
+/** Starts the query of `usePackHistory`, for a screen that shows the history after other content. */
+export function usePrefetchPackHistory(game: GameCode): void {
+  usePrefetchQuery(getHistoryOptions(useDatabase(), game));
+}
+
+/** Reloads whenever the screen regains focus, since a reveal can be left at any card. */
+export function usePackHistory(game: GameCode) {
+  const query = useQuery(getHistoryOptions(useDatabase(), game));
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return query;
@@ -33,8 +47,8 @@ export function usePackHistory(game: GameCode) {
 
 /** Short, because each set passed in the carousel leaves several hundred cards in the cache. */
 const BOOSTER_CARDS_CACHE_MS = 30_000;
-/** Sets that the carousel passes faster than this are not preloaded. */
-const PRELOAD_DELAY_MS = 400;
+/** Sets that the carousel passes faster than this are not prefetched. */
+const PREFETCH_DELAY_MS = 400;
 
 function getBoosterCardsOptions(database: AppDatabase, set: CardSet) {
   return queryOptions({
@@ -45,13 +59,13 @@ function getBoosterCardsOptions(database: AppDatabase, set: CardSet) {
 }
 
 /** Loads the cards of `set`, which `useOpenPack` and `usePackOdds` then take from the cache. */
-export function usePreloadBoosterCards(set: CardSet): void {
+export function usePrefetchBoosterCards(set: CardSet): void {
   const database = useDatabase();
   const queryClient = useQueryClient();
   useEffect(() => {
     const timeout = setTimeout(
       () => void queryClient.prefetchQuery(getBoosterCardsOptions(database, set)),
-      PRELOAD_DELAY_MS,
+      PREFETCH_DELAY_MS,
     );
     return () => clearTimeout(timeout);
   }, [database, queryClient, set]);

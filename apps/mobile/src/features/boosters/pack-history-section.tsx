@@ -40,7 +40,7 @@ export function PackHistorySection({ game, onResume }: PackHistorySectionProps) 
               </Text>
             </Panel>
           ) : (
-            <PullGrid pulls={bestPulls} columnCount={COLUMN_COUNT} />
+            <PullGrid pulls={bestPulls} columnCount={COLUMN_COUNT} initialRowCount={1} />
           )}
         </>
       )}

@@ -1,42 +1,25 @@
-import { startTransition, useEffect, useState } from "react";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { CARD_GRID_GAP, useGridCardWidth } from "../../components/card";
 import type { Pull } from "./pack";
 import { PullTile } from "./pull-tile";
 
-const ENTRY_STAGGER_MS = 35;
-
-/** Deals `pulls` into a grid. Each row after the first mounts in a transition of its own. */
-export function PullGrid({ pulls, columnCount }: { pulls: Pull[]; columnCount: number }) {
-  const cardWidth = useGridCardWidth(columnCount);
-  const [mountedCount, setMountedCount] = useState(columnCount);
-
-  useEffect(() => {
-    if (mountedCount < pulls.length) {
-      startTransition(() => setMountedCount(mountedCount + columnCount));
-    }
-  }, [columnCount, mountedCount, pulls.length]);
-
-  return (
-    <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
-      {pulls.slice(0, mountedCount).map((pull, pullIndex) => (
-        <EnteringTile
-          key={pull.card.id}
-          pull={pull}
-          width={cardWidth}
-          delayMs={(pullIndex % columnCount) * ENTRY_STAGGER_MS}
-        />
-      ))}
-    </View>
-  );
+interface PullGridProps {
+  pulls: Pull[];
+  columnCount: number;
+  /** The number of rows that can be on screen at first. The others mount in a deferred render. */
+  initialRowCount: number;
 }
 
-function EnteringTile({ pull, width, delayMs }: { pull: Pull; width: number; delayMs: number }) {
+export function PullGrid({ pulls, columnCount, initialRowCount }: PullGridProps) {
+  const cardWidth = useGridCardWidth(columnCount);
+  const mountedCount = useDeferredValue(Infinity, initialRowCount * columnCount);
   return (
-    <Animated.View entering={FadeInDown.delay(delayMs)}>
-      <PullTile pull={pull} width={width} />
-    </Animated.View>
+    <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
+      {pulls.slice(0, mountedCount).map((pull) => (
+        <PullTile key={pull.card.id} pull={pull} width={cardWidth} />
+      ))}
+    </View>
   );
 }

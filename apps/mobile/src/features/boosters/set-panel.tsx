@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { formatCount } from "../../components/format";
 import { Button, Panel, Text, TEXT_STYLES } from "../../components/ui";
-import { usePreloadBoosterCards } from "./hooks";
+import { usePrefetchBoosterCards } from "./hooks";
 import { OddsSheet } from "./odds-sheet";
 
 /** Sets a longer name in smaller type, so that it fits one line. */
@@ -20,7 +20,7 @@ function getNameVariant(name: string) {
 /** The selected set and its actions. Its height is the same for every set. */
 export function SetPanel({ set, onOpenPack }: { set: CardSet; onOpenPack: () => void }) {
   const [isOddsOpen, setIsOddsOpen] = useState(false);
-  usePreloadBoosterCards(set);
+  usePrefetchBoosterCards(set);
   const packSizeText = formatCount(getBoosterSize(set.boosterSlots ?? []), "card");
   return (
     <Panel>

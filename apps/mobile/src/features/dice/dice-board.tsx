@@ -1,4 +1,4 @@
-import { ROLL_KINDS } from "@cardloft/rules/dice";
+import { ROLL_KINDS, type RollKind } from "@cardloft/rules/dice";
 import Dices from "lucide-react-native/icons/dices";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
@@ -23,24 +23,25 @@ function describeCurrentRoll({ kind, currentRoll }: Dice): string {
   return kind === "coin" ? `It’s ${result.toLowerCase()}` : `You rolled ${result} on the ${kind}`;
 }
 
-function KindPicker({ dice }: { dice: Dice }) {
+interface KindOptionProps {
+  kind: RollKind;
+  isSelected: boolean;
+  onSelect: (kind: RollKind) => void;
+}
+
+function KindOption({ kind, isSelected, onSelect }: KindOptionProps) {
   return (
-    <View role="radiogroup" aria-label="Die or coin" className="flex-row">
-      {ROLL_KINDS.map((kind) => (
-        <Pressable
-          key={kind}
-          role="radio"
-          aria-checked={kind === dice.kind}
-          onPress={() => dice.selectKind(kind)}
-          className={`flex-1 items-center gap-0.5 rounded-field border py-1.5 active:opacity-70 ${kind === dice.kind ? "border-brand bg-panel" : "border-transparent"}`}
-        >
-          <DieShape kind={kind} size={32} />
-          <Text variant="label" color={kind === dice.kind ? "brand" : "subtle"} numberOfLines={1}>
-            {getKindLabel(kind)}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onSelect(kind)}
+      className={`flex-1 items-center gap-0.5 rounded-field border py-1.5 active:opacity-70 ${isSelected ? "border-brand bg-panel" : "border-transparent"}`}
+    >
+      <DieShape kind={kind} size={32} />
+      <Text variant="label" color={isSelected ? "brand" : "subtle"} numberOfLines={1}>
+        {getKindLabel(kind)}
+      </Text>
+    </Pressable>
   );
 }
 
@@ -63,7 +64,16 @@ export function DiceBoard({ dice }: { dice: Dice }) {
           {describeCurrentRoll(dice)}
         </Text>
       </Pressable>
-      <KindPicker dice={dice} />
+      <View role="radiogroup" aria-label="Die or coin" className="flex-row">
+        {ROLL_KINDS.map((kind) => (
+          <KindOption
+            key={kind}
+            kind={kind}
+            isSelected={kind === dice.kind}
+            onSelect={dice.selectKind}
+          />
+        ))}
+      </View>
       <SectionTitle
         title={`Last ${ROLL_LOG_LENGTH} results`}
         detail={dice.rolls.length > 0 ? "Newest first" : "Nothing rolled yet"}

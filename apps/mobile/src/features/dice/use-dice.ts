@@ -23,24 +23,21 @@ export function useDice(): Dice {
   const [currentRoll, setCurrentRoll] = useState<Roll | null>(null);
   const kind = selectedKind ?? rolls[0]?.kind ?? "d20";
 
-  return {
-    kind,
-    currentRoll,
-    rolls,
-    isReady: isLoaded,
-    selectKind(newKind) {
-      playHaptic("selection");
-      setSelectedKind(newKind);
-      setCurrentRoll(null);
-    },
-    rollSelectedKind() {
-      const side = rollDie(SIDE_COUNT_BY_KIND[kind], random);
-      const roll = { id: createId(), kind, side, rolledAt: now() };
-      playHaptic("heavy");
-      // Not `useAnnouncement`, which would skip a result that equals the previous one.
-      AccessibilityInfo.announceForAccessibility(formatRollResult(roll));
-      setCurrentRoll(roll);
-      setRolls(prependRoll(rolls, roll));
-    },
-  };
+  function selectKind(newKind: RollKind) {
+    playHaptic("selection");
+    setSelectedKind(newKind);
+    setCurrentRoll(null);
+  }
+
+  function rollSelectedKind() {
+    const side = rollDie(SIDE_COUNT_BY_KIND[kind], random);
+    const roll = { id: createId(), kind, side, rolledAt: now() };
+    playHaptic("heavy");
+    // Not `useAnnouncement`, which would skip a result that equals the previous one.
+    AccessibilityInfo.announceForAccessibility(formatRollResult(roll));
+    setCurrentRoll(roll);
+    setRolls(prependRoll(rolls, roll));
+  }
+
+  return { kind, currentRoll, rolls, isReady: isLoaded, selectKind, rollSelectedKind };
 }

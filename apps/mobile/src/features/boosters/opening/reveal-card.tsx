@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -45,6 +45,8 @@ export function RevealCard(props: RevealCardProps) {
   const isOnTop = isFaceUp || phase === "faceDown";
   const isHighlighted = isOnTop && isRareOrBetter(pull);
   const hasOutline = isHighlighted || isFaceUp || phase === "dismissed";
+  // The face is hidden until the flip, so it mounts in a deferred render.
+  const hasFace = useDeferredValue(true, false) || isFaceUp;
   const motion = useCardMotion({
     phase,
     depth,
@@ -98,15 +100,17 @@ export function RevealCard(props: RevealCardProps) {
               <CardBack width={width} />
             </Animated.View>
             <Animated.View style={[StyleSheet.absoluteFill, motion.faceStyle]}>
-              <CardPicture
-                card={card}
-                variant={variant}
-                width={width}
-                faceOverlay={
-                  isFaceUp &&
-                  isFoilVariant(variant) && <Sheen width={width} colors={FOIL_SHEEN_COLORS} />
-                }
-              />
+              {hasFace && (
+                <CardPicture
+                  card={card}
+                  variant={variant}
+                  width={width}
+                  faceOverlay={
+                    isFaceUp &&
+                    isFoilVariant(variant) && <Sheen width={width} colors={FOIL_SHEEN_COLORS} />
+                  }
+                />
+              )}
             </Animated.View>
           </Animated.View>
         </Animated.View>

@@ -8,7 +8,7 @@ import { addCards, addPrices } from "./pull-queries";
 export const RECENT_PACK_COUNT = 20;
 const BEST_PULL_COUNT = 8;
 
-export interface PackHistory {
+interface PackHistory {
   packCount: number;
   /** The most valuable revealed cards of the last `RECENT_PACK_COUNT` packs, each printing once. */
   bestPulls: Pull[];
@@ -46,16 +46,18 @@ export async function getPackHistory(database: AppDatabase, game: GameCode): Pro
   const { packCount } = await gamePacks
     .select((builder) => builder.fn.countAll<number>().as("packCount"))
     .executeTakeFirstOrThrow();
-  const undecidedPack = await gamePacks
-    .innerJoin("cardSets", "cardSets.id", "openedPacks.setId")
-    .select(["openedPacks.id", "cardSets.name as setName"])
-    .where("outcome", "is", null)
-    .orderBy("openedAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  return {
-    packCount,
-    bestPulls: await listBestPulls(database, game),
-    undecidedPack: undecidedPack ?? null,
-  };
+  if (packCount === 0) {
+    return { packCount, bestPulls: [], undecidedPack: null };
+  }
+  const [undecidedPack, bestPulls] = await Promise.all([
+    gamePacks
+      .innerJoin("cardSets", "cardSets.id", "openedPacks.setId")
+      .select(["openedPacks.id", "cardSets.name as setName"])
+      .where("outcome", "is", null)
+      .orderBy("openedAt", "desc")
+      .limit(1)
+      .executeTakeFirst(),
+    listBestPulls(database, game),
+  ]);
+  return { packCount, bestPulls, undecidedPack: undecidedPack ?? null };
 }

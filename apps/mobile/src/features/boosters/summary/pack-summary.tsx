@@ -1,5 +1,6 @@
 import { getRarityLabel } from "@cardloft/rules/games";
 import { View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { CardView, useGridCardWidth } from "../../../components/card";
 import { formatCount, formatEuro } from "../../../components/format";
@@ -28,7 +29,9 @@ export function PackSummary({ pack }: { pack: OpenedPack }) {
     >
       <ScreenScrollView>
         <ValuePanel pulls={pulls} />
-        <PullGrid pulls={pulls} columnCount={COLUMN_COUNT} />
+        <Animated.View entering={FadeInDown}>
+          <PullGrid pulls={pulls} columnCount={COLUMN_COUNT} initialRowCount={3} />
+        </Animated.View>
         <Text variant="caption" color="subtle" className="text-center">
           Cards from virtual packs stay out of your collection’s value and set progress, unless you
           switch them on in its filters.

@@ -13,18 +13,25 @@ interface PlayerFieldsProps {
   onChange: (players: FormPlayers) => void;
 }
 
-/** A colour button and a name field for each of the first `playerCount` players. */
-export function PlayerFields({ players, playerCount, onChange }: PlayerFieldsProps) {
-  const [colorSheetPosition, setColorSheetPosition] = useState<number | null>(null);
-  const renamePlayer = (position: number, name: string) =>
-    onChange(players.map((player, index) => (index === position ? { ...player, name } : player)));
+interface PlayerFieldProps {
+  player: FormPlayers[number];
+  position: number;
+  onRename: (position: number, name: string) => void;
+  onChooseColor: (position: number) => void;
+}
 
-  return players.slice(0, playerCount).map(({ name, color }, position) => (
-    <View key={position} className="flex-row items-end gap-3">
+function PlayerField({
+  player: { name, color },
+  position,
+  onRename,
+  onChooseColor,
+}: PlayerFieldProps) {
+  return (
+    <View className="flex-row items-end gap-3">
       <Pressable
         role="button"
         aria-label={`Colour for ${getPlayerName(name, position)}: ${COLOR_LABELS[color]}`}
-        onPress={() => setColorSheetPosition(position)}
+        onPress={() => onChooseColor(position)}
         className="h-12 w-16 overflow-hidden rounded-field active:opacity-70"
       >
         <PlayerArt color={color} />
@@ -34,24 +41,47 @@ export function PlayerFields({ players, playerCount, onChange }: PlayerFieldsPro
           label={`Player ${position + 1}`}
           placeholder="Name (optional)"
           value={name}
-          onChangeText={(newName) => renamePlayer(position, newName)}
+          onChangeText={(newName) => onRename(position, newName)}
           maxLength={MAX_PLAYER_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
         />
       </View>
-      {colorSheetPosition === position && (
+    </View>
+  );
+}
+
+/** A colour button and a name field for each of the first `playerCount` players. */
+export function PlayerFields({ players, playerCount, onChange }: PlayerFieldsProps) {
+  const [colorSheetPosition, setColorSheetPosition] = useState(-1);
+  const colorSheetPlayer = players[colorSheetPosition];
+  const closeColorSheet = () => setColorSheetPosition(-1);
+  const renamePlayer = (position: number, name: string) =>
+    onChange(players.map((player, index) => (index === position ? { ...player, name } : player)));
+
+  return (
+    <>
+      {players.slice(0, playerCount).map((player, position) => (
+        <PlayerField
+          key={position}
+          player={player}
+          position={position}
+          onRename={renamePlayer}
+          onChooseColor={setColorSheetPosition}
+        />
+      ))}
+      {colorSheetPlayer && (
         <ColorSheet
-          playerName={getPlayerName(name, position)}
-          selectedColor={color}
-          onSelect={(newColor) => {
-            onChange(assignColor(players, position, newColor));
-            setColorSheetPosition(null);
+          playerName={getPlayerName(colorSheetPlayer.name, colorSheetPosition)}
+          selectedColor={colorSheetPlayer.color}
+          onSelect={(color) => {
+            onChange(assignColor(players, colorSheetPosition, color));
+            closeColorSheet();
           }}
-          onClose={() => setColorSheetPosition(null)}
+          onClose={closeColorSheet}
         />
       )}
-    </View>
-  ));
+    </>
+  );
 }
