@@ -29,6 +29,7 @@ test("Acceptance check 12: Camera permission denied: open Scan → the explanati
   await getButton(page, "Search for a card").click();
   await page.getByPlaceholder("Name, type or rules text").fill("gravebl");
   await getButton(page, "Add Gravebloom").click();
+  await expect(page.getByRole("dialog").getByText("1 added")).toBeVisible();
   await getButton(page, "Close").click();
   await getButton(page, "1 added").click();
   await expect(getButton(page, "Undo adding Gravebloom")).toBeVisible();
@@ -71,6 +72,15 @@ test.describe("with a camera", () => {
     await getButton(page, "Discard this scan").click();
 
     await expect(page.getByText("Fit the card inside the frame")).toBeVisible();
+  });
+
+  test("a wrong match leads to the search", async ({ page }) => {
+    await page.goto("/scan");
+    await scanText(page, "Gravebloom");
+
+    await getButton(page, "Search for another card").click();
+
+    await expect(page.getByRole("searchbox")).toBeVisible();
   });
 
   test("unreadable text gives advice and no candidates", async ({ page }) => {

@@ -12,7 +12,8 @@ test("Scan without the permission", async ({ page }) => {
 
   await getButton(page, "Search for a card").click();
   await page.getByRole("searchbox").fill("ember");
-  await expect(getButton(page, "Add Emberglass Prism")).toBeVisible();
+  await getButton(page, "Add Emberglass Prism").click();
+  await expect(page.getByRole("dialog").getByText("1 added")).toBeVisible();
   await captureScreen(page, "scan/search");
 });
 

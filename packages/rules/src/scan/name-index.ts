@@ -1,16 +1,14 @@
 /** Marks the start of a name, so that its first letter forms a bigram of its own. */
 const START_CODE = 0;
 
-/** Lists the distinct pairs of adjacent letters, each packed into one small integer. */
-function listBigrams(letters: string): Set<number> {
-  const bigrams = new Set<number>();
-  let previousCode = START_CODE;
-  for (let index = 0; index < letters.length; index += 1) {
-    const code = letters.charCodeAt(index) & 0xff;
-    bigrams.add((previousCode << 8) | code);
-    previousCode = code;
-  }
-  return bigrams;
+/** Returns the letter at `index` and the one before it, packed into one small integer. */
+function getBigram(letters: string, index: number): number {
+  const previousCode = index === 0 ? START_CODE : letters.charCodeAt(index - 1) & 0xff;
+  return (previousCode << 8) | (letters.charCodeAt(index) & 0xff);
+}
+
+function listDistinctBigrams(letters: string): Set<number> {
+  return new Set(Array.from({ length: letters.length }, (_, index) => getBigram(letters, index)));
 }
 
 /** A missing bigram of the text counts this many times as much as a surplus letter of the name. */
@@ -26,12 +24,13 @@ export class NameIndex {
   addNameKeys(nameKeys: readonly string[]): void {
     for (const nameKey of nameKeys) {
       const nameIndex = this.nameKeys.push(nameKey) - 1;
-      for (const bigram of listBigrams(nameKey)) {
+      for (let letterIndex = 0; letterIndex < nameKey.length; letterIndex += 1) {
+        const bigram = getBigram(nameKey, letterIndex);
         const nameIndexes = this.nameIndexesByBigram.get(bigram);
-        if (nameIndexes) {
-          nameIndexes.push(nameIndex);
-        } else {
+        if (!nameIndexes) {
           this.nameIndexesByBigram.set(bigram, [nameIndex]);
+        } else if (nameIndexes[nameIndexes.length - 1] !== nameIndex) {
+          nameIndexes.push(nameIndex);
         }
       }
     }
@@ -42,7 +41,7 @@ export class NameIndex {
     const sharedCounts = new Uint8Array(this.nameKeys.length);
     const hitIndexes: number[] = [];
     const minimumCount = Math.min(MIN_SHARED_BIGRAM_COUNT, letters.length);
-    for (const bigram of listBigrams(letters)) {
+    for (const bigram of listDistinctBigrams(letters)) {
       for (const nameIndex of this.nameIndexesByBigram.get(bigram) ?? []) {
         const sharedCount = (sharedCounts[nameIndex] ?? 0) + 1;
         sharedCounts[nameIndex] = sharedCount;

@@ -2,7 +2,7 @@ import type { GameCode } from "@cardloft/rules/cards";
 import { router } from "expo-router";
 import PackageOpen from "lucide-react-native/icons/package-open";
 import Search from "lucide-react-native/icons/search";
-import { startTransition, useState } from "react";
+import { useState } from "react";
 
 import { SetPickerSheet } from "../../components/card";
 import {
@@ -70,7 +70,7 @@ function SetSearch({ selection }: { selection: SetSelection }) {
         onClose={() => setIsOpen(false)}
         sets={sets}
         selectedSetId={selectedSet?.id}
-        onSelect={(set) => startTransition(() => changePosition(sets.indexOf(set)))}
+        onSelect={(set) => changePosition(sets.indexOf(set))}
       />
     </>
   );

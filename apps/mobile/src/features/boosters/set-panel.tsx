@@ -1,6 +1,5 @@
 import { getBoosterSize } from "@cardloft/rules/booster";
 import type { CardSet } from "@cardloft/rules/cards";
-import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -40,7 +39,7 @@ export function SetPanel({ set, onOpenPack }: { set: CardSet; onOpenPack: () => 
       </View>
       <View className="flex-row gap-2">
         <Button label="Odds" variant="tonal" onPress={() => setIsOddsOpen(true)} />
-        <Button label="Open a pack" icon={Sparkles} className="flex-1" onPress={onOpenPack} />
+        <Button label="Open a pack" className="flex-1" onPress={onOpenPack} />
       </View>
       {isOddsOpen && <OddsSheet set={set} onClose={() => setIsOddsOpen(false)} />}
     </Panel>

@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Button, Chip, IconButton, Panel } from "../../components/ui";
+import { Button, Chip, IconButton, Panel, useBackButton } from "../../components/ui";
 import { GUTTER } from "../../theme";
 import { describePrinting } from "../collection";
 import { ConfirmSheet } from "./confirm-sheet";
@@ -31,6 +31,7 @@ export function CandidatePanel(props: CandidatePanelProps) {
   const { candidates, session, onClose, onScanNext, onSearch } = props;
   const [copies, setCopies] = useState(() => session.createCopies(candidates[0]));
   const [isEditing, setIsEditing] = useState(false);
+  useBackButton(onClose);
 
   async function addCopies(confirmedCopies: Copies, onAdded: () => void) {
     if (await session.addCopies(confirmedCopies)) {
@@ -40,29 +41,25 @@ export function CandidatePanel(props: CandidatePanelProps) {
 
   return (
     <>
-      <View role="radiogroup" aria-label="Matching cards" className="-mx-4">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER }}
-        >
-          {candidates.map((card) => (
-            <Chip
-              key={card.id}
-              role="radio"
-              label={getCandidateLabel(card, candidates)}
-              isSelected={card.id === copies.card.id}
-              onPress={() => setCopies(session.createCopies(card))}
-            />
-          ))}
-          <Button
-            label="Another card"
-            icon={Search}
-            variant="plain"
-            size="small"
-            onPress={onSearch}
-          />
-        </ScrollView>
+      <View className="-mr-4 flex-row gap-2">
+        <IconButton icon={Search} label="Search for another card" onPress={onSearch} />
+        <View role="radiogroup" aria-label="Matching cards" className="flex-1">
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={{ gap: 8, paddingRight: GUTTER }}
+          >
+            {candidates.map((card) => (
+              <Chip
+                key={card.id}
+                role="radio"
+                label={getCandidateLabel(card, candidates)}
+                isSelected={card.id === copies.card.id}
+                onPress={() => setCopies(session.createCopies(card))}
+              />
+            ))}
+          </ScrollView>
+        </View>
       </View>
       <Panel className="px-3">
         <CopiesItem

@@ -3,7 +3,7 @@ import { getVariantLabel } from "@cardloft/rules/games";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CardThumbnail, openCardViewer } from "../../components/card";
+import { CardPicture, openCardViewer } from "../../components/card";
 import { ListItem, Text } from "../../components/ui";
 import {
   describeCopies,
@@ -13,6 +13,9 @@ import {
   useCurrentPrices,
 } from "../collection";
 import type { Copies } from "./use-scan-session";
+
+/** In points. A whole card, because its image tells printings apart. */
+const PICTURE_WIDTH = 46;
 
 interface CopiesItemProps {
   copies: Copies;
@@ -30,7 +33,7 @@ export function CopiesItem({ copies, trailing, onPress }: CopiesItemProps) {
   return (
     <ListItem
       title={describeCopies(quantity, card)}
-      leading={<CardThumbnail card={card} />}
+      leading={<CardPicture card={card} variant={variant} width={PICTURE_WIDTH} />}
       subtitle={
         <View>
           <Text variant="caption" color="subtle" numberOfLines={1}>

@@ -1,12 +1,42 @@
-import type { GameCode } from "@cardloft/rules/cards";
+import type { Card, GameCode } from "@cardloft/rules/cards";
+import { sumQuantities } from "@cardloft/rules/collection";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
-import { IconButton, showToast } from "../../components/ui";
+import { formatInteger } from "../../components/format";
+import { IconButton } from "../../components/ui";
 import { CardRow, CardSearchSheet } from "../card-search";
-import { describeCopies, describePrinting } from "../collection";
+import { describePrinting } from "../collection";
 import { ConfirmSheet } from "./confirm-sheet";
 import type { Copies, ScanSession } from "./use-scan-session";
+
+interface ResultRowProps {
+  card: Card;
+  /** Copies of any printing of `card` that were added since the screen opened. */
+  addedQuantity: number;
+  onEdit: (card: Card) => void;
+  onAdd: (card: Card) => void;
+}
+
+function ResultRow({ card, addedQuantity, onEdit, onAdd }: ResultRowProps) {
+  const isAdded = addedQuantity > 0;
+  return (
+    <CardRow
+      card={card}
+      note={isAdded ? `${formatInteger(addedQuantity)} added` : describePrinting(card)}
+      noteColor={isAdded ? "positive" : "subtle"}
+      onPress={() => onEdit(card)}
+      trailing={
+        <IconButton
+          icon={Plus}
+          label={`Add ${card.name}`}
+          variant="tonal"
+          onPress={() => onAdd(card)}
+        />
+      }
+    />
+  );
+}
 
 interface ManualSearchSheetProps {
   game: GameCode;
@@ -17,13 +47,14 @@ interface ManualSearchSheetProps {
 
 /** Adds cards by search instead of by camera. It is open while mounted. */
 export function ManualSearchSheet({ game, lockedSetId, session, onClose }: ManualSearchSheetProps) {
-  const { createCopies, addCopies } = session;
+  const { additions, createCopies, addCopies } = session;
   const [editedCopies, setEditedCopies] = useState<Copies | null>(null);
+  const editCard = (card: Card) => setEditedCopies(createCopies(card));
+  const addCard = (card: Card) => void addCopies(createCopies(card));
 
-  async function addWithToast(copies: Copies) {
+  async function confirmCopies(copies: Copies) {
     if (await addCopies(copies)) {
       setEditedCopies(null);
-      showToast(`Added ${describeCopies(copies.quantity, copies.card)}`);
     }
   }
 
@@ -36,25 +67,20 @@ export function ManualSearchSheet({ game, lockedSetId, session, onClose }: Manua
         subtitle={lockedSetId === null ? undefined : "In the locked set only"}
         scope={{ game, includeAllCards: true, setId: lockedSetId ?? undefined }}
         renderCard={(card) => (
-          <CardRow
+          <ResultRow
             card={card}
-            note={describePrinting(card)}
-            onPress={() => setEditedCopies(createCopies(card))}
-            trailing={
-              <IconButton
-                icon={Plus}
-                label={`Add ${card.name}`}
-                variant="tonal"
-                onPress={() => void addWithToast(createCopies(card))}
-              />
-            }
+            addedQuantity={sumQuantities(
+              additions.filter((addition) => addition.card.oracleId === card.oracleId),
+            )}
+            onEdit={editCard}
+            onAdd={addCard}
           />
         )}
       />
       {editedCopies && (
         <ConfirmSheet
           initialCopies={editedCopies}
-          onConfirm={(copies) => void addWithToast(copies)}
+          onConfirm={(copies) => void confirmCopies(copies)}
           onClose={() => setEditedCopies(null)}
         />
       )}

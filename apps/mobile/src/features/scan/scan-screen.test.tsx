@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { AppState } from "react-native";
 
+import { pressButton } from "../../../test/press-button";
 import { renderApp } from "../../../test/render-app";
 import { createTestServices } from "../../../test/test-services";
 
@@ -62,6 +63,28 @@ test("the camera starts on return from the settings", async () => {
 
   expect(await screen.findByRole("button", { name: "Scan card" })).toBeVisible();
   expect(services.camera.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("the torch button switches the camera's torch on", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockResolvedValue("granted");
+  renderApp(services, "/scan");
+
+  await pressButton("Turn torch on");
+
+  expect(screen.UNSAFE_getByType(CameraView).props.enableTorch).toBe(true);
+});
+
+test("Try again restarts a camera that could not start", async () => {
+  const services = createTestServices();
+  services.camera.getPermission.mockResolvedValue("granted");
+  renderApp(services, "/scan");
+  await screen.findByRole("button", { name: "Scan card" });
+  fireEvent(screen.UNSAFE_getByType(CameraView), "mountError", { message: "In use" });
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("button", { name: "Scan card" })).toBeVisible();
 });
 
 test("offers search when the camera cannot start", async () => {

@@ -37,7 +37,7 @@ export function Scanner(props: ScannerProps) {
   const cameraRef = useRef<CameraView>(null);
   const [view, measureProps] = useMeasuredSize();
   const [isCameraReady, setIsCameraReady] = useState(false);
-  const reader = useCardReader(scope);
+  const reader = useCardReader(scope, isCameraReady);
   const paddingBottom = useBottomPadding();
 
   const outcome = reader.isError ? { kind: "failed" as const } : reader.data;

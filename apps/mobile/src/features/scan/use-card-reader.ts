@@ -7,7 +7,7 @@ import { identifyCard, type ScanScope } from "./identify-card";
 import { readCardPhoto, type CardPhoto } from "./read-card-photo";
 import { loadNameIndex } from "./scan-queries";
 
-function getNameIndexQuery(database: AppDatabase, game: GameCode) {
+function getNameIndexOptions(database: AppDatabase, game: GameCode) {
   return queryOptions({
     queryKey: ["catalog", "nameIndex", game],
     queryFn: () => loadNameIndex(database, game),
@@ -15,18 +15,18 @@ function getNameIndexQuery(database: AppDatabase, game: GameCode) {
 }
 
 /** A mutation that takes a photo with its argument, reads it, and results in a `ScanOutcome`. */
-export function useCardReader(scope: ScanScope) {
+export function useCardReader(scope: ScanScope, isCameraReady: boolean) {
   const services = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
   const playHaptic = useHaptics();
-  const nameIndexQuery = getNameIndexQuery(database, scope.game);
-  // Builds the index while the camera starts, and keeps it cached while the screen is open.
-  useQuery(nameIndexQuery);
+  const nameIndexOptions = getNameIndexOptions(database, scope.game);
+  // Builds the index while the user frames the first card, and keeps it while the screen is open.
+  useQuery({ ...nameIndexOptions, enabled: isCameraReady });
 
   return useMutation({
     mutationFn: async (takePhoto: () => Promise<CardPhoto>) => {
-      const getNameIndex = () => queryClient.fetchQuery(nameIndexQuery);
+      const getNameIndex = () => queryClient.fetchQuery(nameIndexOptions);
       const reading = await readCardPhoto(services, await takePhoto(), getNameIndex);
       return identifyCard(database, reading, scope);
     },

@@ -1,10 +1,11 @@
 import { VARIANTS, type Card, type Variant } from "@cardloft/rules/cards";
 import { CONDITIONS, DEFAULT_ENTRY_ATTRIBUTES, type Condition } from "@cardloft/rules/collection";
 import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { z } from "zod";
 
 import { useHaptics, useServices, useStoredValue, type StoredValue } from "../../services";
-import { useAddCopies, useUndoChanges, type QuantityChange } from "../collection";
+import { describeCopies, useAddCopies, useUndoChanges, type QuantityChange } from "../collection";
 
 /** What one confirmation adds to the collection. */
 export interface Copies {
@@ -78,6 +79,9 @@ export function useScanSession() {
         condition: copies.condition,
       });
       playHaptic("success");
+      AccessibilityInfo.announceForAccessibility(
+        `Added ${describeCopies(copies.quantity, copies.card)}`,
+      );
     });
 
   const undoAddition = (addition: Addition) =>

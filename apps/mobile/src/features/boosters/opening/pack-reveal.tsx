@@ -85,7 +85,7 @@ export function PackReveal({ pack, onFinish }: PackRevealProps) {
               />
             ))}
         </View>
-        <View className="h-16 justify-center px-4">
+        <View className="h-[72px] justify-center px-4">
           {shownPull ? (
             <PullBadges key={state.topIndex} pull={shownPull} />
           ) : (
