@@ -91,6 +91,20 @@ test("a custom counter can be added and counted", async ({ page }) => {
   await expect(page.getByLabel("Rad: 1")).toBeVisible();
 });
 
+test("a custom counter can be removed", async ({ page }) => {
+  await startGame(page);
+  await getButton(page, "Counters of Player 3").click();
+  await getButton(page, "Custom counters").click();
+  await page.getByRole("textbox", { name: "Counter name" }).fill("Rad");
+  await getButton(page, "Add counter").click();
+  await expect(page.getByRole("dialog")).toHaveCount(1);
+
+  await getButton(page, "Custom counters").click();
+  await getButton(page, "Remove Rad").click();
+
+  await expect(page.getByLabel("Rad: 0")).toHaveCount(0);
+});
+
 test("Undo reverts a passed turn", async ({ page }) => {
   await startGame(page);
   await getButton(page, "Pass turn").click();

@@ -28,9 +28,9 @@ export const PHASE_TEXTS: Record<Phase, { label: string; guide: string }> = {
   untap: { label: "Untap", guide: "Untap your permanents." },
   upkeep: { label: "Upkeep", guide: "Resolve upkeep triggers." },
   draw: { label: "Draw", guide: "Draw a card for the turn." },
-  main1: { label: "Main 1", guide: "Play a land and cast spells." },
+  main1: { label: "Main 1", guide: "Play a land, cast spells." },
   combat: { label: "Combat", guide: "Attack, block, deal damage." },
-  main2: { label: "Main 2", guide: "Cast more, or play your land." },
+  main2: { label: "Main 2", guide: "Cast your other spells." },
   end: { label: "End step", guide: "Resolve end step triggers." },
   cleanup: { label: "Cleanup", guide: "Discard to 7; damage heals." },
 };

@@ -1,4 +1,5 @@
 import {
+  findLoss,
   getCounterValue,
   getPlayer,
   isInitialTurnState,
@@ -125,6 +126,7 @@ function TileContent({ gameStore, seat, size, onOpenCounters }: TileContentProps
   return (
     <View className="flex-1 overflow-hidden rounded-panel">
       <PlayerArt color={player.color} aspectRatio={size.width / size.height} />
+      {findLoss(player) && <View className="absolute inset-0 bg-black/50" />}
       <View className="flex-1 flex-row">
         <AdjustButton {...buttonProps} direction={-1} className={`${halfClasses} items-start`} />
         <AdjustButton {...buttonProps} direction={1} className={`${halfClasses} items-end`} />
