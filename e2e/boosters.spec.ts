@@ -61,7 +61,7 @@ test("an interrupted pack resumes at its next card after a restart", async ({ pa
   await expect(page.getByText("1 pack opened")).toBeVisible();
 
   await page.reload();
-  await getButton(page, "Finish your Emberfall pack").click();
+  await getButton(page, "Finish your pack of Emberfall").click();
   await expect(page.getByText("Card 2 of 14")).toBeVisible();
 });
 

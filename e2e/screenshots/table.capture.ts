@@ -37,6 +37,9 @@ test("Table setup and seat layouts", async ({ page }) => {
   for (const playerCount of [2, 3, 5, 6]) {
     await page.getByRole("tab", { name: `${playerCount} players` }).click();
     await page.getByRole("tab", { name: playerCount < 5 ? "Standard" : "Commander" }).click();
+    if (playerCount === 5) {
+      await captureScreen(page, "table/setup-5");
+    }
     await getButton(page, "Start game").click();
     await expect(getButton(page, "Pass turn")).toBeVisible();
     await captureScreen(page, `table/game-${playerCount}`);

@@ -48,7 +48,7 @@ test("a pack that was left after its last card resumes at its summary", async ()
   await finishAnimations();
   await pressButton("Back");
 
-  await pressButton("Finish your Test Set pack");
+  await pressButton("Finish your pack of Test Set");
 
   expect(await screen.findByText("Best pull")).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function PackHistorySection({ game, onResume }: PackHistorySectionProps) 
             <Banner
               icon={PackageOpen}
               colorRole="premium"
-              message={`Finish your ${undecidedPack.setName} pack`}
+              message={`Finish your pack of ${undecidedPack.setName}`}
               onPress={() => onResume(undecidedPack.id)}
             />
           )}

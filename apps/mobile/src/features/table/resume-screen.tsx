@@ -5,7 +5,7 @@ import { useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { Badge, Button, Panel, Screen, ScreenScrollView, Text } from "../../components/ui";
-import { PreviewTile } from "./preview-tile";
+import { PlayerArt } from "./player-art";
 import { SeatGrid } from "./seat-grid";
 import type { GameStore } from "./state/game-store";
 import { useEndGame } from "./state/use-table";
@@ -14,12 +14,16 @@ import { describeTurn, formatCounterValue, MODE_LABELS, PHASE_TEXTS } from "./ta
 
 function PlayerSummary({ player }: { player: TablePlayer }) {
   return (
-    <PreviewTile name={player.name} color={player.color} aspectRatio={1.2}>
+    <View className="flex-1 items-center justify-center overflow-hidden rounded-field px-2">
+      <PlayerArt color={player.color} aspectRatio={1.2} />
+      <Text variant="bodyStrong" color="white" numberOfLines={1}>
+        {player.name}
+      </Text>
       <Text variant="display" color="white" isTabular>
         {formatCounterValue(getCounterValue(player, LIFE))}
       </Text>
       {findLoss(player) && <Badge label="Lost" colorRole="negative" />}
-    </PreviewTile>
+    </View>
   );
 }
 

@@ -18,7 +18,7 @@ export interface SeatRow {
   heightWeight: number;
 }
 
-export interface SeatLayout {
+interface SeatLayout {
   rowsAbovePhaseBar: SeatRow[];
   rowsBelowPhaseBar: SeatRow[];
 }
@@ -59,6 +59,11 @@ export function getSeatLayout(playerCount: number): SeatLayout {
     throw new RangeError(`playerCount ${playerCount} is not between 2 and 6`);
   }
   return layout;
+}
+
+export function countSeatRows(playerCount: number): number {
+  const { rowsAbovePhaseBar, rowsBelowPhaseBar } = getSeatLayout(playerCount);
+  return rowsAbovePhaseBar.length + rowsBelowPhaseBar.length;
 }
 
 /** Returns the size that content needs in order to fill `size` after `rotation`. */

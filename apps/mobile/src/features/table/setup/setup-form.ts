@@ -14,7 +14,7 @@ const MAX_PLAYER_COUNT = Math.max(...PLAYER_COUNTS);
 
 const STARTING_LIFE_MESSAGE = `Enter a whole number from 1 to ${MAX_COUNTER_VALUE}.`;
 
-function getDefaultPlayerName(position: number): string {
+export function getDefaultPlayerName(position: number): string {
   return `Player ${position + 1}`;
 }
 

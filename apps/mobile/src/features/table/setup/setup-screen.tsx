@@ -9,7 +9,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import Play from "lucide-react-native/icons/play";
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
 
 import {
   Button,
@@ -21,13 +20,11 @@ import {
   showErrorToast,
   SwitchItem,
 } from "../../../components/ui";
-import { PreviewTile } from "../preview-tile";
-import { SeatGrid } from "../seat-grid";
 import { useStartGame } from "../state/use-table";
 import { TableHeader } from "../table-header";
 import { MODE_LABELS } from "../table-text";
-import { PlayerFields } from "./player-fields";
-import { createSetupFormValues, getPlayerName, setupSchema, type FormPlayers } from "./setup-form";
+import { SeatingEditor } from "./seating-editor";
+import { createSetupFormValues, setupSchema } from "./setup-form";
 import { StartingLifeField } from "./starting-life-field";
 
 const MODE_SEGMENTS = TABLE_MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode] }));
@@ -36,28 +33,6 @@ const PLAYER_COUNT_SEGMENTS = PLAYER_COUNTS.map((count) => ({
   label: String(count),
   accessibilityLabel: `${count} players`,
 }));
-
-function SeatingPreview({ players }: { players: FormPlayers }) {
-  return (
-    <View aria-hidden className="h-40">
-      <SeatGrid
-        playerCount={players.length}
-        renderTile={({ position }) => {
-          const player = players[position];
-          return (
-            player && (
-              <PreviewTile
-                name={getPlayerName(player.name, position)}
-                color={player.color}
-                aspectRatio={2.6}
-              />
-            )
-          );
-        }}
-      />
-    </View>
-  );
-}
 
 export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
   const startGame = useStartGame(() => router.navigate("/table/game"));
@@ -97,7 +72,6 @@ export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
       }
     >
       <ScreenScrollView>
-        <SeatingPreview players={players.value.slice(0, playerCount.value)} />
         <SegmentedControl
           label="Mode"
           segments={MODE_SEGMENTS}
@@ -112,7 +86,7 @@ export function SetupScreen({ lastSetup }: { lastSetup: TableSetup | null }) {
           value={playerCount.value}
           onChange={playerCount.onChange}
         />
-        <PlayerFields
+        <SeatingEditor
           players={players.value}
           playerCount={playerCount.value}
           onChange={players.onChange}
