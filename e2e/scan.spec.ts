@@ -27,7 +27,7 @@ test("Acceptance check 12: Camera permission denied: open Scan → the explanati
   await expect(getButton(page, "Open settings")).toBeVisible();
 
   await getButton(page, "Search for a card").click();
-  await page.getByPlaceholder("Name, type or rules text").fill("gravebl");
+  await page.getByRole("searchbox").fill("gravebl");
   await getButton(page, "Add Gravebloom").click();
   await expect(page.getByRole("dialog").getByText("1 added")).toBeVisible();
   await getButton(page, "Close").click();
