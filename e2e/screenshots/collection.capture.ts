@@ -25,7 +25,7 @@ async function captureSheet(page, name) {
 test("Empty collection and import", async ({ page }) => {
   await page.goto("/");
   await expect(page.getByText("Start a set")).toBeVisible();
-  const sqlFragment = "as virtualQuantity";
+  const sqlFragment = "as proxyQuantity";
   await setDatabaseFault(page, { kind: "delay", sqlFragment });
   await openTab(page, "Collection");
   await captureScreen(page, "collection/loading");
@@ -125,6 +125,7 @@ test("Filled collection", async ({ page, context }) => {
 
 test("Set Progress, a binder and Card Detail without their data", async ({ page }) => {
   await page.goto("/collection");
+  await expect(page.getByText("0 cards")).toBeVisible();
   await setDatabaseFault(page, { kind: "delay", sqlFragment: "setTotals" });
   await getButton(page, "Sets").click();
   await captureScreen(page, "collection/sets-loading");

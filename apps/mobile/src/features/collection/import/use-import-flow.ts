@@ -7,6 +7,7 @@ import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
 import { useActiveGame } from "../../games";
 import { useCollectionMutation } from "../hooks/use-entry-mutations";
+import { useRequestPriceRefresh } from "../prices/use-price-refresh";
 import { saveImport } from "../queries/import-queries";
 import { openImportFile, type ImportFile } from "./import-file";
 import { prepareImport, type ImportPreview } from "./prepare-import";
@@ -24,6 +25,7 @@ export function useImportFlow() {
   const database = useDatabase();
   const { files, now, createId } = useServices();
   const activeGame = useActiveGame().code;
+  const requestPriceRefresh = useRequestPriceRefresh();
   const [progress, setProgress] = useState(0);
   const readController = useRef<AbortController | null>(null);
   useEffect(() => () => readController.current?.abort(), []);
@@ -42,7 +44,7 @@ export function useImportFlow() {
   const saving = useCollectionMutation(
     (_, preview: ImportPreview) =>
       saveImport(database, preview, { now, createId, onProgress: setProgress }),
-    { onError: suppressErrorToast },
+    { onSuccess: () => void requestPriceRefresh(), onError: suppressErrorToast },
   );
 
   const startReading = (request: ReadRequest) => {

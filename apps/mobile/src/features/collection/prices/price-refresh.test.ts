@@ -59,7 +59,7 @@ describe("refreshPrices", () => {
   it("skips the cards up to afterCardId", async () => {
     await device.saveDeck({ cards: [{ cardId: "played" }] });
     server.state.prices = ["owned", "played"].map((id) => buildPrice(id, { foil: 1 }));
-    await refreshPrices(context, "owned");
+    await refreshPrices(context, { afterCardId: "owned" });
     expect(await getStoredPrices()).toMatchObject([{ cardId: "played" }]);
   });
 

@@ -56,12 +56,16 @@ async function savePrices(database: AppDatabase, prices: ApiSchemas["CardPrice"]
  * Fetches the prices of the owned and deck cards whose ids sort after `afterCardId`. A failed request
  * rejects and leaves the remaining prices as they were.
  */
-export async function refreshPrices(context: PriceRefreshContext, afterCardId = ""): Promise<void> {
+export async function refreshPrices(
+  context: PriceRefreshContext,
+  { afterCardId = "", onBatchSaved = () => {} } = {},
+): Promise<void> {
   const { database, client, keyValueStorage, now } = context;
   let cursor = afterCardId;
   let cardIds = await getTrackedCardIds(database, cursor);
   while (cardIds.length > 0) {
     await savePrices(database, await getPrices(client, cardIds));
+    onBatchSaved();
     // Indexing each batch keeps a later read from waiting for all of them.
     await refreshEntryIndex(database);
     cursor = cardIds.at(-1) ?? cursor;
@@ -84,4 +88,10 @@ export async function getDueRefreshCursor({
   // The absolute value covers a clock that has been set back.
   const isDue = Math.abs(now() - lastRefreshedAt) >= REFRESH_INTERVAL_MS;
   return (await keyValueStorage.getItem(CURSOR_KEY)) ?? (isDue ? "" : null);
+}
+
+/** Makes a refresh of all cards due. */
+export async function expireLastRefresh(keyValueStorage: KeyValueStorage): Promise<void> {
+  await keyValueStorage.removeItem(LAST_REFRESHED_AT_KEY);
+  await keyValueStorage.removeItem(CURSOR_KEY);
 }

@@ -45,6 +45,17 @@ describe("the daily refresh", () => {
     expect(await screen.findByText("€6.00")).toBeOnTheScreen();
   });
 
+  it("runs again after an import on the same day", async () => {
+    await services.keyValueStorage.setItem("prices.lastRefreshedAt", `${Date.now()}`);
+    const file = { name: "cards.csv", byteCount: 1, readText: async () => "Name\nWall" };
+    services.files.pickTextFile.mockResolvedValue(file);
+    renderApp(services, "/collection/import");
+    await pressButton("Choose a file");
+    await pressButton("Import 1 card");
+    await pressButton("See your collection");
+    expect(await screen.findByText("€6.00")).toBeOnTheScreen();
+  });
+
   it("does not start on Home", async () => {
     renderApp(services);
     await screen.findByText("2 cards · €4.00");

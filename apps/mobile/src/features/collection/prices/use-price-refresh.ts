@@ -7,8 +7,14 @@ import { useDatabase } from "../../../database";
 import { useCanReachServer, useServices } from "../../../services";
 import { COLLECTION_QUERY_KEY, PRICES_QUERY_KEY } from "../hooks/query-keys";
 import { useIsSettled } from "../hooks/use-is-settled";
-import { getDueRefreshCursor, refreshPrices, type PriceRefreshContext } from "./price-refresh";
+import {
+  expireLastRefresh,
+  getDueRefreshCursor,
+  refreshPrices,
+  type PriceRefreshContext,
+} from "./price-refresh";
 
+const DAILY_QUERY_KEY = ["priceRefresh", "daily"];
 /** How often the daily refresh is checked for being due. */
 const CHECK_INTERVAL_MS = 15 * 60 * 1000;
 /** The screens on which the daily refresh starts. Home is not one, so start-up never includes it. */
@@ -25,18 +31,22 @@ function useRefreshContext(): PriceRefreshContext {
 function useRunRefresh(): (afterCardId?: string) => Promise<unknown> {
   const context = useRefreshContext();
   const queryClient = useQueryClient();
-  // Also after a failure, because the earlier batches have been saved.
-  const invalidatePrices = () =>
-    [PRICES_QUERY_KEY, COLLECTION_QUERY_KEY, ["decks"]].forEach(
-      (queryKey) => void queryClient.invalidateQueries({ queryKey }),
-    );
+  const refreshAndInvalidate = async (afterCardId?: string) => {
+    const progress = { hasSaved: false };
+    const onBatchSaved = () => void (progress.hasSaved = true);
+    // A failed refresh can have saved its earlier batches.
+    await refreshPrices(context, { afterCardId, onBatchSaved }).finally(() => {
+      if (progress.hasSaved) {
+        void queryClient.invalidateQueries({ queryKey: PRICES_QUERY_KEY });
+        void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });
+      }
+    });
+    return null;
+  };
   return (afterCardId) =>
     queryClient.fetchQuery({
       queryKey: ["priceRefresh", "run"],
-      queryFn: async () => {
-        await refreshPrices(context, afterCardId).finally(invalidatePrices);
-        return null;
-      },
+      queryFn: () => refreshAndInvalidate(afterCardId),
       staleTime: 0,
     });
 }
@@ -47,7 +57,7 @@ export function usePriceRefresh() {
   const runRefresh = useRunRefresh();
   const { mutate, isPending } = useMutation({
     mutationFn: () => runRefresh(),
-    onSuccess: () => showToast("Prices are up to date"),
+    onSuccess: () => showToast("These are the latest prices available"),
     onError: () => showErrorToast("Couldn't refresh prices. Showing the last saved ones."),
   });
   return { isRefreshing: isPending, startRefresh: hasServer ? () => mutate() : undefined };
@@ -61,7 +71,7 @@ export function useDailyPriceRefresh(): void {
   const isPricedScreenOpen = PRICED_PATH_PATTERN.test(usePathname());
   const hasDelayElapsed = useIsSettled(isPricedScreenOpen, REFRESH_DELAY_MS);
   useQuery({
-    queryKey: ["priceRefresh", "daily"],
+    queryKey: DAILY_QUERY_KEY,
     queryFn: async () => {
       const cursor = await getDueRefreshCursor(context);
       return cursor === null ? null : runRefresh(cursor);
@@ -70,4 +80,14 @@ export function useDailyPriceRefresh(): void {
     staleTime: 0,
     refetchInterval: CHECK_INTERVAL_MS,
   });
+}
+
+/** Returns a function that runs the daily refresh early, as soon as the server can be reached. */
+export function useRequestPriceRefresh(): () => Promise<void> {
+  const { keyValueStorage } = useServices();
+  const queryClient = useQueryClient();
+  return async () => {
+    await expireLastRefresh(keyValueStorage);
+    await queryClient.invalidateQueries({ queryKey: DAILY_QUERY_KEY });
+  };
 }
