@@ -20,6 +20,7 @@ test("Home with a collection", async ({ page }) => {
   await importCards(page, ["Count,Set,Number", ...rows].join("\n"));
   await openTab(page, "Home");
   await page.getByText("Your sets").evaluate((title) => title.scrollIntoView());
+  await expect(page.getByText("120/214")).toBeVisible();
   await captureScreen(page, "home/collection");
 });
 

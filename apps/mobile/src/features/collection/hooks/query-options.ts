@@ -9,6 +9,7 @@ import { listBinders } from "../queries/list-queries";
 import { getPrintingOverview, listDecksUsingCard } from "../queries/ownership-queries";
 import { listCurrentPrices } from "../queries/price-queries";
 import { getSetCompletion, listSetProgress } from "../queries/progress-queries";
+import { getValueBreakdown } from "../queries/value-queries";
 import { COLLECTION_QUERY_KEY, PRICES_QUERY_KEY } from "./query-keys";
 
 export function getEntriesOptions(database: AppDatabase, cardId: string) {
@@ -59,5 +60,12 @@ export function getCompletionOptions(database: AppDatabase, setId: string, virtu
   return queryOptions({
     queryKey: [...COLLECTION_QUERY_KEY, "completion", setId, virtual],
     queryFn: () => getSetCompletion(database, setId, virtual),
+  });
+}
+
+export function getBreakdownOptions(database: AppDatabase, scope: TotalsScope) {
+  return queryOptions({
+    queryKey: [...COLLECTION_QUERY_KEY, "breakdown", scope],
+    queryFn: () => getValueBreakdown(database, scope),
   });
 }

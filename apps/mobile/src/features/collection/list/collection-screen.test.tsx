@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { sql } from "kysely";
 
 import { BEAR, BEAR_REPRINT, BOLT, UNPRICED_WALL } from "../../../../test/collection-fixture";
 import {
@@ -25,10 +26,10 @@ test("one tap adds a search result to the value", async () => {
 });
 
 describe("with cards", () => {
-  let services;
+  let services, database;
 
   beforeEach(async () => {
-    ({ services } = await createCollector([
+    ({ services, database } = await createCollector([
       { card: BOLT, condition: "LP" },
       { card: BEAR_REPRINT, quantity: 3 },
       { card: UNPRICED_WALL, isVirtual: true },
@@ -105,6 +106,15 @@ describe("with cards", () => {
     expect(await findButton(/^Bear, .*4 owned/)).toBeOnTheScreen();
   });
 
+  test("a failed addition restores the listed quantity", async () => {
+    await sql`create trigger failUpdate before update on collectionEntries
+      begin select raise(abort, 'disk full'); end`.execute(database);
+    await pressButton("Show as list");
+    await pressButton("Add Bear");
+    await screen.findByText(/^That change couldn't be saved/);
+    expect(await findButton(/^Bear, .*3 owned/)).toBeOnTheScreen();
+  });
+
   test("Copy as text puts the whole collection on the clipboard", async () => {
     await pressButton("More collection actions");
     await pressButton(/^Export/);
@@ -133,6 +143,13 @@ describe("Set Progress", () => {
   test("finds a set by its code", async () => {
     fireEvent.changeText(screen.getByLabelText("Search sets"), "two");
     await expectListedSets(["Second Set"]);
+  });
+
+  test("an empty binder leads to its set's cards", async () => {
+    await pressButton(/^Second Set, /);
+    await pressLast("tab", "Owned");
+    await pressButton("Show all cards");
+    await expectListedNames(["Bear"]);
   });
 
   test("a binder lists its missing cards in number order", async () => {

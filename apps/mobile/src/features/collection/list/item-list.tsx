@@ -12,11 +12,11 @@ import {
 } from "../../../components/ui";
 import { CardDetailSheet } from "../detail/card-detail-sheet";
 import { usePrefetchCardDetail } from "../detail/use-card-detail";
-import { useAddCopiesWithUndo } from "../hooks/use-entry-mutations";
 import type { CollectionItem, CollectionSearch } from "../queries/list-queries";
 import { ItemRow } from "./item-row";
 import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
 import type { ListLayout } from "./search-store";
+import { useAddListedCopy } from "./use-add-listed-copy";
 import { useCollectionItems, useStagedItems } from "./use-collection-items";
 
 /** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
@@ -58,7 +58,7 @@ export function ItemList(props: ItemListProps) {
     fetchNextPage,
   } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
   const items = useStagedItems(data);
-  const { mutate: addCopies } = useAddCopiesWithUndo();
+  const addCopy = useAddListedCopy();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
   const listRef = useRef<ListRef<CollectionItem>>(null);
@@ -67,7 +67,7 @@ export function ItemList(props: ItemListProps) {
   const isGrid = layout === "grid";
   const shownSearch = data?.search ?? search;
   const hasNumbers = shownSearch.sort.field === "number";
-  const addFromTile = needsAddButtons(shownSearch) ? addCopies : undefined;
+  const addFromTile = needsAddButtons(shownSearch) ? addCopy : undefined;
   const loadNextPage = () => {
     if (hasNextPage && !isPlaceholderData && items === data?.items) {
       void fetchNextPage({ cancelRefetch: false });
@@ -85,7 +85,7 @@ export function ItemList(props: ItemListProps) {
     />
   );
   const renderRow = ({ item }: { item: CollectionItem }) => (
-    <ItemRow item={item} onOpen={setOpenItem} onPrefetch={prefetchCardDetail} onAdd={addCopies} />
+    <ItemRow item={item} onOpen={setOpenItem} onPrefetch={prefetchCardDetail} onAdd={addCopy} />
   );
 
   return (

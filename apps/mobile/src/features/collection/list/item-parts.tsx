@@ -1,10 +1,11 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
 import { getVariantLabel } from "@cardloft/rules/games";
 import Plus from "lucide-react-native/icons/plus";
+import { Pressable, View } from "react-native";
 
 import { isFoilVariant } from "../../../components/card";
 import { formatInteger } from "../../../components/format";
-import { IconButton, Text } from "../../../components/ui";
+import { Icon, Text } from "../../../components/ui";
 import { formatPrice, joinDetails } from "../labels";
 import type { CollectionItem } from "../queries/list-queries";
 
@@ -58,12 +59,14 @@ export function ItemPrice({ item }: { item: CollectionItem }) {
       color={item.priceCents === null ? "subtle" : "premium"}
       isTabular
       numberOfLines={1}
+      adjustsFontSizeToFit
     >
       {describePrice(item)}
     </Text>
   );
 }
 
+/** A 32-point disc in a 44-point target, which overlaps its neighbour to leave a tile room for its price. */
 export function AddButton({
   item: { card, variant },
   onAdd,
@@ -72,11 +75,15 @@ export function AddButton({
     return null;
   }
   return (
-    <IconButton
-      icon={Plus}
-      label={`Add ${card.name}`}
-      variant="tonal"
+    <Pressable
+      role="button"
+      aria-label={`Add ${card.name}`}
       onPress={() => onAdd({ card, variant })}
-    />
+      className="-ml-3 h-11 w-11 items-end justify-center active:opacity-60"
+    >
+      <View className="h-8 w-8 items-center justify-center rounded-full bg-brand-container">
+        <Icon icon={Plus} size={18} color="brand" />
+      </View>
+    </Pressable>
   );
 }

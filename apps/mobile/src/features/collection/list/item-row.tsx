@@ -27,7 +27,7 @@ export function ItemRow({ item, onOpen, onPrefetch, onAdd }: ItemViewProps) {
       leading={card ? <CardThumbnail card={card} width={44} /> : <IconBadge icon={CircleHelp} />}
       trailing={
         <>
-          <View aria-hidden className="items-end">
+          <View aria-hidden className="items-end pr-1">
             <ItemPrice item={item} />
             <Text
               variant="captionStrong"

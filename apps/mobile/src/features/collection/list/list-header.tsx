@@ -12,7 +12,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { formatCount, formatInteger } from "../../../components/format";
 import { Badge, Banner, SearchField } from "../../../components/ui";
 import { useDatabase } from "../../../database";
-import { getSetProgressOptions } from "../hooks/query-options";
+import { getBreakdownOptions, getSetProgressOptions } from "../hooks/query-options";
 import { useValueSummary } from "../hooks/use-collection-data";
 import type { VirtualFilter } from "../queries/filters";
 import { ValuePanel } from "../value/value-panel";
@@ -32,6 +32,8 @@ function CollectionValue({ game, virtual }: { game: GameCode; virtual: VirtualFi
   const queryClient = useQueryClient();
   const prefetchSets = () =>
     void queryClient.prefetchQuery(getSetProgressOptions(database, { game, virtual }));
+  const prefetchBreakdown = () =>
+    void queryClient.prefetchQuery(getBreakdownOptions(database, { game, virtual }));
   // On a small phone, the panel and the keyboard together would cover every result.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   if (isKeyboardVisible) {
@@ -43,6 +45,7 @@ function CollectionValue({ game, virtual }: { game: GameCode; virtual: VirtualFi
       hasFailed={isError}
       virtual={virtual}
       onPress={() => router.push("/collection/value")}
+      onPressIn={prefetchBreakdown}
     >
       {isError ? (
         <Badge

@@ -11,13 +11,14 @@ import {
   type CollectionSearch,
 } from "../queries/list-queries";
 
+export const ITEMS_QUERY_KEY = [...COLLECTION_QUERY_KEY, "items"] as const;
 /** As many items as fit below the search controls of a tall phone. */
 const FIRST_SCREEN_ITEM_COUNT = 9;
 /** Long enough for a prefetch. An older result could predate an edit, and a page is quick to read. */
 const UNUSED_RESULT_LIFETIME_MS = 1000;
 
 /** Items with the search that found them, which is the previous one while a changed search loads. */
-interface SearchResult {
+export interface SearchResult {
   search: CollectionSearch;
   items: CollectionItem[];
 }
@@ -41,7 +42,7 @@ export function useStagedItems(result: SearchResult | undefined): CollectionItem
 
 export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {
   return infiniteQueryOptions({
-    queryKey: [...COLLECTION_QUERY_KEY, "items", search],
+    queryKey: [...ITEMS_QUERY_KEY, search],
     queryFn: async ({ pageParam: offset }): Promise<SearchResult> => ({
       search,
       items: await listCollectionItems(database, search, { offset }),

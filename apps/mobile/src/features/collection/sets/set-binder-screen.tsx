@@ -12,6 +12,7 @@ import { describeSet } from "../../../components/card";
 import { formatEuro, formatInteger } from "../../../components/format";
 import {
   BackHeader,
+  Button,
   EmptyState,
   Panel,
   ProgressBar,
@@ -114,8 +115,10 @@ function Binder({ set }: { set: CardSet }) {
           <EmptyState
             icon={BookOpen}
             title="This binder is empty"
-            message="Choose All cards, then tap + under each card you own."
-          />
+            message="Tap + under each card you own."
+          >
+            <Button label="Show all cards" onPress={() => setOwnership("all")} />
+          </EmptyState>
         )
       }
     />
@@ -133,7 +136,7 @@ export function SetBinderScreen() {
           title={query.data?.name ?? "Set"}
           subtitle={query.data ? describeSet(query.data) : undefined}
         >
-          <LayoutButton preference={BINDER_LAYOUT_PREFERENCE} />
+          {query.data && <LayoutButton preference={BINDER_LAYOUT_PREFERENCE} />}
         </BackHeader>
       }
     >

@@ -42,38 +42,49 @@ interface ValuePanelProps {
   hasFailed?: boolean;
   virtual: VirtualFilter;
   onPress?: () => void;
+  onPressIn?: () => void;
   /** Right-aligned links. */
   children?: ReactNode;
 }
 
-export function ValuePanel({ summary, hasFailed, virtual, onPress, children }: ValuePanelProps) {
+export function ValuePanel(props: ValuePanelProps) {
+  const { summary, hasFailed, virtual, onPress, onPressIn, children } = props;
   const palette = usePalette();
   const statusText = hasFailed ? "Couldn't count your cards." : "Counting your cards…";
+  const total = (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="caption" color="subtle">
+          {TITLES[virtual]}
+        </Text>
+        {summary && <StaleBadge summary={summary} />}
+      </View>
+      <Text
+        variant={(summary?.valueCents ?? 0) < LONG_VALUE_CENTS ? "display" : "heading"}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {summary ? formatEuro(summary.valueCents) : "€ –"}
+      </Text>
+    </>
+  );
   return (
     <Panel className="overflow-hidden px-4 py-3">
       <GradientFill colors={[palette.panel, palette.premium.container]} />
       <View className="flex-row items-center gap-2">
-        <Pressable
-          role={onPress && "button"}
-          onPress={onPress}
-          disabled={!onPress}
-          className="flex-1 active:opacity-70"
-        >
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="caption" color="subtle">
-              {TITLES[virtual]}
-            </Text>
-            {summary && <StaleBadge summary={summary} />}
-          </View>
-          <Text
-            variant={(summary?.valueCents ?? 0) < LONG_VALUE_CENTS ? "display" : "heading"}
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
+        {onPress ? (
+          <Pressable
+            role="button"
+            onPress={onPress}
+            onPressIn={onPressIn}
+            className="flex-1 active:opacity-70"
           >
-            {summary ? formatEuro(summary.valueCents) : "€ –"}
-          </Text>
-        </Pressable>
+            {total}
+          </Pressable>
+        ) : (
+          <View className="flex-1">{total}</View>
+        )}
         {children}
       </View>
       <Text variant="caption" color="subtle" isTabular>

@@ -1,3 +1,5 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useState } from "react";
 
@@ -12,16 +14,18 @@ import {
   ScreenScrollView,
   SectionTitle,
 } from "../../../components/ui";
+import { useDatabase } from "../../../database";
 import { useActiveGame } from "../../games";
 import { CardDetailSheet } from "../detail/card-detail-sheet";
 import { usePrefetchCardDetail } from "../detail/use-card-detail";
+import { getBreakdownOptions } from "../hooks/query-options";
 import { useValueSummary } from "../hooks/use-collection-data";
 import { useScreenQuery } from "../hooks/use-collection-query";
 import { ItemRow } from "../list/item-row";
 import { useSearchState } from "../list/search-store";
 import type { TotalsScope } from "../queries/filters";
 import type { CollectionItem } from "../queries/list-queries";
-import { getValueBreakdown, listMostValuableItems } from "../queries/value-queries";
+import { listMostValuableItems } from "../queries/value-queries";
 import { RarityChart, SetChart } from "./value-charts";
 import { ValuePanel } from "./value-panel";
 
@@ -66,9 +70,7 @@ export function ValueScreen() {
   const { virtual } = useSearchState(game.code).state;
   const scope = { game: game.code, virtual };
   const summaryQuery = useValueSummary(game.code, virtual);
-  const query = useScreenQuery(["breakdown", scope], (database) =>
-    getValueBreakdown(database, scope),
-  );
+  const query = useQuery({ ...getBreakdownOptions(useDatabase(), scope), enabled: useIsFocused() });
   return (
     <Screen header={<BackHeader title="Value overview" subtitle={game.name} />}>
       <QueryState query={query} subject="the overview">
