@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import Crown from "lucide-react-native/icons/crown";
 import Info from "lucide-react-native/icons/info";
 import { View } from "react-native";
@@ -8,6 +8,7 @@ import { useExclusiveMutation, useIsOnline, useServices } from "../../services";
 import type { PurchaseOutcome, RestoreOutcome } from "../../services/billing";
 import type { ColorRole } from "../../theme";
 import { ACCESS_QUERY_KEY } from "./use-entitlements";
+import { usePremiumOffer } from "./use-premium-offer";
 
 type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 
@@ -55,15 +56,9 @@ function useBillingAction() {
 
 /** The price with the buy and restore buttons, below the outcome of the last attempt. */
 export function PurchaseActions() {
-  const { billing } = useServices();
   const isOnline = useIsOnline();
   const action = useBillingAction();
-  const offer = useQuery({
-    // An app store that is out of reach has no offer, so a reconnect asks again.
-    queryKey: [...ACCESS_QUERY_KEY, "offer", isOnline],
-    queryFn: () => billing.getOffer().catch(() => null),
-    staleTime: 0,
-  });
+  const offer = usePremiumOffer();
   const outcome = offer.data === null ? "unavailable" : action.data;
   const notice = (outcome && NOTICES[outcome]) ?? (isOnline ? undefined : OFFLINE_NOTICE);
   const runningAction = action.isPending ? action.variables : undefined;

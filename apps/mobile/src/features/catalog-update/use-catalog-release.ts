@@ -20,6 +20,8 @@ export function useCatalogRelease() {
       ),
     enabled: useCanReachServer(),
     staleTime: CHECK_INTERVAL_MS,
+    // A failed check repeats on reconnect or on request, not with every row and sheet that mounts.
+    retryOnMount: false,
   });
   const release = releaseQuery.data ?? null;
   const status = classifyRelease(release, installedInfo?.builtAt ?? Infinity);
