@@ -1,7 +1,7 @@
 import { Modal, View } from "react-native";
 import { create } from "zustand";
 
-import { ThemeScope, useScopedColorScheme, type ColorScheme } from "../../theme";
+import { ThemeScope, useScopedColorScheme } from "../../theme";
 import { Button } from "./button";
 import { Panel } from "./panel";
 import { Text } from "./text";
@@ -15,7 +15,8 @@ export interface ConfirmationRequest {
 }
 
 interface PendingConfirmation extends ConfirmationRequest {
-  colorScheme: ColorScheme;
+  /** True when the requesting screen is dark, which some screens are under either theme. */
+  isDark: boolean;
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -30,17 +31,18 @@ function settleConfirmation(isConfirmed: boolean): void {
 
 /** Returns a function that opens a dialog and resolves to true when the user confirms. */
 export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
-  const colorScheme = useScopedColorScheme();
+  const isDark = useScopedColorScheme() === "dark";
   return (request) =>
     new Promise((resolve) => {
       settleConfirmation(false);
-      useConfirmationStore.setState({ pending: { ...request, colorScheme, resolve } });
+      useConfirmationStore.setState({ pending: { ...request, isDark, resolve } });
     });
 }
 
 /** Renders the pending confirmation. Mounted once, by the root layout. */
 export function ConfirmationHost() {
   const pending = useConfirmationStore((state) => state.pending);
+  const appColorScheme = useScopedColorScheme();
   if (pending === null) {
     return null;
   }
@@ -53,7 +55,7 @@ export function ConfirmationHost() {
       aria-label={pending.title}
       onRequestClose={() => settleConfirmation(false)}
     >
-      <ThemeScope colorScheme={pending.colorScheme}>
+      <ThemeScope colorScheme={pending.isDark ? "dark" : appColorScheme}>
         <View className="flex-1 items-center justify-center bg-black/60 p-6">
           <Panel className="w-full max-w-96 gap-2 p-5">
             <Text role="heading" variant="heading">
