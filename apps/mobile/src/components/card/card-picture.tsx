@@ -9,6 +9,7 @@ import { useServices } from "../../services";
 import { GradientFill } from "../ui/gradient-fill";
 import { CARD_ASPECT_RATIO, CARD_RADIUS_RATIO, type CardSide } from "./card-layout";
 import { MagicFace } from "./magic-face";
+import { MINIATURE_CARD_WIDTH, MiniatureFace } from "./miniature-face";
 import { PokemonFace } from "./pokemon-face";
 
 const FACE_COMPONENTS = { magic: MagicFace, pokemon: PokemonFace };
@@ -50,7 +51,8 @@ function useImageUrl({ card, width, side }: CardPictureProps): string | null {
  */
 export function CardPicture(props: CardPictureProps) {
   const { card, width, side = "front", variant, faceOverlay, isCovered } = props;
-  const Face = FACE_COMPONENTS[getGame(card.game).cardFace];
+  const Face =
+    width < MINIATURE_CARD_WIDTH ? MiniatureFace : FACE_COMPONENTS[getGame(card.game).cardFace];
   const imageUrl = useImageUrl(props);
   // Deferred, so that the drawn faces of a grid appear before its image views mount.
   const deferredImageUrl = useDeferredValue(imageUrl, null);
