@@ -9,7 +9,7 @@ const UNKNOWN_POD_URL = "/draft/online/00000000-0000-4000-8000-000000000000";
 test("pod", async ({ page, context, guestPage }) => {
   await captureScreen(page, "draft/online-setup");
   await context.setOffline(true);
-  await page.getByText(/^You're offline/).scrollIntoViewIfNeeded();
+  await expect(page.getByText(/^You're offline/)).toBeVisible();
   await captureScreen(page, "draft/online-setup-offline");
   await context.setOffline(false);
 
@@ -32,6 +32,7 @@ test("pod", async ({ page, context, guestPage }) => {
   await getButton(page, /^Your pool/).click();
   await captureScreen(page, "draft/online-pool");
   await getButton(page, "Close").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
 
   await context.setOffline(true);
   await expect(page.getByText("No connection. Reconnecting…")).toBeVisible();

@@ -1,19 +1,17 @@
 import { BOT_DIFFICULTIES, type BotDifficulty } from "@cardloft/rules/bots";
 import type { CardSet } from "@cardloft/rules/cards";
+import { PACK_COUNT, PACK_SIZE } from "@cardloft/rules/draft";
 import Crown from "lucide-react-native/icons/crown";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 
-import { describeSet, SetPickerSheet, SetThumbnail } from "../../../components/card";
-import {
-  ListItem,
-  ListPanel,
-  ScreenScrollView,
-  SectionTitle,
-  SegmentedControl,
-  Text,
-} from "../../../components/ui";
+import { SetPickerSheet } from "../../../components/card";
+import { ScreenScrollView, SectionTitle, SegmentedControl, Text } from "../../../components/ui";
 import { DIFFICULTY_LABELS } from "../labels";
+import { listOfflineSeats, OFFLINE_SEAT_NO } from "../offline/offline-draft-queries";
+import { PickTimerChoice, ReadinessBanner } from "./online-setup";
 import { ResumeBanners } from "./resume-banners";
+import { SeatTable } from "./seat-table";
+import { SetBanner } from "./set-banner";
 import type { DifficultyChoice } from "./use-difficulty-choice";
 
 const DIFFICULTY_DESCRIPTIONS: Record<BotDifficulty, string> = {
@@ -22,21 +20,34 @@ const DIFFICULTY_DESCRIPTIONS: Record<BotDifficulty, string> = {
   hard: "They always take the best card for their deck.",
 };
 
+type DraftMode = "offline" | "online";
+
+/** A new pod starts with the user in the same seat as offline, and the others open. */
+function getSeatPreview(mode: DraftMode, difficulty: BotDifficulty) {
+  const seats = listOfflineSeats(difficulty);
+  return mode === "offline"
+    ? { seats, title: "You + 7 bots", caption: `${PACK_COUNT} packs of ${PACK_SIZE}` }
+    : {
+        seats: seats.filter((seat) => seat.botDifficulty === null),
+        title: "You + friends",
+        caption: "Bots fill the rest",
+      };
+}
+
 interface DraftSetupProps {
+  mode: DraftMode;
   sets: CardSet[];
   selectedSet: CardSet;
   onSelectSet: (set: CardSet) => void;
   difficultyChoice: DifficultyChoice;
-  /** What the mode adds below the set and the bot difficulty. */
-  children: ReactNode;
 }
 
 export function DraftSetup({
+  mode,
   sets,
   selectedSet,
   onSelectSet,
   difficultyChoice,
-  children,
 }: DraftSetupProps) {
   const { difficulty, isHardUnlocked, selectDifficulty } = difficultyChoice;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -48,15 +59,8 @@ export function DraftSetup({
   return (
     <ScreenScrollView>
       <ResumeBanners />
-      <ListPanel>
-        <ListItem
-          title={selectedSet.name}
-          subtitle={`${describeSet(selectedSet)}${selectedSet.isSample ? " · Sample" : ""}`}
-          leading={<SetThumbnail set={selectedSet} />}
-          accessibilityLabel={`Set: ${selectedSet.name}. Change set`}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </ListPanel>
+      {mode === "online" && <ReadinessBanner />}
+      <SetBanner set={selectedSet} onPress={() => setIsPickerOpen(true)} />
       <SectionTitle title="Bot difficulty" />
       <SegmentedControl
         label="Bot difficulty"
@@ -67,7 +71,8 @@ export function DraftSetup({
       <Text variant="caption" color="subtle">
         {DIFFICULTY_DESCRIPTIONS[difficulty]}
       </Text>
-      {children}
+      {mode === "online" && <PickTimerChoice />}
+      <SeatTable ownSeatNo={OFFLINE_SEAT_NO} {...getSeatPreview(mode, difficulty)} />
       <SetPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

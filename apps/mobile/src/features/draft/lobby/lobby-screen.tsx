@@ -13,8 +13,8 @@ import { useServices } from "../../../services";
 import { DraftHistory } from "../history/draft-history";
 import { DraftSetup } from "./draft-setup";
 import { useDraftSetChoice } from "./lobby-preferences";
-import { OfflineActions, OfflineSeats } from "./offline-setup";
-import { OnlineActions, OnlineOptions } from "./online-setup";
+import { OfflineActions } from "./offline-actions";
+import { OnlineActions } from "./online-setup";
 import { useDifficultyChoice } from "./use-difficulty-choice";
 
 const SECTIONS = [
@@ -50,17 +50,12 @@ export function LobbyScreen() {
           {() =>
             selectedSet ? (
               <DraftSetup
+                mode={section}
                 sets={sets}
                 selectedSet={selectedSet}
                 onSelectSet={(set) => selectSetId(set.id)}
                 difficultyChoice={difficultyChoice}
-              >
-                {section === "online" ? (
-                  <OnlineOptions />
-                ) : (
-                  <OfflineSeats difficulty={difficultyChoice.difficulty} />
-                )}
-              </DraftSetup>
+              />
             ) : (
               <EmptyState
                 icon={Layers}

@@ -18,7 +18,8 @@ const PICK_SECONDS_SEGMENTS = [15, 30, 45, 60, 90].map((value) => ({
   accessibilityLabel: `${value} seconds`,
 }));
 
-function ReadinessBanner() {
+/** Names the next thing that the user lacks for an online draft, if any. */
+export function ReadinessBanner() {
   const { session } = useSession();
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -42,7 +43,7 @@ function ReadinessBanner() {
   return <DisplayNameBanner />;
 }
 
-export function OnlineOptions() {
+export function PickTimerChoice() {
   const { value: pickSeconds, setValue } = useStoredValue(PICK_SECONDS_PREFERENCE);
   return (
     <>
@@ -56,7 +57,6 @@ export function OnlineOptions() {
       <Text variant="caption" color="subtle">
         When time runs out, the best card is picked for you.
       </Text>
-      <ReadinessBanner />
     </>
   );
 }
@@ -76,16 +76,16 @@ export function OnlineActions({ set }: { set: CardSet }) {
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label="Join by code"
         variant="outlined"
-        className="flex-auto"
+        className="grow"
         onPress={() => router.navigate("/draft/join")}
       />
       <Button
         label="Create pod"
-        className="flex-auto"
+        className="grow"
         isLoading={createMutation.isPending}
         onPress={() => void createPod()}
       />

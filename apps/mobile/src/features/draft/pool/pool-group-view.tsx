@@ -31,7 +31,7 @@ function AutomaticMark() {
   return (
     <View
       style={{ pointerEvents: "none" }}
-      className="absolute right-1 top-6 rounded-full bg-warning-container px-1.5"
+      className="absolute left-1 top-6 rounded-full bg-warning-container px-1.5"
     >
       <Text variant="tiny" color="warning" maxFontSizeMultiplier={1.2}>
         Auto

@@ -1,4 +1,3 @@
-import type { Card } from "@cardloft/rules/cards";
 import Bot from "lucide-react-native/icons/bot";
 import Check from "lucide-react-native/icons/check";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
@@ -9,28 +8,35 @@ import { CARD_GRID_GAP, CardView, useGridCardWidth } from "../../../components/c
 import { Badge, Button, SectionTitle, Sheet, SheetScrollView } from "../../../components/ui";
 import { formatPickPosition } from "../labels";
 import { sortPack } from "../pick/sort-pack";
-import type { PickReview } from "./pick-reviews";
+import { chooseAlternativeCard, matchesHardBot, type PickReview } from "./pick-reviews";
 
-function ReviewedPack({ review: { pack, pickedCard, botCard } }: { review: PickReview }) {
+/** The user's pick beside the hard bot's, or beside its second choice when they are the same. */
+function ReviewedPack({ review }: { review: PickReview }) {
+  const { pack, pickedCard } = review;
   const choiceWidth = useGridCardWidth(2);
   const cardWidth = useGridCardWidth();
-  const isChosen = (card: Card) => card.id === pickedCard.id || card.id === botCard.id;
-  const otherCards = sortPack(pack).filter((card) => !isChosen(card));
+  const alternativeCard = chooseAlternativeCard(review);
+  const otherCards = sortPack(pack).filter(
+    ({ id }) => id !== pickedCard.id && id !== alternativeCard?.id,
+  );
+  const isMatch = matchesHardBot(review);
   return (
     <SheetScrollView>
-      <View className="flex-row" style={{ gap: CARD_GRID_GAP }}>
+      <View className="flex-row justify-center" style={{ gap: CARD_GRID_GAP }}>
         <View className="items-center gap-2">
-          <Badge label="Your pick" icon={Check} />
+          <Badge label="Your pick" icon={Check} colorRole={isMatch ? "positive" : "brand"} />
           <CardView card={pickedCard} width={choiceWidth} />
         </View>
-        <View className="items-center gap-2">
-          {pickedCard.id === botCard.id ? (
-            <Badge label="Hard bot agrees" icon={Bot} colorRole="positive" />
-          ) : (
-            <Badge label="Hard bot's pick" icon={Bot} colorRole="warning" />
-          )}
-          <CardView card={botCard} width={choiceWidth} />
-        </View>
+        {alternativeCard && (
+          <View className="items-center gap-2">
+            <Badge
+              label={isMatch ? "Next best" : "Hard bot's pick"}
+              icon={Bot}
+              colorRole={isMatch ? "informative" : "warning"}
+            />
+            <CardView card={alternativeCard} width={choiceWidth} />
+          </View>
+        )}
       </View>
       {otherCards.length > 0 && <SectionTitle title="Rest of the pack" />}
       <View className="flex-row flex-wrap" style={{ gap: CARD_GRID_GAP }}>
@@ -61,6 +67,7 @@ export function PickReviewSheet(props: PickReviewSheetProps) {
       isOpen
       onClose={onClose}
       title={formatPickPosition(review)}
+      subtitle={matchesHardBot(review) ? "The hard bot agrees" : "The hard bot picks differently"}
       size="full"
       footer={
         <View className="flex-row gap-2">

@@ -24,6 +24,12 @@ export function matchesHardBot({ pickedCard, botCard }: PickReview): boolean {
   return pickedCard.id === botCard.id;
 }
 
+/** Returns the hard bot's choice among the cards that the user passed, or null without any. */
+export function chooseAlternativeCard({ pack, pool, pickedCard }: PickReview): Card | null {
+  const passedCards = pack.filter((card) => card.id !== pickedCard.id);
+  return passedCards.length === 0 ? null : chooseTopCard({ pack: passedCards, pool });
+}
+
 /** Formats the score, the notes and every pick as plain text for sharing. */
 export function formatDraftLog(session: FinishedSession): string {
   const { score, notes } = session.ownSeat.evaluation;
