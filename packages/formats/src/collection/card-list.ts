@@ -13,7 +13,7 @@ const MARKER_BY_VARIANT: Partial<Record<Variant, string>> = {
   reverseHolo: REVERSE_HOLO_MARKER,
 };
 
-export interface CardListLine {
+interface CardListLine {
   quantity: number;
   name: string;
   /** Empty for a card that the catalog lacks. */

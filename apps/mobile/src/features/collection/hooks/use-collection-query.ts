@@ -4,7 +4,7 @@ import { useIsFocused } from "expo-router";
 import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "./query-keys";
 
-export interface CollectionQueryOptions {
+interface CollectionQueryOptions {
   /** While false, the query does not run; an invalidated one runs when this becomes true. */
   isEnabled?: boolean;
   /** Returns the previous key's data while the new key's loads. */
@@ -33,8 +33,7 @@ export function useCollectionQuery<Data>(
 export function useScreenQuery<Data>(
   key: readonly unknown[],
   readData: (database: AppDatabase) => Promise<Data>,
-  { isEnabled = true, ...options }: CollectionQueryOptions = {},
+  options: Omit<CollectionQueryOptions, "isEnabled"> = {},
 ) {
-  const isFocused = useIsFocused();
-  return useCollectionQuery(key, readData, { ...options, isEnabled: isEnabled && isFocused });
+  return useCollectionQuery(key, readData, { ...options, isEnabled: useIsFocused() });
 }

@@ -32,7 +32,7 @@ export interface ImportPreview extends ImportContent {
   previousImportAt: number | null;
 }
 
-export interface PrepareOptions {
+interface PrepareOptions {
   activeGame: GameCode;
   now: number;
   roleOverrides?: RoleOverrides;

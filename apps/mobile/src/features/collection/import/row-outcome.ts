@@ -30,7 +30,7 @@ export interface RowRemark {
   message: string;
 }
 
-export interface RowOutcome {
+interface RowOutcome {
   entries: EntryContent[];
   remarks: RowRemark[];
 }
@@ -97,7 +97,7 @@ function describeGuess(
   };
 }
 
-export interface OutcomeContext {
+interface OutcomeContext {
   layout: FileLayout;
   setNameById: Map<string, string>;
   /** The date added of a row that states none. */

@@ -10,9 +10,9 @@ import {
   type ListProps,
   type ListRef,
 } from "../../../components/ui";
-import { CardDetailSheet } from "../detail/card-detail-sheet";
 import { usePrefetchCardDetail } from "../detail/use-card-detail";
 import type { CollectionItem, CollectionSearch } from "../queries/list-queries";
+import { ItemDetailSheet } from "./item-detail-sheet";
 import { ItemRow } from "./item-row";
 import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
 import type { ListLayout } from "./search-store";
@@ -115,14 +115,7 @@ export function ItemList(props: ItemListProps) {
         refreshing={refreshing}
         onRefresh={onRefresh}
       />
-      {openItem && (
-        <CardDetailSheet
-          cardId={openItem.cardId}
-          initialCard={openItem.card}
-          initialVariant={openItem.variant}
-          onClose={() => setOpenItem(null)}
-        />
-      )}
+      {openItem && <ItemDetailSheet item={openItem} onClose={() => setOpenItem(null)} />}
     </>
   );
 }

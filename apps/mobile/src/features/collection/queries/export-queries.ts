@@ -20,7 +20,7 @@ const READ_CHUNK_SIZE = 2_000;
 export type ExportFormat = "csv" | "text";
 
 /** `all` is every entry of every game, virtual ones included. */
-export type ExportScope = "all" | { filters: GameFilters } | { cardId: string };
+type ExportScope = "all" | { filters: GameFilters } | { cardId: string };
 
 type ExportRow = CollectionEntryRow &
   Pick<ExportedEntry, "setCode" | "setName" | "collectorNo" | "priceCents">;

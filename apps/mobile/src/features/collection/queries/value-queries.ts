@@ -21,7 +21,7 @@ export function getOldestFreshDate(now: number): string {
   return format(subDays(now, MAX_FRESH_PRICE_AGE_DAYS), "yyyy-MM-dd");
 }
 
-export interface ValueTotal {
+interface ValueTotal {
   quantity: number;
   /** Proxies and unpriced copies add nothing. */
   valueCents: number;

@@ -16,11 +16,11 @@ import {
 } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useActiveGame } from "../../games";
-import { CardDetailSheet } from "../detail/card-detail-sheet";
 import { usePrefetchCardDetail } from "../detail/use-card-detail";
 import { getBreakdownOptions } from "../hooks/query-options";
 import { useValueSummary } from "../hooks/use-collection-data";
 import { useScreenQuery } from "../hooks/use-collection-query";
+import { ItemDetailSheet } from "../list/item-detail-sheet";
 import { ItemRow } from "../list/item-row";
 import { useSearchState } from "../list/search-store";
 import type { TotalsScope } from "../queries/filters";
@@ -53,14 +53,7 @@ function MostValuableCards({ scope }: { scope: TotalsScope }) {
           </ListPanel>
         )}
       </QueryState>
-      {openItem && (
-        <CardDetailSheet
-          cardId={openItem.cardId}
-          initialCard={openItem.card}
-          initialVariant={openItem.variant}
-          onClose={() => setOpenItem(null)}
-        />
-      )}
+      {openItem && <ItemDetailSheet item={openItem} onClose={() => setOpenItem(null)} />}
     </>
   );
 }
