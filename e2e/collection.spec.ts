@@ -70,6 +70,18 @@ test("a binder loads its later pages as it scrolls", async ({ page }) => {
   }).toPass({ intervals: [100] });
 });
 
+test("a binder survives quick changes between a full and an empty result", async ({ page }) => {
+  await page.goto("/collection/sets/mtg:emb");
+  await expect(getButton(page, /, Emberfall 1, /)).toBeVisible();
+  for (let round = 0; round < 25; round += 1) {
+    await page.getByRole("tab", { name: "Owned" }).dispatchEvent("click");
+    await expect(page.getByText("This binder is empty")).toBeVisible();
+    await page.getByRole("tab", { name: "All cards" }).dispatchEvent("click");
+    await page.waitForTimeout(round * 4);
+  }
+  await expect(getButton(page, /, Emberfall 1, /)).toBeVisible();
+});
+
 test("a deleted entry comes back with Undo", async ({ page }) => {
   await openCollection(page);
   await importCards(page, "Count,Name,Set,Notes\n2,Gravebloom,EMB,Signed");

@@ -74,12 +74,9 @@ export function Legalities({ card }: { card: Card }) {
   return (
     <>
       <SectionTitle title="Legality" />
-      <Panel className="flex-row flex-wrap gap-x-4 gap-y-2 p-4">
+      <Panel className="flex-row flex-wrap justify-between gap-y-2 p-4">
         {LEGALITY_FORMATS.map((format) => (
-          <View
-            key={format}
-            className="min-w-[47%] grow flex-row items-center justify-between gap-1"
-          >
+          <View key={format} className="min-w-[47%] flex-row items-center justify-between gap-1">
             <Text variant="caption" className="capitalize">
               {format}
             </Text>

@@ -19,6 +19,9 @@ import type { ListLayout } from "./search-store";
 import { useAddListedCopy } from "./use-add-listed-copy";
 import { useCollectionItems, useStagedItems } from "./use-collection-items";
 
+/** As many items as fit below the header on a tall phone. */
+const VISIBLE_ITEM_COUNTS: Record<ListLayout, number> = { grid: 9, list: 12 };
+
 /** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
 const getPositionKey = (_: CollectionItem, index: number) => String(index);
 
@@ -57,7 +60,7 @@ export function ItemList(props: ItemListProps) {
     hasNextPage,
     fetchNextPage,
   } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
-  const items = useStagedItems(data);
+  const items = useStagedItems(data, VISIBLE_ITEM_COUNTS[layout]);
   const addCopy = useAddListedCopy();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);

@@ -1,9 +1,9 @@
 import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useDeferredValue } from "react";
 
 import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "../hooks/query-keys";
+import { useDebouncedValue } from "../hooks/use-debounced-value";
 import {
   listCollectionItems,
   PAGE_SIZE,
@@ -12,8 +12,7 @@ import {
 } from "../queries/list-queries";
 
 export const ITEMS_QUERY_KEY = [...COLLECTION_QUERY_KEY, "items"] as const;
-/** As many items as fit below the search controls of a tall phone. */
-const FIRST_SCREEN_ITEM_COUNT = 9;
+const OFF_SCREEN_DELAY_MS = 80;
 /** Long enough for a prefetch. An older result could predate an edit, and a page is quick to read. */
 const UNUSED_RESULT_LIFETIME_MS = 1000;
 
@@ -28,16 +27,17 @@ function mergePages({ pages }: { pages: SearchResult[] }): SearchResult {
 }
 
 /**
- * Returns the items of `result`. For a new search, the off-screen ones change in a background
- * render, which the next keystroke interrupts.
+ * Returns the items of `result`. For a new search, those after the first `visibleCount` change in a
+ * later render. That render must not be a transition: FlashList mutates its state while it renders,
+ * so an interrupted render leaves it with indexes that its committed data lacks.
  */
-export function useStagedItems(result: SearchResult | undefined): CollectionItem[] | undefined {
-  const deferredResult = useDeferredValue(result);
-  if (!result || result.search === deferredResult?.search) {
+export function useStagedItems(result: SearchResult | undefined, visibleCount: number) {
+  const previousResult = useDebouncedValue(result, OFF_SCREEN_DELAY_MS);
+  if (!result || result.search === previousResult?.search) {
     return result?.items;
   }
-  const previousItems = deferredResult?.items.slice(FIRST_SCREEN_ITEM_COUNT, result.items.length);
-  return [...result.items.slice(0, FIRST_SCREEN_ITEM_COUNT), ...(previousItems ?? [])];
+  const offScreenItems = previousResult?.items.slice(visibleCount, result.items.length) ?? [];
+  return [...result.items.slice(0, visibleCount), ...offScreenItems];
 }
 
 export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {

@@ -53,6 +53,7 @@ describe("the daily refresh", () => {
     await pressButton("Choose a file");
     await pressButton("Import 1 card");
     await pressButton("See your collection");
+    await waitForDailyRefresh();
     expect(await screen.findByText("€6.00")).toBeOnTheScreen();
   });
 

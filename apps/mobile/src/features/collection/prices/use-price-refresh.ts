@@ -6,7 +6,7 @@ import { showErrorToast, showToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
 import { useCanReachServer, useServices } from "../../../services";
 import { COLLECTION_QUERY_KEY, PRICES_QUERY_KEY } from "../hooks/query-keys";
-import { useIsSettled } from "../hooks/use-is-settled";
+import { useDebouncedValue } from "../hooks/use-debounced-value";
 import {
   expireLastRefresh,
   getDueRefreshCursor,
@@ -69,7 +69,7 @@ export function useDailyPriceRefresh(): void {
   const runRefresh = useRunRefresh();
   const canReachServer = useCanReachServer();
   const isPricedScreenOpen = PRICED_PATH_PATTERN.test(usePathname());
-  const hasDelayElapsed = useIsSettled(isPricedScreenOpen, REFRESH_DELAY_MS);
+  const hasDelayElapsed = useDebouncedValue(isPricedScreenOpen, REFRESH_DELAY_MS) === true;
   useQuery({
     queryKey: DAILY_QUERY_KEY,
     queryFn: async () => {
