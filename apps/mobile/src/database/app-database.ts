@@ -11,7 +11,7 @@ export type AppDatabase = Kysely<CatalogTables & UserTables>;
 /** Value for `pragma cache_size`, in negated KiB, that holds a large collection's indexes. */
 const USER_CACHE_SIZE = -16_384;
 
-/** Spares most starts the `Migrator`, which reads the schema of every table twice. */
+/** Lets start-up skip the `Migrator`, which reads the schema of every table twice. */
 async function isSchemaCurrent(database: AppDatabase): Promise<boolean> {
   const migrationTable = sql.table(DEFAULT_MIGRATION_TABLE);
   const tables = await sql`pragma table_list(${migrationTable})`.execute(database);

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback } from "react";
 import type { ZodType } from "zod";
 
 import { useServices } from "./services-context";
@@ -30,13 +29,10 @@ export function useStoredValue<Value>({ key, schema, defaultValue }: StoredValue
   const { mutate: writeValue } = useMutation({
     mutationFn: (value: Value) => keyValueStorage.setItem(key, JSON.stringify(value)),
   });
-  const setValue = useCallback(
-    (value: Value) => {
-      queryClient.setQueryData(["storedValue", key], { value });
-      writeValue(value);
-    },
-    [key, queryClient, writeValue],
-  );
+  function setValue(value: Value): void {
+    queryClient.setQueryData(["storedValue", key], { value });
+    writeValue(value);
+  }
   return {
     value: query.data ? query.data.value : defaultValue,
     isLoaded: !query.isPending,

@@ -3,7 +3,7 @@ import { hashText } from "@cardloft/rules/random";
 import { normalizeSearchText } from "@cardloft/rules/text";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { formatCount } from "../format";
@@ -46,21 +46,17 @@ export function describeSet(set: CardSet): string {
 }
 
 /** Returns the sets whose name or code contains `searchText`, an exact code first. */
-export function useSetSearch<Item extends Pick<CardSet, "name" | "code">>(
+export function searchSets<Item extends Pick<CardSet, "name" | "code">>(
   sets: readonly Item[],
   searchText: string,
-): Item[] {
-  const entries = useMemo(
-    () => sets.map((set) => ({ set, text: normalizeSearchText(`${set.name} ${set.code}`) })),
-    [sets],
-  );
-  return useMemo(() => {
-    const query = normalizeSearchText(searchText);
-    return entries
-      .filter(({ text }) => text.includes(query))
-      .map(({ set }) => set)
-      .sort((first, second) => Number(second.code === query) - Number(first.code === query));
-  }, [entries, searchText]);
+): readonly Item[] {
+  const query = normalizeSearchText(searchText);
+  if (query === "") {
+    return sets;
+  }
+  return sets
+    .filter((set) => normalizeSearchText(`${set.name} ${set.code}`).includes(query))
+    .sort((first, second) => Number(second.code === query) - Number(first.code === query));
 }
 
 interface SetPickerSheetProps {
@@ -84,7 +80,7 @@ export function SetPickerSheet(props: SetPickerSheetProps) {
 
 function SetList({ sets, selectedSetId, onSelect, onClose }: SetPickerSheetProps) {
   const [searchText, setSearchText] = useState("");
-  const matchingSets = useSetSearch(sets, searchText);
+  const matchingSets = searchSets(sets, searchText);
   return (
     <>
       <View className="px-4 pb-2">

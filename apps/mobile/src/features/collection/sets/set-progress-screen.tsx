@@ -4,7 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 
-import { useSetSearch } from "../../../components/card";
+import { searchSets } from "../../../components/card";
 import { formatCount, formatInteger } from "../../../components/format";
 import {
   BackHeader,
@@ -35,7 +35,7 @@ const ORDER_SEGMENTS = [
 function SetList({ sets }: { sets: SetProgress[] }) {
   const [searchText, setSearchText] = useState("");
   const [order, setOrder] = useState<SetOrder>("progress");
-  const matchingSets = useSetSearch(sortSets(sets, order), searchText);
+  const matchingSets = searchSets(sortSets(sets, order), searchText);
   const listRef = useRef<ListRef<SetProgress>>(null);
   const scrollToTop = () => listRef.current?.scrollToTop({ animated: false });
   const changeText = (text: string) => {

@@ -49,7 +49,7 @@ export function useRefreshPods(): () => void {
   return () => void queryClient.invalidateQueries({ queryKey: PODS_KEY });
 }
 
-/** The server checks access to hard bots, so it must hear of a new unlock or purchase first. */
+/** The server checks access to hard bots, so it must receive a new unlock or purchase first. */
 function useDifficultyPreparation() {
   const uploadEntitlements = useEntitlementUpload();
   return async (difficulty: Pod["difficulty"]) => {

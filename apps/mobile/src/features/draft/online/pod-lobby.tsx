@@ -32,7 +32,7 @@ function StartButton({ pod, isDisabled }: { pod: Pod; isDisabled: boolean }) {
   const startMutation = useStartPod();
   const hardBots = useFeatureAccess("hardBots");
 
-  // The current host needs the access, and may have inherited the pod or outlasted an unlock.
+  // The current host needs the access. The host may have changed, or an unlock may have expired.
   async function startDraft() {
     const needsHardBots = pod.difficulty === "hard" && pod.seats.length < SEAT_COUNT;
     if (!needsHardBots || (await hardBots.requestAccess())) {
