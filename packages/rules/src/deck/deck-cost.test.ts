@@ -3,10 +3,13 @@ import { getTotalPrice, listMissingCards } from "./deck-cost";
 
 const bear = buildCard({ name: "Bear" });
 const bolt = buildCard({ name: "Bolt" });
-const prices = new Map([
-  [bear.id, 200],
-  [bolt.id, 900],
-]);
+const buildCosts = (ownedBearQuantity) => ({
+  priceCentsByCardId: new Map([
+    [bear.id, 200],
+    [bolt.id, 900],
+  ]),
+  ownedQuantityByOracleId: new Map([[bear.oracleId, ownedBearQuantity]]),
+});
 
 test("a total counts the copies without a price separately", () => {
   const items = [
@@ -20,21 +23,19 @@ test("a total counts the copies without a price separately", () => {
 test("owned copies reduce the sum over all zones and printings", () => {
   const entries = [buildDeckEntry(bear, 3), buildDeckEntry({ ...bear, id: "reprint" }, 1, "side")];
 
-  expect(listMissingCards(entries, new Map([[bear.oracleId, 1]]), prices)).toEqual([
+  expect(listMissingCards(entries, buildCosts(1))).toEqual([
     { card: bear, count: 3, priceCents: 200 },
   ]);
 });
 
 test("a card with enough owned copies is not missing", () => {
-  const ownedQuantities = new Map([[bear.oracleId, 4]]);
-
-  expect(listMissingCards([buildDeckEntry(bear, 2)], ownedQuantities, prices)).toEqual([]);
+  expect(listMissingCards([buildDeckEntry(bear, 2)], buildCosts(4))).toEqual([]);
 });
 
 test("the costliest missing card comes first", () => {
   const entries = [buildDeckEntry(bear, 4), buildDeckEntry(bolt, 1)];
 
-  const missingCards = listMissingCards(entries, new Map(), prices);
+  const missingCards = listMissingCards(entries, buildCosts(0));
 
   expect(missingCards.map(({ card }) => card.name)).toEqual(["Bolt", "Bear"]);
 });

@@ -1,6 +1,14 @@
 import { groupBy } from "../arrays";
 import { isAvailableEntry, sumCounts, type CardCount, type DeckEntry } from "./deck";
 
+/** What the collection and the price list say about a deck's cards. */
+export interface DeckCosts {
+  /** The cheapest variant of each printing that has a price. */
+  priceCentsByCardId: ReadonlyMap<string, number>;
+  /** Lacks the cards of which no copy is owned. */
+  ownedQuantityByOracleId: ReadonlyMap<string, number>;
+}
+
 export interface MissingCard extends CardCount {
   /** The price of one copy. */
   priceCents: number | null;
@@ -22,8 +30,7 @@ export function getTotalPrice(items: readonly Omit<MissingCard, "card">[]): Tota
 /** Returns the copies of `entries` that are not owned, costliest first. Any printing counts. */
 export function listMissingCards(
   entries: readonly DeckEntry[],
-  ownedQuantityByOracleId: ReadonlyMap<string, number>,
-  priceCentsByCardId: ReadonlyMap<string, number>,
+  { priceCentsByCardId, ownedQuantityByOracleId }: DeckCosts,
 ): MissingCard[] {
   const getCostCents = ({ count, priceCents }: MissingCard) => count * (priceCents ?? 0);
   return [...groupBy(entries.filter(isAvailableEntry), ({ card }) => card.oracleId)]

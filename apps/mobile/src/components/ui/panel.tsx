@@ -8,6 +8,7 @@ interface PanelProps {
   /** Padding and layout. Replaces the default `gap-3 p-4`. */
   className?: string;
   onPress?: () => void;
+  onPressIn?: () => void;
   accessibilityLabel?: string;
 }
 
@@ -15,6 +16,7 @@ export function Panel({
   children,
   className = "gap-3 p-4",
   onPress,
+  onPressIn,
   accessibilityLabel,
 }: PanelProps) {
   if (!onPress) {
@@ -25,6 +27,7 @@ export function Panel({
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
+      onPressIn={onPressIn}
       className={`${PANEL_CLASSES} active:opacity-70 ${className}`}
     >
       {children}

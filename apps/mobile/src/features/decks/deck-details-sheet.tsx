@@ -22,7 +22,7 @@ export function useDeckDetailsForm(defaultValues: DeckDetails) {
   return useForm({ resolver: zodResolver(deckDetailsSchema), defaultValues });
 }
 
-export function NameAndFormatFields({ control }: FieldsProps) {
+export function NameAndFormatFields({ control, autoFocus }: FieldsProps & { autoFocus?: boolean }) {
   const { field } = useController({ control, name: "format" });
   return (
     <>
@@ -31,6 +31,7 @@ export function NameAndFormatFields({ control }: FieldsProps) {
         name="name"
         label="Deck name"
         autoCapitalize="words"
+        autoFocus={autoFocus}
         returnKeyType="done"
       />
       <View className="gap-1.5">
@@ -106,7 +107,7 @@ export function DeckDetailsSheet({
         />
       }
     >
-      <NameAndFormatFields control={control} />
+      <NameAndFormatFields control={control} autoFocus={isNew} />
       {isNew && <GameField control={control} />}
     </Sheet>
   );

@@ -1,6 +1,12 @@
-import { skipToken, useQuery, useQueryClient, type QueryClient } from "@tanstack/react-query";
+import {
+  queryOptions,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from "@tanstack/react-query";
 
-import { useDatabase } from "../../database";
+import { useDatabase, type AppDatabase } from "../../database";
 import { useServices } from "../../services";
 import {
   countDecks,
@@ -19,7 +25,9 @@ const SUMMARIES_QUERY_KEY = [...DECKS_QUERY_KEY, "summaries"];
 /** The prefix of Card Detail's queries for the decks that use a card. */
 const USAGE_QUERY_KEY = [...DECKS_QUERY_KEY, "usingCard"];
 /** Scrolling the list loads every deck that it passes, so unused ones are dropped soon. */
-const DECK_CACHE_TIME_MS = 30_000;
+export const DECK_CACHE_TIME_MS = 30_000;
+/** The tiles that a large phone shows without scrolling. */
+const FIRST_SCREEN_DECK_COUNT = 5;
 
 function getDeckQueryKey(deckId: string | null) {
   return [...DECKS_QUERY_KEY, "deck", deckId];
@@ -30,19 +38,34 @@ export function useDeckCount() {
   return useQuery({ queryKey: COUNT_QUERY_KEY, queryFn: () => countDecks(database) });
 }
 
-export function useDeckSummaries() {
-  const database = useDatabase();
-  return useQuery({ queryKey: SUMMARIES_QUERY_KEY, queryFn: () => listDeckSummaries(database) });
-}
-
-/** The data is null for a deleted or unknown deck. A tile and its Deckbuilder share it. */
-export function useDeck(deckId: string | null) {
-  const database = useDatabase();
-  return useQuery({
+function getDeckOptions(database: AppDatabase, deckId: string | null) {
+  return queryOptions({
     queryKey: getDeckQueryKey(deckId),
     queryFn: deckId === null ? skipToken : () => getDeck(database, deckId),
     gcTime: DECK_CACHE_TIME_MS,
   });
+}
+
+/** Also loads the first decks, so that the list's first render has their covers. */
+export function useDeckSummaries() {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: SUMMARIES_QUERY_KEY,
+    queryFn: async ({ client }) => {
+      const summaries = await listDeckSummaries(database);
+      await Promise.all(
+        summaries
+          .slice(0, FIRST_SCREEN_DECK_COUNT)
+          .map(({ id }) => client.prefetchQuery(getDeckOptions(database, id))),
+      );
+      return summaries;
+    },
+  });
+}
+
+/** The data is null for a deleted or unknown deck. A tile and its Deckbuilder share it. */
+export function useDeck(deckId: string | null) {
+  return useQuery(getDeckOptions(useDatabase(), deckId));
 }
 
 /**

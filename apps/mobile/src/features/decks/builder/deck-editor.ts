@@ -4,6 +4,7 @@ import {
   groupEntriesByColor,
   groupEntriesByType,
   validateDeck,
+  type DeckCosts,
   type DeckEntry,
   type DeckProblem,
   type DeckZone,
@@ -33,13 +34,13 @@ export interface DeckEditorState {
   zone: DeckZone;
   /** The layout of `zone`. Keeps its identity while only counts change. */
   sections: DeckSection[];
-  /** Owned copies by oracle id, or null while they load. */
-  ownedQuantities: ReadonlyMap<string, number> | null;
+  /** Null while loading. Held here, so that each row can select its own note. */
+  costs: DeckCosts | null;
   sheet: BuilderSheet | null;
   /** True from a failed save until the next successful one. The edits stay in `deck`. */
   hasSaveFailed: boolean;
   selectZone(zone: DeckZone): void;
-  setOwnedQuantities(ownedQuantities: ReadonlyMap<string, number> | null): void;
+  setCosts(costs: DeckCosts | null): void;
   openSheet(sheet: BuilderSheet): void;
   closeSheet(): void;
   /** Shows `deck` at once and saves it. */
@@ -86,6 +87,7 @@ function getInitialZone(deck: Deck): DeckZone {
 export function createDeckEditor(
   initialDeck: Deck,
   saveDeck: (deck: Deck) => Promise<number>,
+  initialCosts: DeckCosts | null = null,
 ): DeckEditor {
   let storedUpdatedAt = initialDeck.updatedAt;
   let pendingSaveCount = 0;
@@ -105,11 +107,11 @@ export function createDeckEditor(
     };
     return {
       ...deriveState(initialDeck, getInitialZone(initialDeck)),
-      ownedQuantities: null,
+      costs: initialCosts,
       sheet: null,
       hasSaveFailed: false,
       selectZone: (zone) => set(({ deck, sections }) => deriveState(deck, zone, sections)),
-      setOwnedQuantities: (ownedQuantities) => set({ ownedQuantities }),
+      setCosts: (costs) => set({ costs }),
       openSheet: (sheet) => set({ sheet }),
       closeSheet: () => set({ sheet: null }),
       updateDeck(deck) {

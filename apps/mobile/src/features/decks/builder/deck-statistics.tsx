@@ -12,7 +12,7 @@ import { COLOR_NAMES, ManaCurve, ManaSymbol } from "../../../components/card";
 import { formatCount } from "../../../components/format";
 import { Panel, Text } from "../../../components/ui";
 import type { DeckEditor } from "./deck-editor";
-import { useDeferredEntries } from "./use-deck-cost";
+import { useDeferredEntries } from "./use-deck-totals";
 
 /** The mana curve, mana symbols and land count of the main deck and the commanders. */
 export function DeckStatistics({ editor }: { editor: DeckEditor }) {

@@ -16,7 +16,7 @@ import { isPoolDeck } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
 import type { ViewMode } from "./list-items";
 import { MissingCardsSheet } from "./missing-cards-sheet";
-import { useMissingCards } from "./use-deck-cost";
+import { useMissingCards } from "./use-deck-totals";
 
 export const VIEW_MODE_PREFERENCE: StoredValue<ViewMode> = {
   key: "decks.viewMode",

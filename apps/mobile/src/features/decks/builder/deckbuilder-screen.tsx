@@ -21,7 +21,7 @@ import { BuilderFooter } from "./builder-footer";
 import { BuilderSheets } from "./builder-sheets";
 import type { DeckEditor } from "./deck-editor";
 import { EntryList } from "./entry-list";
-import { useDeckPriceLabel, useOwnedQuantitiesLoader } from "./use-deck-cost";
+import { useDeckPriceLabel } from "./use-deck-totals";
 import { useDeckEditor } from "./use-deck-editor";
 import { useUnsavedEditsGuard } from "./use-unsaved-edits-guard";
 
@@ -50,7 +50,6 @@ function BuilderHeader({ editor }: { editor: DeckEditor }) {
 
 function Deckbuilder({ storedDeck }: { storedDeck: Deck }) {
   const editor = useDeckEditor(storedDeck);
-  useOwnedQuantitiesLoader(editor);
   useUnsavedEditsGuard(editor);
   return (
     <Screen header={<BuilderHeader editor={editor} />} footer={<BuilderFooter editor={editor} />}>

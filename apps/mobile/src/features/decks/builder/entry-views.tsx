@@ -26,7 +26,8 @@ function getProblemNote({ problems }: DeckEditorState, entry: DeckEntry): string
     .find(Boolean);
 }
 
-function getOwnershipNote({ deck, ownedQuantities }: DeckEditorState, { card }: DeckEntry) {
+function getOwnershipNote({ deck, costs }: DeckEditorState, { card }: DeckEntry) {
+  const ownedQuantities = costs?.ownedQuantityByOracleId;
   // When no card of the deck is owned, a note on every row would say nothing.
   if (!card || !ownedQuantities?.size) {
     return undefined;

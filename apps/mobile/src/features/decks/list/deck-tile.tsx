@@ -21,6 +21,7 @@ import { joinDetails } from "../../collection";
 import { FORMAT_LABELS } from "../deck-details";
 import type { Deck, DeckSummary } from "../deck-queries";
 import { getDeckPath } from "../use-create-deck";
+import { usePrefetchDeckCosts } from "../use-deck-costs";
 import { useDeck } from "../use-decks";
 
 /** The commander, or else the rarest spell of the main deck, or else of the sideboard. */
@@ -65,6 +66,7 @@ interface DeckTileProps {
 /** Shows `summary` at once, and the cover, size and validity when the deck's cards have loaded. */
 export function DeckTile({ summary: { id, name, format }, onOpenMenu }: DeckTileProps) {
   const { data: deck } = useDeck(id);
+  const prefetchCosts = usePrefetchDeckCosts();
   const validity = deck && describeValidity(deck);
   const details = joinDetails([
     FORMAT_LABELS[format],
@@ -75,6 +77,7 @@ export function DeckTile({ summary: { id, name, format }, onOpenMenu }: DeckTile
       <Panel
         className="overflow-hidden"
         accessibilityLabel={[name, details, validity?.label].filter(Boolean).join(", ")}
+        onPressIn={() => deck && prefetchCosts(deck)}
         onPress={() => router.navigate(getDeckPath(id))}
       >
         <View className="h-24 flex-row items-start justify-between bg-brand-container p-3">
