@@ -83,7 +83,7 @@ test("a new Commander deck offers only commanders, then cards in their colours",
   await page.getByLabel("Deck name").fill("Knights");
   await getButton(page, "Create deck").click();
 
-  await getButton(page, "Choose a commander").click();
+  await getButton(page, "Add commander").click();
   await page.getByRole("searchbox").fill("dune sentinel");
   await expect(page.getByText("No cards found")).toBeVisible();
   await page.getByRole("searchbox").fill("elodie");
@@ -100,12 +100,36 @@ test("a new Commander deck offers only commanders, then cards in their colours",
 
 test("choosing a commander that has no partner moves on to the main deck", async ({ page }) => {
   await submitNewDeck(page, "Dragons");
-  await getButton(page, "Choose a commander").click();
+  await getButton(page, "Add commander").click();
   await page.getByRole("searchbox").fill("veyra");
 
   await getButton(page, "Choose Veyra, Dawn Tyrant").click();
 
   await expect(page.getByRole("tab", { name: "Main 0", selected: true })).toBeVisible();
+});
+
+test("a commander with partner is joined by a second one", async ({ page }) => {
+  await submitNewDeck(page, "Partners");
+  await getButton(page, "Add commander").click();
+  await page.getByRole("searchbox").fill("pip");
+  await getButton(page, "Choose Pip, Acorn Thief").click();
+
+  await getButton(page, "Add a partner").click();
+  await page.getByRole("searchbox").fill("bramble");
+  await getButton(page, "Choose Bramble, Old Guardian").click();
+
+  await expect(page.getByRole("tab", { name: "Commander 2" })).toBeVisible();
+});
+
+test("a search result says when the deck has too many copies", async ({ page }) => {
+  await importList(page, "4 Dune Sentinel");
+  await getButton(page, "Add a card").click();
+  await page.getByRole("searchbox").fill("dune sentinel");
+  const sheet = page.getByRole("dialog");
+
+  await getButton(sheet, "Increase Dune Sentinel").click();
+
+  await expect(sheet.getByText("Too many")).toBeVisible();
 });
 
 test("the banner leads to the card at fault, and the fix survives a restart", async ({ page }) => {

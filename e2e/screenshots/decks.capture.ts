@@ -39,10 +39,13 @@ test("Deck list and a new deck", async ({ page }) => {
   await captureSheet(page, "decks/new-invalid");
   await submitNewDeck(page, "Knights");
   await captureScreen(page, "decks/builder-empty");
-  await getButton(page, "Choose a commander").click();
+  await getButton(page, "Add commander").click();
   await captureScreen(page, "decks/search-commander");
   await page.getByRole("searchbox").fill("veyra");
   await getButton(page, "Choose Veyra, Dawn Tyrant").click();
+  await page.getByRole("tab", { name: "Commander 1" }).click();
+  await captureScreen(page, "decks/command-zone");
+  await page.getByRole("tab", { name: "Main 0" }).click();
   await getButton(page, "Add a card").click();
   await getButton(page, "Add Ashroad Pilgrim").click();
   await captureScreen(page, "decks/search");

@@ -50,11 +50,16 @@ export function matchAnyType(types: readonly string[]): Condition {
 }
 
 /** True when the normalised text in `column` contains every word of `text`, after `wordPrefix`. */
-export function matchAllWords(column: string, text: string, wordPrefix: "" | " " = ""): Condition {
+export function matchAllWords(
+  column: string | RawBuilder<string>,
+  text: string,
+  wordPrefix: "" | " " = "",
+): Condition {
+  const operand = typeof column === "string" ? sql.ref(column) : column;
   const words = normalizeSearchText(text).split(" ").slice(0, MAX_SEARCH_WORD_COUNT);
   // Normalised words contain no GLOB wildcard. The longest word rejects the most rows.
   words.sort((first, second) => second.length - first.length);
-  const conditions = words.map((word) => sql`${sql.ref(column)} glob ${`*${wordPrefix}${word}*`}`);
+  const conditions = words.map((word) => sql`${operand} glob ${`*${wordPrefix}${word}*`}`);
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 

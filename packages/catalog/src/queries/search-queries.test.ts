@@ -82,6 +82,11 @@ test("ranks a phrase in the rules text above scattered words", async () => {
   ]);
 });
 
+test("scattered words match rules text only at the start of a word", async () => {
+  expect(await searchNames({ text: "dis raw", field: "rulesText" })).toEqual([]);
+  expect(await searchNames({ text: "dis dra", field: "rulesText" })).toEqual(["Bolt Barrage"]);
+});
+
 test("lists type and rules text matches on the page after the name matches", async () => {
   expect(await searchPages({ text: "bolt", field: "all" })).toEqual([
     ["Bolt", "Bolt Barrage", "Storm Bolt", "Arcbolt"],

@@ -69,15 +69,24 @@ function buildNameTiers(text: string, passesFilters: RawBuilder<unknown>): Tier[
   ];
 }
 
-/** Cards whose `column` has every word; those with the words as one phrase come first. */
-function buildTextTier(
-  column: "searchType" | "searchText",
-  text: string,
-  condition: RawBuilder<unknown>,
-): Tier {
+type TextColumn = "searchType" | "searchText";
+
+function matchPhrase(column: TextColumn, text: string): RawBuilder<unknown> {
+  return sql`${sql.ref(column)} like ${`%${normalizeSearchText(text)}%`}`;
+}
+
+/** True when `column` has `text` as one phrase, or else each word at the start of a word. */
+function matchText(column: TextColumn, text: string): RawBuilder<unknown> {
+  const matchesWordStarts = matchAllWords(sql`(' ' || ${sql.ref(column)})`, text, " ");
+  // The first condition is implied by the second, but rejects most rows faster.
+  return sql`(${matchAllWords(column, text)} and (${matchPhrase(column, text)} or ${matchesWordStarts}))`;
+}
+
+/** Cards whose `column` matches `text`; those with the words as one phrase come first. */
+function buildTextTier(column: TextColumn, text: string, condition: RawBuilder<unknown>): Tier {
   return sql`from oracleTexts cross join oracleCards using (oracleKey)
-    where ${matchAllWords(column, text)} and ${condition}
-    order by ${sql.ref(column)} like ${`%${normalizeSearchText(text)}%`} desc, oracleKey`;
+    where ${matchText(column, text)} and ${condition}
+    order by ${matchPhrase(column, text)} desc, oracleKey`;
 }
 
 function buildTiers(search: CardSearch): Tier[] {
@@ -93,7 +102,7 @@ function buildTiers(search: CardSearch): Tier[] {
   }
   if (field === "all") {
     const isRemaining = sql`${passesFilters} and oracleKey not in ${selectOracleKeysByName(text)}`;
-    const matchesType = matchAllWords("searchType", text);
+    const matchesType = matchText("searchType", text);
     return [
       ...nameTiers,
       buildTextTier("searchType", text, isRemaining),

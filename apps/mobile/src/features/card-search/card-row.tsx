@@ -1,13 +1,13 @@
 import type { Card } from "@cardloft/rules/cards";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { CardThumbnail, ManaCost, openCardViewer } from "../../components/card";
 import { ListItem, Text } from "../../components/ui";
 import type { ContentColor } from "../../theme";
+import { useIsNarrowScreen } from "./use-is-narrow-screen";
 
-/** Below this width, in points, the art shrinks to leave room for a name beside a stepper. */
-const NARROW_SCREEN_WIDTH = 380;
+/** On a narrow screen, the art shrinks to leave room for a name beside a stepper. */
 const NARROW_THUMBNAIL_WIDTH = 40;
 
 interface CardRowProps {
@@ -22,7 +22,7 @@ interface CardRowProps {
 
 /** A card in a list: its art, name, mana cost and one note. */
 export function CardRow({ card, note, noteColor = "subtle", onPress, trailing }: CardRowProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const [frontFace] = card.faces;
   const openFullSize = () => openCardViewer(card);
   return (

@@ -1,3 +1,4 @@
 export { CardRow } from "./card-row";
 export { CardSearchSheet } from "./card-search-sheet";
 export { FilterGroup } from "./filter-group";
+export { useIsNarrowScreen } from "./use-is-narrow-screen";

@@ -47,7 +47,11 @@ export function SearchResults({ search, header, renderCard, onClearFilters }: Se
             <EmptyState
               icon={SearchX}
               title="No cards found"
-              message="Check the spelling, or try fewer words."
+              message={
+                onClearFilters
+                  ? "Your filters may be hiding it. Check the spelling, too."
+                  : "Check the spelling, or try fewer words."
+              }
             >
               {onClearFilters && (
                 <Button label="Search without filters" variant="tonal" onPress={onClearFilters} />

@@ -17,17 +17,17 @@ import { IconButton } from "../../../components/ui";
 import { CardRow, CardSearchSheet } from "../../card-search";
 import { FORMAT_LABELS, ZONE_LABELS } from "../deck-details";
 import type { Deck } from "../deck-queries";
+import { PROBLEM_NOTES } from "../problem-text";
 import { CardStepper } from "./card-stepper";
 import type { DeckEditor } from "./deck-editor";
 import { chooseCommander } from "./entry-commands";
 
-function getLegalityNote(format: DeckFormat, card: Card) {
+function getLegalityNote(format: DeckFormat, card: Card): string | undefined {
   const legality = format === "limited" ? "legal" : card.legalities[format];
   if (legality !== "banned" && legality !== "not_legal") {
-    return {};
+    return undefined;
   }
-  const note = `${legality === "banned" ? "Banned" : "Not legal"} in ${FORMAT_LABELS[format]}`;
-  return { note, noteColor: "negative" } as const;
+  return `${legality === "banned" ? "Banned" : "Not legal"} in ${FORMAT_LABELS[format]}`;
 }
 
 /** Returns undefined without a commander, or with one whose colour the player chooses. */
@@ -36,6 +36,25 @@ function getSearchIdentity(deck: Deck) {
   return commanders.length === 0 || commanders.some(hasChosenColor)
     ? undefined
     : getCombinedIdentity(commanders);
+}
+
+function CommanderRow({ card, onSelect }: { card: Card; onSelect: (card: Card) => void }) {
+  const note = getLegalityNote("commander", card);
+  return (
+    <CardRow
+      card={card}
+      note={note}
+      noteColor={note ? "negative" : "subtle"}
+      trailing={
+        <IconButton
+          icon={Crown}
+          label={`Choose ${card.name}`}
+          variant="tonal"
+          onPress={() => onSelect(card)}
+        />
+      }
+    />
+  );
 }
 
 function CommanderSearchSheet({ editor }: { editor: DeckEditor }) {
@@ -54,25 +73,33 @@ function CommanderSearchSheet({ editor }: { editor: DeckEditor }) {
       subtitle={hasCommander ? "A partner joins yours. Any other card replaces it." : undefined}
       scope={{ game, isCommanderCandidate: true }}
       deckLimits={{ legalIn: "commander" }}
-      renderCard={(card) => (
-        <CardRow
-          card={card}
-          {...getLegalityNote("commander", card)}
-          trailing={
-            <IconButton
-              icon={Crown}
-              label={`Choose ${card.name}`}
-              variant="tonal"
-              onPress={() => selectCard(card)}
-            />
-          }
-        />
-      )}
+      renderCard={(card) => <CommanderRow card={card} onSelect={selectCard} />}
     />
   );
 }
 
-function ZoneSearchSheet({ editor, zone }: { editor: DeckEditor; zone: "main" | "side" }) {
+interface ZoneProps {
+  editor: DeckEditor;
+  zone: "main" | "side";
+}
+
+function ResultRow({ editor, zone, card }: ZoneProps & { card: Card }) {
+  const note = useStore(editor, ({ deck, problems }) =>
+    problems.some((problem) => problem.kind === "tooManyCopies" && problem.cardName === card.name)
+      ? PROBLEM_NOTES.tooManyCopies
+      : getLegalityNote(deck.format, card),
+  );
+  return (
+    <CardRow
+      card={card}
+      note={note}
+      noteColor={note ? "negative" : "subtle"}
+      trailing={<CardStepper editor={editor} card={card} zone={zone} isCollapsible />}
+    />
+  );
+}
+
+function ZoneSearchSheet({ editor, zone }: ZoneProps) {
   const game = useStore(editor, ({ deck }) => deck.game);
   const format = useStore(editor, ({ deck }) => deck.format);
   const identity = useStore(
@@ -91,13 +118,7 @@ function ZoneSearchSheet({ editor, zone }: { editor: DeckEditor; zone: "main" | 
         withinColorIdentity: identity,
         legalIn: RULES_BY_FORMAT[format].legalityFormat ?? undefined,
       }}
-      renderCard={(card) => (
-        <CardRow
-          card={card}
-          {...getLegalityNote(format, card)}
-          trailing={<CardStepper editor={editor} card={card} zone={zone} isCollapsible />}
-        />
-      )}
+      renderCard={(card) => <ResultRow editor={editor} zone={zone} card={card} />}
     />
   );
 }

@@ -1,4 +1,9 @@
-import { applySuggestedDeck, getCommanders, getZoneEntries } from "@cardloft/rules/deck";
+import {
+  applySuggestedDeck,
+  canHavePartner,
+  getCommanders,
+  getZoneEntries,
+} from "@cardloft/rules/deck";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Crown from "lucide-react-native/icons/crown";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -9,7 +14,7 @@ import { useStore } from "zustand";
 
 import { Banner, Button, IconButton } from "../../../components/ui";
 import { isPoolDeck } from "../deck-details";
-import type { DeckEditor } from "./deck-editor";
+import type { DeckEditor, DeckEditorState } from "./deck-editor";
 import { showUndoToast } from "./entry-commands";
 import { useBasicLands } from "./use-basic-lands";
 import { useIsZoneDisabled } from "./zone-tabs";
@@ -35,14 +40,24 @@ function SuggestButton({ editor }: { editor: DeckEditor }) {
   );
 }
 
+function getSearchLabel({ deck, zone }: DeckEditorState): string {
+  if (zone !== "commander") {
+    return "Add a card";
+  }
+  const [commander, partner] = getCommanders(deck.entries);
+  if (!commander) {
+    return "Add commander";
+  }
+  return !partner && canHavePartner(commander) ? "Add a partner" : "Swap commander";
+}
+
 function SearchButton({ editor }: { editor: DeckEditor }) {
   const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
-  const hasCommander = useStore(editor, ({ deck }) => getCommanders(deck.entries).length > 0);
+  const label = useStore(editor, getSearchLabel);
   const isZoneDisabled = useIsZoneDisabled(editor);
-  const commanderLabel = hasCommander ? "Change commanders" : "Choose a commander";
   return (
     <Button
-      label={isCommandZone ? commanderLabel : "Add a card"}
+      label={label}
       icon={isCommandZone ? Crown : Search}
       className="flex-1"
       isDisabled={isZoneDisabled}

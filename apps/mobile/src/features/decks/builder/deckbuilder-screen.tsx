@@ -13,6 +13,7 @@ import {
   QueryState,
   Screen,
 } from "../../../components/ui";
+import { useIsNarrowScreen } from "../../card-search";
 import { joinDetails } from "../../collection";
 import { FORMAT_LABELS, isPoolDeck } from "../deck-details";
 import type { Deck } from "../deck-queries";
@@ -35,9 +36,13 @@ function BuilderHeader({ editor }: { editor: DeckEditor }) {
       isPoolDeck(deck) && `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT.limited.deckSize}`,
   );
   const priceLabel = useDeckPriceLabel(editor);
+  const showsFormat = !useIsNarrowScreen() || priceLabel === null;
   const { openSheet } = editor.getState();
   return (
-    <BackHeader title={name} subtitle={joinDetails([FORMAT_LABELS[format], sizeLabel, priceLabel])}>
+    <BackHeader
+      title={name}
+      subtitle={joinDetails([showsFormat && FORMAT_LABELS[format], sizeLabel, priceLabel])}
+    >
       <IconButton
         icon={Hand}
         label="Sample hand"

@@ -9,7 +9,7 @@ import { DeckOverview } from "./deck-overview";
 import { VIEW_MODE_PREFERENCE } from "./deck-toolbar";
 import { EmptyZone } from "./empty-zone";
 import { EntryRow, EntryTile } from "./entry-views";
-import { buildListItems, type DeckListItem } from "./list-items";
+import { buildListItems, GRID_COLUMN_COUNT, type DeckListItem } from "./list-items";
 import { SectionHeading } from "./section-heading";
 import { useIsZoneDisabled } from "./zone-tabs";
 
@@ -34,7 +34,20 @@ function EntryListItem({ editor, item }: { editor: DeckEditor; item: DeckListIte
       return (
         <View className="flex-row pb-3" style={{ gap: CARD_GRID_GAP }}>
           {item.entryKeys.map((entryKey, columnIndex) => (
-            <EntryTile key={columnIndex} editor={editor} entryKey={entryKey} />
+            <EntryTile
+              key={columnIndex}
+              editor={editor}
+              entryKey={entryKey}
+              columnCount={GRID_COLUMN_COUNT}
+            />
+          ))}
+        </View>
+      );
+    case "commanders":
+      return (
+        <View className="flex-row flex-wrap justify-center pt-4" style={{ gap: CARD_GRID_GAP }}>
+          {item.entryKeys.map((entryKey) => (
+            <EntryTile key={entryKey} editor={editor} entryKey={entryKey} columnCount={2} />
           ))}
         </View>
       );
@@ -43,12 +56,13 @@ function EntryListItem({ editor, item }: { editor: DeckEditor; item: DeckListIte
 
 /** The scrolling body of the Deckbuilder. Renders again only when an entry is added or removed. */
 export function EntryList({ editor }: { editor: DeckEditor }) {
+  const zone = useStore(editor, (state) => state.zone);
   const sections = useStore(editor, (state) => state.sections);
   const { value: viewMode } = useStoredValue(VIEW_MODE_PREFERENCE);
   const isZoneDisabled = useIsZoneDisabled(editor);
   return (
     <List
-      data={buildListItems(isZoneDisabled ? [] : sections, viewMode)}
+      data={buildListItems(zone, isZoneDisabled ? [] : sections, viewMode)}
       renderItem={({ item }) => <EntryListItem editor={editor} item={item} />}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

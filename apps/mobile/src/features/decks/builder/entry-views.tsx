@@ -12,7 +12,6 @@ import { PROBLEM_NOTES } from "../problem-text";
 import type { DeckEditor, DeckEditorState } from "./deck-editor";
 import { getEntryName } from "./entry-commands";
 import { EntryControl } from "./entry-control";
-import { GRID_COLUMN_COUNT } from "./list-items";
 
 interface EntryViewProps {
   editor: DeckEditor;
@@ -101,9 +100,9 @@ export function EntryRow(props: EntryViewProps) {
   );
 }
 
-export function EntryTile(props: EntryViewProps) {
-  const { editor } = props;
-  const width = useGridCardWidth(GRID_COLUMN_COUNT);
+export function EntryTile(props: EntryViewProps & { columnCount: number }) {
+  const { editor, columnCount } = props;
+  const width = useGridCardWidth(columnCount);
   const { entry, note, noteColor } = useEntry(props);
   if (!entry) {
     return null;
@@ -121,7 +120,7 @@ export function EntryTile(props: EntryViewProps) {
           </Panel>
         </View>
       )}
-      <EntryControl editor={editor} entry={entry} />
+      {entry.zone !== "commander" && <EntryControl editor={editor} entry={entry} />}
       {note !== undefined && (
         <Text variant="label" color={noteColor} className="text-center">
           {note}

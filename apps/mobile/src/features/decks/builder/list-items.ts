@@ -1,3 +1,5 @@
+import type { DeckZone } from "@cardloft/rules/deck";
+
 import type { DeckSection } from "./deck-editor";
 
 export const GRID_COLUMN_COUNT = 3;
@@ -8,7 +10,7 @@ export type DeckListItem = { key: string } & (
   | { type: "overview" | "empty" }
   | { type: "heading"; section: DeckSection }
   | { type: "row"; isFirst: boolean; isLast: boolean }
-  | { type: "tiles"; entryKeys: string[] }
+  | { type: "tiles" | "commanders"; entryKeys: string[] }
 );
 
 /** An item, because FlashList adds the height of a list header to the area that it mounts rows in. */
@@ -34,12 +36,22 @@ function buildTileRows({ groupKey, entryKeys }: DeckSection): DeckListItem[] {
 
 /** Flattens `sections` for a virtualised list. The key of a `row` is the key of its entry. */
 export function buildListItems(
+  zone: DeckZone,
   sections: readonly DeckSection[],
   viewMode: ViewMode,
 ): DeckListItem[] {
-  const items = sections.flatMap((section): DeckListItem[] => [
-    { type: "heading", key: section.groupKey, section },
-    ...(viewMode === "list" ? buildRows(section) : buildTileRows(section)),
-  ]);
-  return [OVERVIEW_ITEM, ...(items.length > 0 ? items : [EMPTY_ITEM])];
+  if (sections.length === 0) {
+    return [OVERVIEW_ITEM, EMPTY_ITEM];
+  }
+  if (zone === "commander") {
+    const entryKeys = sections.flatMap((section) => section.entryKeys);
+    return [OVERVIEW_ITEM, { type: "commanders", key: zone, entryKeys }];
+  }
+  return [
+    OVERVIEW_ITEM,
+    ...sections.flatMap((section): DeckListItem[] => [
+      { type: "heading", key: section.groupKey, section },
+      ...(viewMode === "list" ? buildRows(section) : buildTileRows(section)),
+    ]),
+  ];
 }

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { SegmentedControl } from "../../../components/ui";
 import { useFeatureFlag } from "../../access";
+import { useIsNarrowScreen } from "../../card-search";
 import { isPoolDeck, ZONE_LABELS } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
 
@@ -19,16 +20,22 @@ export function ZoneTabs({ editor }: { editor: DeckEditor }) {
   const deck = useStore(editor, (state) => state.deck);
   const selectedZone = useStore(editor, (state) => state.zone);
   const isSideboardEnabled = useFeatureFlag("sideboard");
-  const labels = {
+  const hasCommandZone = deck.format === "commander";
+  const isCrowded = useIsNarrowScreen() && hasCommandZone;
+  const names = {
     ...ZONE_LABELS,
     side: !isSideboardEnabled && isPoolDeck(deck) ? "Pool" : ZONE_LABELS.side,
   };
-  const segments = DECK_ZONES.filter(
-    (zone) => zone !== "commander" || deck.format === "commander",
-  ).map((zone) => ({
-    value: zone,
-    label: `${labels[zone]} ${sumCounts(getZoneEntries(deck.entries, zone))}`,
-  }));
+  const segments = DECK_ZONES.filter((zone) => zone !== "commander" || hasCommandZone).map(
+    (zone) => {
+      const cardCount = sumCounts(getZoneEntries(deck.entries, zone));
+      return {
+        value: zone,
+        label: `${isCrowded && zone === "side" ? "Side" : names[zone]} ${cardCount}`,
+        accessibilityLabel: `${names[zone]} ${cardCount}`,
+      };
+    },
+  );
   return (
     <SegmentedControl
       label="Deck zones"

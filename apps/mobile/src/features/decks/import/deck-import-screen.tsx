@@ -68,9 +68,7 @@ export function DeckImportScreen() {
   };
   return (
     <Screen
-      header={
-        <BackHeader title="Import a deck" subtitle="Moxfield, Archidekt, Arena, MTGO and more" />
-      }
+      header={<BackHeader title="Import a deck" subtitle="From Moxfield, Arena and more" />}
       footer={
         <>
           {errorMessage !== null && (
