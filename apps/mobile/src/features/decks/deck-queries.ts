@@ -20,41 +20,47 @@ function selectDecks(database: AppDatabase) {
   return database.selectFrom("decks").where("deleted", "=", 0);
 }
 
-/** Returns null when the deck does not exist or is deleted. */
-export async function getDeck(database: AppDatabase, deckId: string): Promise<Deck | null> {
-  const row = await selectDecks(database)
+function selectOrderedDecks(database: AppDatabase) {
+  return selectDecks(database).orderBy("updatedAt", "desc").orderBy("id");
+}
+
+/** Returns the decks of `deckIds` that exist and are not deleted, most recently changed first. */
+export async function listDecks(database: AppDatabase, deckIds: string[]): Promise<Deck[]> {
+  const rows = await selectOrderedDecks(database)
     .select(["id", "game", "name", "format", "sourceDraftId", "updatedAt"])
     .select(
       sql<string>`(select json_group_array(json_array(cardId, zone, count))
         from deckCards where deckId = decks.id)`.as("entriesJson"),
     )
-    .where("id", "=", deckId)
-    .executeTakeFirst();
-  if (!row) {
-    return null;
-  }
-  const { entriesJson, ...columns } = row;
-  const tuples = JSON.parse(entriesJson) as EntryTuple[];
+    .where("id", "in", selectJsonValues(deckIds))
+    .execute();
+  const storedDecks = rows.map(({ entriesJson, ...columns }) => ({
+    columns,
+    tuples: JSON.parse(entriesJson) as EntryTuple[],
+  }));
   const cardById = await getCardsByIds(
     database,
-    tuples.map(([cardId]) => cardId),
+    storedDecks.flatMap(({ tuples }) => tuples.map(([cardId]) => cardId)),
   );
-  const entries = tuples.map(([cardId, zone, count]) => ({
-    cardId,
-    card: cardById.get(cardId) ?? null,
-    zone,
-    count,
+  return storedDecks.map(({ columns, tuples }) => ({
+    ...columns,
+    entries: tuples.map(([cardId, zone, count]) => ({
+      cardId,
+      card: cardById.get(cardId) ?? null,
+      zone,
+      count,
+    })),
   }));
-  return { ...columns, entries };
+}
+
+/** Returns null when the deck does not exist or is deleted. */
+export async function getDeck(database: AppDatabase, deckId: string): Promise<Deck | null> {
+  return (await listDecks(database, [deckId]))[0] ?? null;
 }
 
 /** Returns every deck without its cards, most recently changed first. */
 export function listDeckSummaries(database: AppDatabase): Promise<DeckSummary[]> {
-  return selectDecks(database)
-    .select(["id", "name", "format"])
-    .orderBy("updatedAt", "desc")
-    .orderBy("id")
-    .execute();
+  return selectOrderedDecks(database).select(["id", "name", "format"]).execute();
 }
 
 export async function countDecks(database: AppDatabase): Promise<number> {
@@ -69,10 +75,9 @@ export async function findDraftDeckId(
   database: AppDatabase,
   draftId: string,
 ): Promise<string | null> {
-  const row = await selectDecks(database)
+  const row = await selectOrderedDecks(database)
     .select("id")
     .where("sourceDraftId", "=", draftId)
-    .orderBy("updatedAt", "desc")
     .executeTakeFirst();
   return row?.id ?? null;
 }

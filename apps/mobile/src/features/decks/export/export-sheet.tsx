@@ -48,7 +48,7 @@ export function ExportSheet({ deck, onClose }: { deck: Deck; onClose: () => void
 }
 
 function ExportPreview({ text }: { text: string }) {
-  const lines = text.split(/\r?\n/);
+  const lines = text.split(/\r?\n/).filter((line) => line !== "" && !line.startsWith("//"));
   return (
     <Panel className="px-4 py-3">
       {Array.from({ length: PREVIEW_LINE_COUNT }, (_, index) => (
