@@ -184,7 +184,7 @@ test("a type filter narrows the search until it is cleared", async ({ page }) =>
 
   await getButton(page, "Filters").click();
   await page.getByRole("checkbox", { name: "Instant" }).click();
-  await getButton(page, "Show cards").click();
+  await getButton(page, "No cards match").click();
   await expect(page.getByText("No cards found")).toBeVisible();
   await getButton(page, "Filters, 1 active").click();
   await getButton(page, "Clear").click();

@@ -76,6 +76,9 @@ function findCopyProblems(entries: AvailableDeckEntry[], formatLimit: number): D
   const entriesByName = groupBy(entries, ({ card }) => card.name);
   return [...entriesByName].flatMap(([cardName, copies]): DeckProblem[] => {
     const cardCount = sumCounts(copies);
+    if (cardCount === 1) {
+      return [];
+    }
     const limit = getCopyLimit(copies[0].card, formatLimit);
     return cardCount > limit
       ? [{ kind: "tooManyCopies", cardName, cardCount, limit, entries: copies }]

@@ -10,6 +10,7 @@ import { DeckLimitChips, type DeckLimits } from "./deck-limit-chips";
 import { FilterPanel } from "./filter-panel";
 import { SearchResults } from "./search-results";
 import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
+import { useCardSearch } from "./use-card-search";
 
 const NO_LIMITS: DeckLimits = {};
 
@@ -59,6 +60,7 @@ function CardSearch({
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const [appliedLimits, setAppliedLimits] = useState(deckLimits);
+  const results = useCardSearch({ ...scope, ...filters, ...appliedLimits, text });
   const filterCount = countActiveFilters(filters);
   const isFiltered = filterCount > 0 || Object.values(appliedLimits).some(Boolean);
 
@@ -98,12 +100,14 @@ function CardSearch({
         <FilterPanel
           game={getGame(scope.game)}
           filters={filters}
+          hasNoResults={results.data?.length === 0}
           onChange={setFilters}
           onClose={togglePanel}
         />
       ) : (
         <SearchResults
-          search={{ ...scope, ...filters, ...appliedLimits, text }}
+          results={results}
+          text={text}
           header={
             <>
               {header}

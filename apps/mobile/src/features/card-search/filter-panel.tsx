@@ -27,12 +27,13 @@ const MANA_VALUE_OPTIONS = Array.from({ length: MAX_MANA_VALUE_FILTER + 1 }, (_,
 interface FilterPanelProps {
   game: GameDefinition;
   filters: SearchFilters;
+  hasNoResults: boolean;
   onChange: (filters: SearchFilters) => void;
   onClose: () => void;
 }
 
 /** Takes the place of the results while it is open. */
-export function FilterPanel({ game, filters, onChange, onClose }: FilterPanelProps) {
+export function FilterPanel({ game, filters, hasNoResults, onChange, onClose }: FilterPanelProps) {
   const hasMana = game.cardFace === "magic";
   const paddingBottom = useBottomPadding();
   useBackButton(onClose);
@@ -79,7 +80,11 @@ export function FilterPanel({ game, filters, onChange, onClose }: FilterPanelPro
           isDisabled={countActiveFilters(filters) === 0}
           onPress={() => onChange(DEFAULT_FILTERS)}
         />
-        <Button label="Show cards" className="flex-1" onPress={onClose} />
+        <Button
+          label={hasNoResults ? "No cards match" : "Show cards"}
+          className="flex-1"
+          onPress={onClose}
+        />
       </View>
     </>
   );

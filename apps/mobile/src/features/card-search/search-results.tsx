@@ -1,4 +1,3 @@
-import type { CardSearch } from "@cardloft/catalog/queries";
 import type { Card } from "@cardloft/rules/cards";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useRef, type ReactElement } from "react";
@@ -11,38 +10,42 @@ import {
   SheetList,
   type ListRef,
 } from "../../components/ui";
-import { useCardSearch } from "./use-card-search";
+import type { CardSearchResults } from "./use-card-search";
 
 interface SearchResultsProps {
-  search: CardSearch;
+  results: CardSearchResults;
+  /** A change of the searched text scrolls to the top. */
+  text: string;
   header: ReactElement;
   renderCard: (card: Card) => ReactElement;
   /** Null when no filter applies. */
   onClearFilters: (() => void) | null;
 }
 
-export function SearchResults({ search, header, renderCard, onClearFilters }: SearchResultsProps) {
-  const { data, isError, refetch, fetchNextPage } = useCardSearch(search);
-  const cards = isError ? undefined : data;
-
+export function SearchResults({
+  results,
+  text,
+  header,
+  renderCard,
+  onClearFilters,
+}: SearchResultsProps) {
   const listRef = useRef<ListRef<Card>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search.text]);
+  }, [text]);
 
   return (
     <SheetList
       ref={listRef}
-      data={cards}
+      data={results.data}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => renderCard(item)}
       ItemSeparatorComponent={Divider}
-      // Does nothing while a page is loading, or after the last one.
-      onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+      onEndReached={results.loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={{ data: cards, isError, refetch }} subject="cards">
+        <QueryState query={results} subject="cards">
           {() => (
             <EmptyState
               icon={SearchX}

@@ -4,7 +4,9 @@ import {
   type CardSearchCursor,
   type CardSearchPage,
 } from "@cardloft/catalog/queries";
+import type { Card } from "@cardloft/rules/cards";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useDeferredValue } from "react";
 
 import { useDatabase } from "../../database";
 
@@ -15,10 +17,19 @@ function selectCards({ pages }: { pages: CardSearchPage[] }) {
   return pages.flatMap((page) => page.cards);
 }
 
+export interface CardSearchResults {
+  /** Undefined while the first results load, and after an error. */
+  data: Card[] | undefined;
+  isError: boolean;
+  refetch(): Promise<unknown>;
+  /** Does nothing while a page is loading, or after the last one. */
+  loadNextPage(): void;
+}
+
 /** Pages through the cards that match `search`. The previous results stay while new ones load. */
-export function useCardSearch(search: CardSearch) {
+export function useCardSearch(search: CardSearch): CardSearchResults {
   const database = useDatabase();
-  return useInfiniteQuery({
+  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: ["catalog", "search", search],
     queryFn: ({ pageParam, signal }) =>
       searchCards(database, search, { cursor: pageParam, signal }),
@@ -28,4 +39,8 @@ export function useCardSearch(search: CardSearch) {
     placeholderData: keepPreviousData,
     gcTime: RESULT_CACHE_TIME_MS,
   });
+  // A keystroke interrupts the render of the previous text's results.
+  const cards = useDeferredValue(isError ? undefined : data);
+  const loadNextPage = () => void fetchNextPage({ cancelRefetch: false });
+  return { data: cards, isError, refetch, loadNextPage };
 }

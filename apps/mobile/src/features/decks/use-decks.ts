@@ -1,10 +1,4 @@
-import {
-  queryOptions,
-  skipToken,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-} from "@tanstack/react-query";
+import { skipToken, useQuery, useQueryClient, type QueryClient } from "@tanstack/react-query";
 
 import { useDatabase, type AppDatabase } from "../../database";
 import { useServices } from "../../services";
@@ -12,6 +6,7 @@ import {
   countDecks,
   getDeck,
   insertDeck,
+  listDecks,
   listDeckSummaries,
   updateDeck,
   type Deck,
@@ -26,8 +21,8 @@ const SUMMARIES_QUERY_KEY = [...DECKS_QUERY_KEY, "summaries"];
 const USAGE_QUERY_KEY = [...DECKS_QUERY_KEY, "usingCard"];
 /** Scrolling the list loads every deck that it passes, so unused ones are dropped soon. */
 export const DECK_CACHE_TIME_MS = 30_000;
-/** The tiles that a large phone shows without scrolling. */
-const FIRST_SCREEN_DECK_COUNT = 5;
+/** The tiles that a phone shows without scrolling. */
+const FIRST_SCREEN_DECK_COUNT = 4;
 
 function getDeckQueryKey(deckId: string | null) {
   return [...DECKS_QUERY_KEY, "deck", deckId];
@@ -38,12 +33,12 @@ export function useDeckCount() {
   return useQuery({ queryKey: COUNT_QUERY_KEY, queryFn: () => countDecks(database) });
 }
 
-function getDeckOptions(database: AppDatabase, deckId: string | null) {
-  return queryOptions({
-    queryKey: getDeckQueryKey(deckId),
-    queryFn: deckId === null ? skipToken : () => getDeck(database, deckId),
-    gcTime: DECK_CACHE_TIME_MS,
-  });
+/** Loads those of `deckIds` that are not cached, in one batch. */
+async function cacheDecks(queryClient: QueryClient, database: AppDatabase, deckIds: string[]) {
+  const missingIds = deckIds.filter((id) => !queryClient.getQueryData(getDeckQueryKey(id)));
+  for (const deck of missingIds.length > 0 ? await listDecks(database, missingIds) : []) {
+    queryClient.setQueryData<Deck>(getDeckQueryKey(deck.id), (cachedDeck) => cachedDeck ?? deck);
+  }
 }
 
 /** Also loads the first decks, so that the list's first render has their covers. */
@@ -53,11 +48,8 @@ export function useDeckSummaries() {
     queryKey: SUMMARIES_QUERY_KEY,
     queryFn: async ({ client }) => {
       const summaries = await listDeckSummaries(database);
-      await Promise.all(
-        summaries
-          .slice(0, FIRST_SCREEN_DECK_COUNT)
-          .map(({ id }) => client.prefetchQuery(getDeckOptions(database, id))),
-      );
+      const firstIds = summaries.slice(0, FIRST_SCREEN_DECK_COUNT).map(({ id }) => id);
+      await cacheDecks(client, database, firstIds);
       return summaries;
     },
   });
@@ -65,7 +57,12 @@ export function useDeckSummaries() {
 
 /** The data is null for a deleted or unknown deck. A tile and its Deckbuilder share it. */
 export function useDeck(deckId: string | null) {
-  return useQuery(getDeckOptions(useDatabase(), deckId));
+  const database = useDatabase();
+  return useQuery({
+    queryKey: getDeckQueryKey(deckId),
+    queryFn: deckId === null ? skipToken : () => getDeck(database, deckId),
+    gcTime: DECK_CACHE_TIME_MS,
+  });
 }
 
 /**

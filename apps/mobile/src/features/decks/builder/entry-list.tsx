@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -60,9 +61,15 @@ export function EntryList({ editor }: { editor: DeckEditor }) {
   const sections = useStore(editor, (state) => state.sections);
   const { value: viewMode } = useStoredValue(VIEW_MODE_PREFERENCE);
   const isZoneDisabled = useIsZoneDisabled(editor);
+  const isCovered = useStore(editor, ({ sheet }) => sheet !== null);
+  const items = buildListItems(zone, isZoneDisabled ? [] : sections, viewMode);
+  const deferredItems = useDeferredValue(items);
   return (
     <List
-      data={buildListItems(zone, isZoneDisabled ? [] : sections, viewMode)}
+      // With the list's row heights still cached, the grid would mount several screens of cards.
+      key={viewMode}
+      // An edit in a sheet shows there first, and in the covered list afterwards.
+      data={isCovered ? deferredItems : items}
       renderItem={({ item }) => <EntryListItem editor={editor} item={item} />}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

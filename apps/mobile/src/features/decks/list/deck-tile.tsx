@@ -6,6 +6,7 @@ import {
   getDeckValidity,
   isAvailableEntry,
   validateDeck,
+  type AvailableDeckEntry,
   type DeckEntry,
 } from "@cardloft/rules/deck";
 import { router } from "expo-router";
@@ -24,17 +25,17 @@ import { getDeckPath } from "../use-create-deck";
 import { usePrefetchDeckCosts } from "../use-deck-costs";
 import { useDeck } from "../use-decks";
 
-/** The commander, or else the rarest spell of the main deck, or else of the sideboard. */
+/** Higher for the main deck than the sideboard, then for spells than lands, then for rarer cards. */
+function getCoverRank({ card, zone }: AvailableDeckEntry): number {
+  const groupRank = (zone === "side" ? 0 : 2) + (isLand(card) ? 0 : 1);
+  return groupRank * RARITIES.length + RARITIES.indexOf(card.rarity);
+}
+
+/** The commander, or else the card with the highest `getCoverRank`. */
 function selectCoverCard(entries: readonly DeckEntry[]): Card | undefined {
-  const [entry] = entries
-    .filter(isAvailableEntry)
-    .sort(
-      (first, second) =>
-        Number(first.zone === "side") - Number(second.zone === "side") ||
-        Number(isLand(first.card)) - Number(isLand(second.card)) ||
-        RARITIES.indexOf(second.card.rarity) - RARITIES.indexOf(first.card.rarity),
-    );
-  return getCommanders(entries)[0] ?? entry?.card;
+  const candidates = entries.filter(isAvailableEntry);
+  const ranks = candidates.map(getCoverRank);
+  return getCommanders(entries)[0] ?? candidates[ranks.indexOf(Math.max(...ranks))]?.card;
 }
 
 function describeValidity({ format, entries }: Deck) {
