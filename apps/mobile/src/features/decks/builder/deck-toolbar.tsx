@@ -6,23 +6,15 @@ import Mountain from "lucide-react-native/icons/mountain";
 import ShoppingBasket from "lucide-react-native/icons/shopping-basket";
 import { useState } from "react";
 import { View } from "react-native";
-import { z } from "zod";
 import { useStore } from "zustand";
 
 import { formatCount } from "../../../components/format";
 import { Button, IconButton } from "../../../components/ui";
-import { useStoredValue, type StoredValue } from "../../../services";
 import { isPoolDeck } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
-import type { ViewMode } from "./list-items";
 import { MissingCardsSheet } from "./missing-cards-sheet";
 import { useMissingCards } from "./use-deck-totals";
-
-export const VIEW_MODE_PREFERENCE: StoredValue<ViewMode> = {
-  key: "decks.viewMode",
-  schema: z.enum(["list", "grid"]),
-  defaultValue: "list",
-};
+import { useViewMode } from "./use-view-mode";
 
 function MissingCardsButton({ editor }: { editor: DeckEditor }) {
   const missingCards = useMissingCards(editor);
@@ -49,7 +41,7 @@ function MissingCardsButton({ editor }: { editor: DeckEditor }) {
 
 /** One row of constant height, so that an edit never moves the cards below it. */
 export function DeckToolbar({ editor }: { editor: DeckEditor }) {
-  const { value: viewMode, setValue: setViewMode } = useStoredValue(VIEW_MODE_PREFERENCE);
+  const { value: viewMode, setValue: setViewMode } = useViewMode();
   const isGrid = viewMode === "grid";
   const showsOwnership = useStore(
     editor,

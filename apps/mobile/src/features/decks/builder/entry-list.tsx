@@ -4,14 +4,13 @@ import { useStore } from "zustand";
 
 import { CARD_GRID_GAP } from "../../../components/card";
 import { Divider, List } from "../../../components/ui";
-import { useStoredValue } from "../../../services";
 import type { DeckEditor } from "./deck-editor";
 import { DeckOverview } from "./deck-overview";
-import { VIEW_MODE_PREFERENCE } from "./deck-toolbar";
 import { EmptyZone } from "./empty-zone";
 import { EntryRow, EntryTile } from "./entry-views";
 import { buildListItems, GRID_COLUMN_COUNT, type DeckListItem } from "./list-items";
 import { SectionHeading } from "./section-heading";
+import { useViewMode } from "./use-view-mode";
 import { useIsZoneDisabled } from "./zone-tabs";
 
 function EntryListItem({ editor, item }: { editor: DeckEditor; item: DeckListItem }) {
@@ -59,7 +58,7 @@ function EntryListItem({ editor, item }: { editor: DeckEditor; item: DeckListIte
 export function EntryList({ editor }: { editor: DeckEditor }) {
   const zone = useStore(editor, (state) => state.zone);
   const sections = useStore(editor, (state) => state.sections);
-  const { value: viewMode } = useStoredValue(VIEW_MODE_PREFERENCE);
+  const { value: viewMode } = useViewMode();
   const isZoneDisabled = useIsZoneDisabled(editor);
   const isCovered = useStore(editor, ({ sheet }) => sheet !== null);
   const items = buildListItems(zone, isZoneDisabled ? [] : sections, viewMode);

@@ -43,25 +43,19 @@ function getMessages({ deck, problems }: DeckEditorState) {
   };
 }
 
-function hasDetails({ problems }: DeckEditorState): boolean {
-  return problems.some(({ kind }) => kind !== "tooFewCards" && kind !== "tooManyCards");
-}
-
 /**
  * Shows the deck's errors and, on a separate line, its warnings. It is always two lines high, so
  * that an edit never moves the cards below it.
  */
 export function ValidityBanner({ editor }: { editor: DeckEditor }) {
   const messages = useStore(editor, useShallow(getMessages));
-  const isPressable = useStore(editor, hasDetails);
   const palette = usePalette();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const kinds = MESSAGE_KINDS.filter((kind) => messages[kind] !== "");
   const { colorRole } = APPEARANCES[kinds[0] ?? "valid"];
   return (
     <Pressable
-      role={isPressable ? "button" : undefined}
-      disabled={!isPressable}
+      role="button"
       onPress={() => editor.getState().openSheet({ kind: "problems" })}
       className="flex-row items-center gap-2 rounded-field px-3.5 py-2 active:opacity-70"
       style={{ backgroundColor: palette[colorRole].container }}
@@ -84,7 +78,7 @@ export function ValidityBanner({ editor }: { editor: DeckEditor }) {
           </View>
         ))}
       </View>
-      {isPressable && <Icon icon={ChevronRight} size={18} color={colorRole} />}
+      <Icon icon={ChevronRight} size={18} color={colorRole} />
     </Pressable>
   );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { Badge, Button, QueryState, Screen, TabHeader } from "../../../components/ui";
 import { FREE_DECK_LIMIT, useFeatureAccess } from "../../access";
+import { useViewMode } from "../builder/use-view-mode";
 import { DeckDetailsSheet } from "../deck-details-sheet";
 import { DeckMenu } from "../deck-menu";
 import { getDeckPath, useCreateDeck } from "../use-create-deck";
@@ -34,6 +35,8 @@ function DeckLimitBadge({ deckCount }: { deckCount: number }) {
 
 export function DecksScreen() {
   const query = useDeckSummaries();
+  // Loads the preference, so that a deck does not open as a list and then change to a grid.
+  useViewMode();
   const [isCreating, setIsCreating] = useState(false);
   const [menuDeckId, setMenuDeckId] = useState<string | null>(null);
   const { data: menuDeck = null } = useDeck(menuDeckId);
