@@ -9,7 +9,7 @@ import { buildTiers, FIRST_TEXT_TIER_INDEX, type CardSearch } from "./search-tie
 export { MAX_MANA_VALUE_FILTER, type CardFilters } from "./search-filters";
 export type { CardSearch } from "./search-tiers";
 
-const DEFAULT_PAGE_SIZE = 30;
+export const SEARCH_PAGE_SIZE = 30;
 
 /** A position in the results: an offset into one of the tiers, which are listed in order. */
 export interface CardSearchCursor {
@@ -38,7 +38,7 @@ interface PageOptions {
 export async function searchCards(
   database: CatalogDatabase,
   search: CardSearch,
-  { cursor, pageSize = DEFAULT_PAGE_SIZE, signal }: PageOptions = {},
+  { cursor, pageSize = SEARCH_PAGE_SIZE, signal }: PageOptions = {},
 ): Promise<CardSearchPage> {
   const cardIds: string[] = [];
   let nextCursor: CardSearchCursor | null = null;

@@ -1,4 +1,5 @@
 import {
+  SEARCH_PAGE_SIZE,
   searchCards,
   type CardSearch,
   type CardSearchCursor,
@@ -6,7 +7,7 @@ import {
 } from "@cardloft/catalog/queries";
 import type { Card } from "@cardloft/rules/cards";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useDeferredValue } from "react";
+import { useEffect } from "react";
 
 import { useDatabase } from "../../database";
 
@@ -29,7 +30,7 @@ export interface CardSearchResults {
 /** Pages through the cards that match `search`. The previous results stay while new ones load. */
 export function useCardSearch(search: CardSearch): CardSearchResults {
   const database = useDatabase();
-  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: ["catalog", "search", search],
     queryFn: ({ pageParam, signal }) =>
       searchCards(database, search, { cursor: pageParam, signal }),
@@ -39,8 +40,16 @@ export function useCardSearch(search: CardSearch): CardSearchResults {
     placeholderData: keepPreviousData,
     gcTime: RESULT_CACHE_TIME_MS,
   });
-  // A keystroke interrupts the render of the previous text's results.
-  const cards = useDeferredValue(isError ? undefined : data);
   const loadNextPage = () => void fetchNextPage({ cancelRefetch: false });
-  return { data: cards, isError, refetch, loadNextPage };
+
+  // A few name matches form a short first page, which the text matches must follow without a scroll.
+  const isPageShort = data !== undefined && data.length < SEARCH_PAGE_SIZE;
+  const needsNextPage = isPageShort && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [needsNextPage, data, fetchNextPage]);
+
+  return { data: isError ? undefined : data, isError, refetch, loadNextPage };
 }

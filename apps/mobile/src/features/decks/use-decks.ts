@@ -75,10 +75,18 @@ export function useSaveDeck(): (deck: Deck) => Promise<number> {
   const queryClient = useQueryClient();
   return async (deck) => {
     const { id, name, format } = deck;
+    const queryKey = getDeckQueryKey(id);
+    const isInvalidated = () => queryClient.getQueryState(queryKey)?.isInvalidated === true;
+    const wasInvalidated = isInvalidated();
     const updatedAt = await updateDeck(database, deck, now());
     // A read that started before the update would replace the cached deck with an older one.
-    await queryClient.cancelQueries({ queryKey: getDeckQueryKey(id) });
-    queryClient.setQueryData(getDeckQueryKey(id), { ...deck, updatedAt });
+    await queryClient.cancelQueries({ queryKey });
+    const needsRefetch = wasInvalidated || isInvalidated();
+    queryClient.setQueryData(queryKey, { ...deck, updatedAt });
+    if (needsRefetch) {
+      // The cards of `deck` can be from a catalog that has just been replaced.
+      void queryClient.invalidateQueries({ queryKey });
+    }
     queryClient.setQueryData<DeckSummary[]>(
       SUMMARIES_QUERY_KEY,
       (summaries) =>

@@ -46,6 +46,23 @@ test("adopts a newer stored version", () => {
   expect(editor.getState().deck.name).toBe("Synced");
 });
 
+test("adopts the cards of a new catalog", () => {
+  const editor = createDeckEditor({ ...deck, entries: [{ ...entry, card: null }] }, async () => 2);
+
+  editor.getState().adoptStoredDeck(deck);
+
+  expect(editor.getState().deck.entries).toEqual([entry]);
+});
+
+test("keeps its state when the stored version equals it", () => {
+  const editor = createDeckEditor(deck, async () => 2);
+  const state = editor.getState();
+
+  editor.getState().adoptStoredDeck({ ...deck, entries: [{ ...entry }] });
+
+  expect(editor.getState()).toBe(state);
+});
+
 test("ignores a stored version that is older than its own save", async () => {
   const editor = createDeckEditor(deck, async () => 9);
   addCopy(editor);

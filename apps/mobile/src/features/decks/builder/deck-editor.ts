@@ -47,7 +47,7 @@ export interface DeckEditorState {
   updateDeck(deck: Deck): void;
   editEntries(edit: (entries: DeckEntry[]) => DeckEntry[]): void;
   retrySave(): void;
-  /** Adopts a stored version that something else, such as sync, wrote after this editor's last. */
+  /** Adopts a later version, such as one from sync, or this version with another catalog's cards. */
   adoptStoredDeck(deck: Deck): void;
 }
 
@@ -125,7 +125,12 @@ export function createDeckEditor(
       retrySave: () => void persistDeck(get().deck),
       adoptStoredDeck(deck) {
         const hasUnsavedEdits = pendingSaveCount > 0 || get().hasSaveFailed;
-        if (deck.updatedAt > storedUpdatedAt && !hasUnsavedEdits) {
+        const { entries } = get().deck;
+        const isNewer =
+          deck.updatedAt === storedUpdatedAt
+            ? replaceEqualDeep(entries, deck.entries) !== entries
+            : deck.updatedAt > storedUpdatedAt;
+        if (isNewer && !hasUnsavedEdits) {
           storedUpdatedAt = deck.updatedAt;
           showDeck(deck);
         }

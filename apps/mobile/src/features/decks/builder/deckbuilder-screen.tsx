@@ -29,19 +29,20 @@ import { useUnsavedEditsGuard } from "./use-unsaved-edits-guard";
 function BuilderHeader({ editor }: { editor: DeckEditor }) {
   const name = useStore(editor, ({ deck }) => deck.name);
   const format = useStore(editor, ({ deck }) => deck.format);
+  const isNarrow = useIsNarrowScreen();
   // A draft pool is picked from while the validity banner is scrolled out of view.
   const sizeLabel = useStore(
     editor,
     ({ deck }) =>
-      isPoolDeck(deck) && `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT.limited.deckSize}`,
+      (isNarrow || isPoolDeck(deck)) &&
+      `${getDeckSize(deck.entries)}/${RULES_BY_FORMAT[deck.format].deckSize}`,
   );
   const priceLabel = useDeckPriceLabel(editor);
-  const showsFormat = !useIsNarrowScreen() || priceLabel === null;
   const { openSheet } = editor.getState();
   return (
     <BackHeader
       title={name}
-      subtitle={joinDetails([showsFormat && FORMAT_LABELS[format], sizeLabel, priceLabel])}
+      subtitle={joinDetails([!isNarrow && FORMAT_LABELS[format], sizeLabel, priceLabel])}
     >
       <IconButton
         icon={Hand}

@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -60,15 +59,12 @@ export function EntryList({ editor }: { editor: DeckEditor }) {
   const sections = useStore(editor, (state) => state.sections);
   const { value: viewMode } = useViewMode();
   const isZoneDisabled = useIsZoneDisabled(editor);
-  const isCovered = useStore(editor, ({ sheet }) => sheet !== null);
   const items = buildListItems(zone, isZoneDisabled ? [] : sections, viewMode);
-  const deferredItems = useDeferredValue(items);
   return (
     <List
       // With the list's row heights still cached, the grid would mount several screens of cards.
       key={viewMode}
-      // An edit in a sheet shows there first, and in the covered list afterwards.
-      data={isCovered ? deferredItems : items}
+      data={items}
       renderItem={({ item }) => <EntryListItem editor={editor} item={item} />}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

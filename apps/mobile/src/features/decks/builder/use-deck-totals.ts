@@ -40,7 +40,8 @@ export function useDeckPriceLabel(editor: DeckEditor): string | null {
 
 /** Returns the deck's copies that the collection lacks, or null while loading. */
 export function useMissingCards(editor: DeckEditor): MissingCard[] | null {
-  const entries = useDeferredEntries(editor);
+  // Not deferred: the result is the data of a list, which must not change in a transition.
+  const entries = useStore(editor, ({ deck }) => deck.entries);
   const costs = useStore(editor, (state) => state.costs);
   return costs && listMissingCards(entries, costs);
 }
