@@ -10,7 +10,11 @@ const SCROLL_ANCHORING = { disabled: true };
 export type ListRef<Item> = FlashListRef<Item>;
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> };
 
-/** A virtualised list that fills a `Screen`, with gutters and room for the tab bar. */
+/**
+ * A virtualised list that fills a `Screen`, with gutters and room for the tab bar. Never change
+ * `data` in a transition or through a deferred value: FlashList mutates its state while it renders,
+ * so an interrupted render leaves it with indexes that the committed `data` lacks.
+ */
 export function List<Item>(props: ListProps<Item>) {
   return (
     <FlashList

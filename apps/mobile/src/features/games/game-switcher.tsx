@@ -6,12 +6,12 @@ import { Badge, Chip, Sheet } from "../../components/ui";
 import { useStoredValue } from "../../services";
 import { GUTTER } from "../../theme";
 import { ComingSoon } from "../access";
-import { ACTIVE_GAME, useIsGameAvailable, useSelectedGame } from "./use-active-game";
+import { ACTIVE_GAME, useActiveGame, useIsGameAvailable } from "./use-active-game";
 
 const STATUS_LABELS = { full: null, beta: "Beta", planned: "Planned" };
 
 export function GameSwitcher() {
-  const selectedGame = useSelectedGame();
+  const selectedGame = useActiveGame();
   const { setValue: setActiveCode } = useStoredValue(ACTIVE_GAME);
   const isGameAvailable = useIsGameAvailable();
   const [unavailableGame, setUnavailableGame] = useState<GameDefinition | null>(null);

@@ -1,6 +1,5 @@
 import { GAME_CODES, type GameCode } from "@cardloft/rules/cards";
 import { getGame, type GameDefinition } from "@cardloft/rules/games";
-import { useDeferredValue } from "react";
 import { z } from "zod";
 
 import { useStoredValue, type StoredValue } from "../../services";
@@ -19,13 +18,8 @@ export function useIsGameAvailable(): (game: GameDefinition) => boolean {
 }
 
 /** The game chosen on Home, or the default game while the chosen one is unavailable. */
-export function useSelectedGame(): GameDefinition {
+export function useActiveGame(): GameDefinition {
   const chosenGame = getGame(useStoredValue(ACTIVE_GAME).value);
   const isGameAvailable = useIsGameAvailable();
   return isGameAvailable(chosenGame) ? chosenGame : getGame(ACTIVE_GAME.defaultValue);
-}
-
-/** `useSelectedGame` for screens, which follow a switch after the switcher has shown it. */
-export function useActiveGame(): GameDefinition {
-  return useDeferredValue(useSelectedGame());
 }

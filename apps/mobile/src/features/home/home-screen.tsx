@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Dices from "lucide-react-native/icons/dices";
 import Settings from "lucide-react-native/icons/settings";
+import { useDeferredValue } from "react";
 
 import { Badge, IconButton, Screen, ScreenScrollView, TabHeader } from "../../components/ui";
 import { useIsOnline, useServices } from "../../services";
@@ -23,7 +24,8 @@ function HomeHeader() {
 }
 
 export function HomeScreen() {
-  const game = useActiveGame();
+  // Deferred, so that the switcher shows a new choice before the tiles follow it.
+  const game = useDeferredValue(useActiveGame());
   return (
     <Screen header={<HomeHeader />}>
       <ScreenScrollView>
