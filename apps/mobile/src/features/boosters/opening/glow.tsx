@@ -21,12 +21,14 @@ interface GlowProps extends Pick<RarityEffects, "color" | "haloOpacity" | "rayCo
   diameter: number;
   /** From 0 (hidden) to 1. */
   intensity: DerivedValue<number>;
+  /** Stops the rays, so that a screen that stays open draws no frames. */
+  isStill?: boolean;
 }
 
 /** A halo with slowly turning rays, centred by its parent's alignment. */
-export function Glow({ color, haloOpacity, rayCount, diameter, intensity }: GlowProps) {
+export function Glow({ color, haloOpacity, rayCount, diameter, intensity, isStill }: GlowProps) {
   const gradientId = `glow${useId().replace(/\W/g, "")}`;
-  const rotation = useLoop(ROTATION_PERIOD_MS, rayCount > 0);
+  const rotation = useLoop(ROTATION_PERIOD_MS, rayCount > 0 && !isStill);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: intensity.get(),
     transform: [
@@ -58,20 +60,21 @@ export function Glow({ color, haloOpacity, rayCount, diameter, intensity }: Glow
   );
 }
 
-interface PullGlowProps {
+interface PullGlowProps extends Pick<GlowProps, "isStill"> {
   pull: Pull;
   cardWidth: number;
   intensity: number;
 }
 
 /** The glow of `pull`'s rarity, which fades to each new `intensity`. */
-export function PullGlow({ pull, cardWidth, intensity }: PullGlowProps) {
+export function PullGlow({ pull, cardWidth, intensity, isStill }: PullGlowProps) {
   const animatedIntensity = useDerivedValue(() => withTiming(intensity, { duration: 350 }));
   return (
     <Glow
       {...EFFECTS_BY_RARITY[pull.card.rarity]}
       diameter={cardWidth * GLOW_DIAMETER_RATIO}
       intensity={animatedIntensity}
+      isStill={isStill}
     />
   );
 }

@@ -51,7 +51,7 @@ function ValuePanel({ pulls }: { pulls: Pull[] }) {
     <Panel className="flex-row items-center gap-5 overflow-hidden p-5">
       {bestPull && (
         <View className="items-center justify-center">
-          <PullGlow pull={bestPull} cardWidth={cardWidth} intensity={1} />
+          <PullGlow pull={bestPull} cardWidth={cardWidth} intensity={1} isStill />
           <View style={{ transform: [{ rotate: "-3deg" }] }}>
             <CardView
               card={bestPull.card}

@@ -64,6 +64,7 @@ export function SummaryActions({ pack }: { pack: OpenedPack }) {
             label="Undo"
             variant="plain"
             size="small"
+            isLoading={pendingDecision === "restore"}
             onPress={() => decision.mutate("restore")}
           />
         )}
