@@ -4,14 +4,17 @@ import { getButton, openTab } from "../support/navigation";
 import { expect, test } from "../support/test";
 
 /** Advances an opened pack until its last card lies face up. */
-async function revealLastCard(page) {
-  const advanceButton = getButton(page, /^(Flip card|Next card)$/);
-  await expect(async () => {
-    if (await advanceButton.isVisible()) {
-      await advanceButton.click({ timeout: 1000 });
+async function revealLastCard(page, cardCount) {
+  for (let cardNumber = 1; cardNumber <= cardCount; cardNumber += 1) {
+    await expect(page.getByText(`Card ${cardNumber} of ${cardCount}`)).toBeVisible();
+    if (await page.getByText("Swipe or tap to flip").isVisible()) {
+      await getButton(page, "Flip card").click();
     }
-    await expect(getButton(page, /^See all/)).toBeVisible({ timeout: 500 });
-  }).toPass({ intervals: [0] });
+    if (cardNumber < cardCount) {
+      await getButton(page, "Next card").click();
+    }
+  }
+  await expect(getButton(page, /^See all/)).toBeVisible();
 }
 
 test("Boosters without a set that has packs", async ({ page }) => {
@@ -62,7 +65,7 @@ test("Boosters", async ({ page }) => {
   await getButton(page, "Tear it open").click();
   await expect(getButton(page, "Flip card")).toBeVisible();
   await captureScreen(page, "boosters/face-down");
-  await revealLastCard(page);
+  await revealLastCard(page, 14);
   await captureScreen(page, "boosters/rare");
   await getButton(page, /^See all/).click();
   await captureScreen(page, "boosters/summary");
@@ -80,7 +83,7 @@ test("Boosters", async ({ page }) => {
   await openTab(page, "Boosters");
   await getButton(page, "Open a pack").click();
   await getButton(page, "Tear it open").click();
-  await revealLastCard(page);
+  await revealLastCard(page, 10);
   await captureScreen(page, "boosters/pokemon-rare");
   await getButton(page, /^See all/).click();
   await getButton(page, "Add to collection").click();

@@ -34,7 +34,7 @@ function PassTurnButton({ onPress }: { onPress: () => void }) {
   );
 }
 
-/** The phase's guide, which gives way to a notice after Undo, and the Undo button. */
+/** The phase's guide, which is replaced by a notice after Undo, and the Undo button. */
 function GuideWithUndo({ gameStore, phase }: { gameStore: GameStore; phase: Phase }) {
   const canUndo = useStore(gameStore, (state) => state.events.length > 0);
   const { notice, undoLastChange } = useUndo(gameStore);
