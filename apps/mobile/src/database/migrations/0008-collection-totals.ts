@@ -20,7 +20,7 @@ function buildTotalsTrigger(event: "insert" | "delete"): string {
         valueCents = valueCents + excluded.valueCents`;
   };
 
-  // A full rebuild empties the totals first, which spares each deletion this work.
+  // A full rebuild empties the totals first, so that each deletion skips this trigger.
   const condition = event === "delete" ? "when exists (select 1 from valueTotals)" : "";
 
   return `create trigger indexedEntries_${event}_totals after ${event} on indexedEntries ${condition} begin

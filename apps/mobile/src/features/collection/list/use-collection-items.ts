@@ -12,7 +12,8 @@ import {
 } from "../queries/list-queries";
 
 export const ITEMS_QUERY_KEY = [...COLLECTION_QUERY_KEY, "items"] as const;
-const OFF_SCREEN_DELAY_MS = 80;
+/** Longer than the interval between keystrokes, so that typing renders the visible items only. */
+const OFF_SCREEN_DELAY_MS = 250;
 /** Long enough for a prefetch. An older result could predate an edit, and a page is quick to read. */
 const UNUSED_RESULT_LIFETIME_MS = 1000;
 

@@ -36,6 +36,14 @@ async function waitForDailyRefresh() {
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
+async function importCard(name) {
+  const file = { name: "cards.csv", byteCount: 1, readText: async () => `Name\n${name}` };
+  services.files.pickTextFile.mockResolvedValue(file);
+  await pressButton("Choose a file");
+  await pressButton("Import 1 card");
+  await pressButton("See your collection");
+}
+
 describe("the daily refresh", () => {
   it("updates the value after the Collection tab opens", async () => {
     renderApp(services);
@@ -47,14 +55,26 @@ describe("the daily refresh", () => {
 
   it("runs again after an import on the same day", async () => {
     await services.keyValueStorage.setItem("prices.lastRefreshedAt", `${Date.now()}`);
-    const file = { name: "cards.csv", byteCount: 1, readText: async () => "Name\nWall" };
-    services.files.pickTextFile.mockResolvedValue(file);
     renderApp(services, "/collection/import");
-    await pressButton("Choose a file");
-    await pressButton("Import 1 card");
-    await pressButton("See your collection");
+    await importCard("Wall");
     await waitForDailyRefresh();
     expect(await screen.findByText("€6.00")).toBeOnTheScreen();
+  });
+
+  it("starts over after an import that ends while it is running", async () => {
+    const sendRequest = services.apiAdapter.getMockImplementation();
+    let releaseRequests;
+    const release = new Promise((resolve) => (releaseRequests = resolve));
+    services.apiAdapter.mockImplementation((request) => release.then(() => sendRequest(request)));
+    renderApp(services, "/collection/import");
+    await screen.findByText("Choose a file");
+    await waitForDailyRefresh();
+    await importCard("Bear");
+
+    releaseRequests();
+    await waitForDailyRefresh();
+
+    expect(countPriceRequests()).toBe(2);
   });
 
   it("does not start on Home", async () => {

@@ -14,6 +14,7 @@ import {
   type PriceRefreshContext,
 } from "./price-refresh";
 
+const RUN_QUERY_KEY = ["priceRefresh", "run"];
 const DAILY_QUERY_KEY = ["priceRefresh", "daily"];
 /** How often the daily refresh is checked for being due. */
 const CHECK_INTERVAL_MS = 15 * 60 * 1000;
@@ -45,7 +46,7 @@ function useRunRefresh(): (afterCardId?: string) => Promise<unknown> {
   };
   return (afterCardId) =>
     queryClient.fetchQuery({
-      queryKey: ["priceRefresh", "run"],
+      queryKey: RUN_QUERY_KEY,
       queryFn: () => refreshAndInvalidate(afterCardId),
       staleTime: 0,
     });
@@ -87,7 +88,12 @@ export function useRequestPriceRefresh(): () => Promise<void> {
   const { keyValueStorage } = useServices();
   const queryClient = useQueryClient();
   return async () => {
+    // A running refresh would record itself as complete after the expiry.
+    await Promise.allSettled([
+      queryClient.getQueryCache().find({ queryKey: RUN_QUERY_KEY })?.promise,
+    ]);
     await expireLastRefresh(keyValueStorage);
+    await queryClient.cancelQueries({ queryKey: DAILY_QUERY_KEY });
     await queryClient.invalidateQueries({ queryKey: DAILY_QUERY_KEY });
   };
 }
