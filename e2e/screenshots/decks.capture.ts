@@ -47,6 +47,7 @@ test("Deck list and a new deck", async ({ page }) => {
   await captureScreen(page, "decks/command-zone");
   await page.getByRole("tab", { name: "Main 0" }).click();
   await getButton(page, "Add a card").click();
+  await expect(page.getByRole("searchbox")).toBeFocused();
   await getButton(page, "Add Ashroad Pilgrim").click();
   await captureScreen(page, "decks/search");
   await getButton(page, "Filters").click();
