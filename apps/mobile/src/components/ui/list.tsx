@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
+import { useState, type Ref } from "react";
 
 import { useListPadding } from "./screen";
 
@@ -16,9 +16,12 @@ export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> 
  * so an interrupted render leaves it with indexes that the committed `data` lacks.
  */
 export function List<Item>(props: ListProps<Item>) {
+  // The first frame has only the visible rows.
+  const [hasLoaded, setHasLoaded] = useState(false);
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasLoaded ? DRAW_DISTANCE : 0}
+      onLoad={() => setHasLoaded(true)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
