@@ -97,6 +97,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its parameter pattern, even an empty one.
+  {
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ["**/*.js"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: [`${APP}/dev/index.ts`], rules: { "@typescript-eslint/no-require-imports": "off" } },
 ]);

@@ -26,7 +26,6 @@ async function redirectDraftSocket(page: Page, server: DevServer): Promise<void>
 /** `page` starts at the online setup, and `guestPage` is another phone. Both are signed out. */
 export const test = base.extend<{ guestPage: Page }, { server: DevServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, provide) => {
       const server = await startDevServer({ catalogDirectory: DEV_CATALOG_DIRECTORY });
       await provide(server);
