@@ -1,4 +1,5 @@
 export * from "./fonts";
+export * from "./gradient";
 export * from "./palette";
 export * from "./theme-scope";
 

@@ -64,8 +64,9 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   },
 };
 
-/** A colour for text and icons. `white` is for content on artwork and gradients. */
-export type ContentColor = "foreground" | "subtle" | "white" | ColorRole;
+/** The colours of text and icons. `white` is for content on artwork and gradients. */
+export const CONTENT_COLORS = ["foreground", "subtle", "white", ...COLOR_ROLES] as const;
+export type ContentColor = (typeof CONTENT_COLORS)[number];
 
 export function getContentColor(palette: Palette, color: ContentColor): string {
   if (color === "white") {

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { GradientFill, Text } from "../ui";
+import { getGradientStyle } from "../../theme";
+import { Text } from "../ui";
 import { ART_PALETTES } from "./art-palettes";
 import { CardArt } from "./card-art";
 
@@ -33,7 +34,7 @@ export function ArtHero({ scene, title, message, badge }: ArtHeroProps) {
   return (
     <View className="min-h-40 justify-end overflow-hidden rounded-panel p-5">
       <CardArt seed={seed} palette={palette} aspectRatio={2} />
-      <GradientFill colors={scrimColors} />
+      <View className="absolute inset-0" style={getGradientStyle(scrimColors)} />
       {badge && <View className="grow pb-2">{badge}</View>}
       <Text role="heading" variant="heading" color="white" numberOfLines={2}>
         {title}

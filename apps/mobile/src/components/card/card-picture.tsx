@@ -6,7 +6,8 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../services";
-import { GradientFill } from "../ui/gradient-fill";
+import { getGradientStyle } from "../../theme";
+import { CARD_INK } from "./art-palettes";
 import { CARD_ASPECT_RATIO, CARD_RADIUS_RATIO, type CardSide } from "./card-layout";
 import { MagicFace } from "./magic-face";
 import { MINIATURE_CARD_WIDTH, MiniatureFace } from "./miniature-face";
@@ -59,19 +60,16 @@ export function CardPicture(props: CardPictureProps) {
   const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
   const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
   const isFoil = isFoilVariant(variant);
+  const foilColors = imageUrl !== null && imageUrl === loadedImageUrl ? FOIL_BORDER : FOIL_SHEEN;
   const borderRadius = width * CARD_RADIUS_RATIO;
   const imageInset = isFoil ? Math.max(2, width * 0.015) : 0;
   return (
     <View
       aria-hidden
-      style={{ width, height: width / CARD_ASPECT_RATIO, borderRadius, overflow: "hidden" }}
+      style={[styles.card, { width, height: width / CARD_ASPECT_RATIO, borderRadius }]}
     >
       <Face card={card} side={side} width={width} isCovered={isCovered} />
-      {isFoil && (
-        <GradientFill
-          colors={imageUrl !== null && imageUrl === loadedImageUrl ? FOIL_BORDER : FOIL_SHEEN}
-        />
-      )}
+      {isFoil && <View style={[StyleSheet.absoluteFill, getGradientStyle(foilColors)]} />}
       {faceOverlay}
       {imageUrl !== null && imageUrl === deferredImageUrl && imageUrl !== failedImageUrl && (
         <Image
@@ -89,3 +87,5 @@ export function CardPicture(props: CardPictureProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ card: { overflow: "hidden", backgroundColor: CARD_INK } });

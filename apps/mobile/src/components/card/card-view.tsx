@@ -3,7 +3,7 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { GUTTER, usePalette } from "../../theme";
 import { getCardPalette } from "./art-palettes";
-import { CardArt } from "./card-art";
+import { ArtThumbnail } from "./card-art";
 import { CARD_RADIUS_RATIO } from "./card-layout";
 import { CardPicture, type CardPictureProps } from "./card-picture";
 import { openCardViewer } from "./card-viewer";
@@ -68,15 +68,14 @@ interface CardThumbnailProps {
 }
 
 /** The drawn art of a card, for list rows and covers. */
-export function CardThumbnail({ card, width = 56, height = 44 }: CardThumbnailProps) {
+export function CardThumbnail({ card, width, height }: CardThumbnailProps) {
   return (
-    <View className="overflow-hidden rounded-thumbnail" style={{ width, height }}>
-      <CardArt
-        seed={card.faces[0].name}
-        palette={getCardPalette(card)}
-        aspectRatio={width / height}
-      />
-    </View>
+    <ArtThumbnail
+      seed={card.faces[0].name}
+      palette={getCardPalette(card)}
+      width={width}
+      height={height}
+    />
   );
 }
 

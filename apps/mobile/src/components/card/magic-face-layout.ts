@@ -55,9 +55,9 @@ function createMagicFaceLayout(width: number) {
     color: CARD_INK,
   });
   const styles = StyleSheet.create({
-    border: { flex: 1, padding: metrics.border * unit, backgroundColor: CARD_INK },
     frame: {
       flex: 1,
+      margin: metrics.border * unit,
       padding: metrics.frame * unit,
       gap: BOX_GAP * unit,
       borderRadius: 2.6 * unit,
@@ -73,7 +73,7 @@ function createMagicFaceLayout(width: number) {
       top: (metrics.frame + (isCompact ? metrics.nameBar + BOX_GAP + 2.5 : 2.4)) * unit,
       right: (metrics.frame + (isCompact ? 2.5 : BOX_PADDING)) * unit,
     },
-    art: { height: metrics.art * unit, borderRadius: 1.6 * unit, overflow: "hidden" },
+    art: { height: metrics.art * unit, borderRadius: 1.6 * unit },
     typeGlyph: {
       ...createTextStyle(FONT_FAMILIES.mana, metrics.typeGlyphFont * unit),
       position: "absolute",
@@ -103,8 +103,8 @@ function createMagicFaceLayout(width: number) {
     statistics: {
       ...createTextStyle(FONT_FAMILIES.extraBold, metrics.statisticsFont * unit),
       position: "absolute",
-      right: 4 * unit,
-      bottom: 2.8 * unit,
+      right: (4 - metrics.border) * unit,
+      bottom: (2.8 - metrics.border) * unit,
       paddingHorizontal: metrics.statisticsFont * 0.6 * unit,
       paddingVertical: unit,
       borderWidth: Math.max(1, 0.7 * unit),

@@ -2,7 +2,7 @@
 import { isBasicLand, parseManaSymbols, type Card, type CardFace } from "@cardloft/rules/cards";
 import { Text, View } from "react-native";
 
-import { GradientView } from "../ui/gradient-fill";
+import { getGradientStyle } from "../../theme";
 import { getCardPalette, RARITY_COLORS } from "./art-palettes";
 import { CardArt } from "./card-art";
 import { fitFontSize, getSideFaces, RULES_LINE_HEIGHT, type CardSide } from "./card-layout";
@@ -37,7 +37,7 @@ function fitLine(text: string, lineWidth: number, maximum: number): number {
   return Math.max(maximum / 2, Math.min(maximum, lineWidth / (text.length * 0.54)));
 }
 
-/** A complete, readable Magic card drawn from catalog data. Fills its parent. */
+/** A complete, readable Magic card drawn from catalog data. Its dark parent is its border. */
 export function MagicFace({ card, side, width, isCovered }: DrawnFaceProps) {
   const faces = getSideFaces(card, side);
   const [face] = faces;
@@ -56,47 +56,42 @@ export function MagicFace({ card, side, width, isCovered }: DrawnFaceProps) {
   const regularTypeStyle = { fontSize: fitLine(face.typeLine, 76, metrics.typeFont) * unit };
 
   return (
-    <View style={styles.border}>
-      <GradientView colors={palette.frame} style={styles.frame}>
-        <Text {...PRINTED_LINE} style={[styles.nameBar, boxColor, !isCompact && regularNameStyle]}>
-          {face.name}
+    <View style={[styles.frame, getGradientStyle(palette.frame)]}>
+      <Text {...PRINTED_LINE} style={[styles.nameBar, boxColor, !isCompact && regularNameStyle]}>
+        {face.name}
+      </Text>
+      <CardArt seed={face.name} palette={palette} aspectRatio={89 / metrics.art} style={styles.art}>
+        <Text allowFontScaling={false} style={styles.typeGlyph}>
+          {getTypeGlyph(face)}
         </Text>
-        <View style={styles.art}>
-          <CardArt seed={face.name} palette={palette} aspectRatio={89 / metrics.art} />
-          <Text allowFontScaling={false} style={styles.typeGlyph}>
-            {getTypeGlyph(face)}
+      </CardArt>
+      {!isCovered && (
+        <>
+          <Text
+            {...PRINTED_LINE}
+            style={[styles.typeBar, boxColor, !isCompact && regularTypeStyle]}
+          >
+            {isCompact ? face.typeLine.split(" — ")[0] : face.typeLine}
           </Text>
-        </View>
-        {!isCovered && (
-          <>
-            <Text
-              {...PRINTED_LINE}
-              style={[styles.typeBar, boxColor, !isCompact && regularTypeStyle]}
-            >
-              {isCompact ? face.typeLine.split(" — ")[0] : face.typeLine}
-            </Text>
-            <View style={[styles.textBox, boxColor, isBasic && styles.landSymbol]}>
-              {isBasic ? (
-                <ManaSymbol symbol={card.colorIdentity[0] ?? "C"} size={28 * unit} />
-              ) : (
-                <RulesText
-                  text={getRulesText(faces)}
-                  layout={layout}
-                  height={
-                    (metrics.text - (statistics === undefined ? 0 : metrics.statistics)) * unit
-                  }
-                />
-              )}
-            </View>
-            <View style={[styles.rarityMark, { backgroundColor: RARITY_COLORS[card.rarity] }]} />
-          </>
-        )}
-        <ManaSymbolRow
-          symbols={costSymbols}
-          size={(isCompact ? Math.min(13, 78 / costSymbols.length) : 6.2) * unit}
-          style={styles.manaCost}
-        />
-      </GradientView>
+          <View style={[styles.textBox, boxColor, isBasic && styles.landSymbol]}>
+            {isBasic ? (
+              <ManaSymbol symbol={card.colorIdentity[0] ?? "C"} size={28 * unit} />
+            ) : (
+              <RulesText
+                text={getRulesText(faces)}
+                layout={layout}
+                height={(metrics.text - (statistics === undefined ? 0 : metrics.statistics)) * unit}
+              />
+            )}
+          </View>
+          <View style={[styles.rarityMark, { backgroundColor: RARITY_COLORS[card.rarity] }]} />
+        </>
+      )}
+      <ManaSymbolRow
+        symbols={costSymbols}
+        size={(isCompact ? Math.min(13, 78 / costSymbols.length) : 6.2) * unit}
+        style={styles.manaCost}
+      />
       {statistics !== undefined && !isCovered && (
         <Text {...PRINTED_LINE} style={[styles.statistics, boxColor]}>
           {statistics}

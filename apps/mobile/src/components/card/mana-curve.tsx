@@ -1,8 +1,8 @@
 import { CURVE_MANA_VALUES } from "@cardloft/rules/deck";
 import { View } from "react-native";
 
-import { usePalette } from "../../theme";
-import { GradientFill, Text } from "../ui";
+import { getGradientStyle, usePalette } from "../../theme";
+import { Text } from "../ui";
 
 interface ManaCurveProps {
   /** The result of `getManaCurve`. */
@@ -11,10 +11,12 @@ interface ManaCurveProps {
 }
 
 const MINIMUM_BAR_HEIGHT = 3;
+/** The count above a bar and the mana value below it, with their gaps. */
+const LABELS_HEIGHT = 38;
 
 /** A bar chart of card counts by mana value. Fills the width of its parent. */
 export function ManaCurve({ counts, height = 52 }: ManaCurveProps) {
-  const palette = usePalette();
+  const barStyle = getGradientStyle(usePalette().brand.gradient);
   const bars = counts.map((count, index) => ({
     count,
     label: `${CURVE_MANA_VALUES[index]}${index === counts.length - 1 ? "+" : ""}`,
@@ -27,23 +29,20 @@ export function ManaCurve({ counts, height = 52 }: ManaCurveProps) {
       role="img"
       aria-label={`Mana curve: ${description}`}
       className="flex-row items-end gap-1.5"
+      style={{ minHeight: height + LABELS_HEIGHT }}
     >
       {bars.map(({ label, count }) => (
         <View key={label} className="flex-1 items-center gap-0.5">
+          <Text variant="label" color="subtle" isTabular>
+            {count}
+          </Text>
           <View
-            className="w-full items-center justify-end gap-0.5"
-            style={{ minHeight: height + 18 }}
-          >
-            <Text variant="label" color="subtle" isTabular>
-              {count}
-            </Text>
-            <View
-              className="w-full overflow-hidden rounded-b rounded-t-lg bg-border"
-              style={{ height: Math.max(MINIMUM_BAR_HEIGHT, (count / maximumCount) * height) }}
-            >
-              {count > 0 && <GradientFill colors={palette.brand.gradient} />}
-            </View>
-          </View>
+            className="w-full rounded-b rounded-t-lg bg-border"
+            style={[
+              { height: Math.max(MINIMUM_BAR_HEIGHT, (count / maximumCount) * height) },
+              count > 0 && barStyle,
+            ]}
+          />
           <Text variant="caption" color="subtle" isTabular>
             {label}
           </Text>

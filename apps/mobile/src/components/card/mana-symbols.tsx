@@ -3,13 +3,9 @@ import { parseManaSymbols } from "@cardloft/rules/cards";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, Text, View, type TextStyle, type ViewStyle } from "react-native";
 
-import { FONT_FAMILIES } from "../../theme";
-import { GradientView } from "../ui/gradient-fill";
+import { FONT_FAMILIES, getGradientStyle } from "../../theme";
 import { CARD_INK } from "./art-palettes";
 import { describeSymbol, getSymbolParts, type SymbolPart } from "./mana-glyphs";
-
-/** Where a hybrid symbol's two colours meet. */
-const HYBRID_STOPS = [0.5, 0.5] as const;
 
 interface GlyphProps {
   part: SymbolPart;
@@ -61,14 +57,15 @@ export function ManaSymbol({ symbol, size = 18 }: ManaSymbolProps) {
     top: size * offset,
   });
   return (
-    <GradientView
-      colors={[first.background, second.background]}
-      locations={HYBRID_STOPS}
-      style={{ width: size, height: size, borderRadius: size / 2 }}
+    <View
+      style={[
+        { width: size, height: size, borderRadius: size / 2 },
+        getGradientStyle([`${first.background} 50%`, `${second.background} 50%`]),
+      ]}
     >
       <Glyph part={first} size={size} scale={0.42} style={getOffsetStyle(-0.17)} />
       <Glyph part={second} size={size} scale={0.42} style={getOffsetStyle(0.17)} />
-    </GradientView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { getCardPalette } from "./art-palettes";
 import { CardArt } from "./card-art";
@@ -14,10 +14,14 @@ export function MiniatureFace({ card, side }: DrawnFaceProps) {
   const [face] = getSideFaces(card, side);
   const palette = getCardPalette(card, face);
   return (
-    <View style={[styles.frame, { borderColor: palette.frame[1] }]}>
-      <CardArt seed={face.name} palette={palette} aspectRatio={CARD_ASPECT_RATIO} />
-    </View>
+    <CardArt
+      seed={face.name}
+      palette={palette}
+      aspectRatio={CARD_ASPECT_RATIO}
+      hasStars={false}
+      style={[styles.frame, { borderColor: palette.frame[1] }]}
+    />
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, borderWidth: 3, overflow: "hidden" } });
+const styles = StyleSheet.create({ frame: { flex: 1, borderWidth: 3 } });

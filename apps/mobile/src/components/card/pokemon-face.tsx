@@ -3,7 +3,7 @@ import type { Attack, CardFace } from "@cardloft/rules/cards";
 import { getRarityLabel } from "@cardloft/rules/games";
 import { View, type ViewStyle } from "react-native";
 
-import { GradientView } from "../ui/gradient-fill";
+import { getGradientStyle } from "../../theme";
 import { getCardPalette } from "./art-palettes";
 import { CardArt } from "./card-art";
 import { COMPACT_CARD_WIDTH, fitFontSize, RULES_LINE_HEIGHT } from "./card-layout";
@@ -29,10 +29,10 @@ export function PokemonFace({ card, width }: DrawnFaceProps) {
     ? metrics.name
     : Math.max(4.2, Math.min(metrics.name, 100 / face.name.length));
   return (
-    <GradientView colors={BORDER_GRADIENT} style={{ flex: 1, padding: metrics.border * unit }}>
-      <GradientView
-        colors={getEnergyStyle(face.colors[0]).background}
+    <View style={{ ...getGradientStyle(BORDER_GRADIENT), flex: 1, padding: metrics.border * unit }}>
+      <View
         style={{
+          ...getGradientStyle(getEnergyStyle(face.colors[0]).background),
           flex: 1,
           padding: metrics.padding * unit,
           gap: 1.6 * unit,
@@ -91,8 +91,8 @@ export function PokemonFace({ card, width }: DrawnFaceProps) {
             <FaceText fontSize={3.2 * unit}>{getRarityLabel(card)}</FaceText>
           </View>
         )}
-      </GradientView>
-    </GradientView>
+      </View>
+    </View>
   );
 }
 

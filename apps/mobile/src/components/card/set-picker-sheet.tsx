@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { formatCount } from "../format";
 import { Badge, EmptyState, Icon, ListItem, SearchField, Sheet, SheetList } from "../ui";
 import { ART_PALETTES, type ArtPalette } from "./art-palettes";
-import { CardArt } from "./card-art";
+import { ArtThumbnail } from "./card-art";
 
 const SET_PALETTES = [...MANA_COLORS, "multicolor" as const].map((name) => ART_PALETTES[name]);
 
@@ -31,11 +31,7 @@ export function getSetPalette(set: Pick<CardSet, "name">): ArtPalette {
 }
 
 export function SetThumbnail({ set }: { set: Pick<CardSet, "name"> }) {
-  return (
-    <View className="h-11 w-14 overflow-hidden rounded-thumbnail">
-      <CardArt seed={set.name} palette={getSetPalette(set)} />
-    </View>
-  );
+  return <ArtThumbnail seed={set.name} palette={getSetPalette(set)} />;
 }
 
 /** Formats a set as "EMB · 2027 · 240 cards". */

@@ -1,7 +1,6 @@
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable } from "react-native";
 
-import { PALETTES, usePalette, type ColorRole, type Palette } from "../../theme";
-import { GradientFill } from "./gradient-fill";
+import { getGradientStyle, PALETTES, usePalette, type ColorRole, type Palette } from "../../theme";
 import type { IconComponent } from "./icon";
 import { Text } from "./text";
 
@@ -59,18 +58,16 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-75 ${sizeClasses} ${borderClasses} ${isDisabled ? "opacity-45" : ""} ${className}`}
-      style={{
-        backgroundColor: colors.background,
-        boxShadow: hasGlow ? `0 6px 16px ${gradient[1]}47` : undefined,
-      }}
+      style={[
+        variant === "filled" && getGradientStyle(gradient),
+        {
+          backgroundColor: colors.background,
+          boxShadow: hasGlow ? `0 6px 16px ${gradient[1]}47` : undefined,
+        },
+      ]}
     >
-      {variant === "filled" && <GradientFill colors={gradient} borderRadius={999} />}
       {isLoading && <ActivityIndicator aria-hidden color={colors.content} />}
-      {Glyph && !isLoading && (
-        <View aria-hidden>
-          <Glyph size={size === "large" ? 20 : 18} color={colors.content} />
-        </View>
-      )}
+      {Glyph && !isLoading && <Glyph size={size === "large" ? 20 : 18} color={colors.content} />}
       <Text
         variant={size === "large" ? "headline" : "bodyStrong"}
         numberOfLines={1}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getContentColor, usePalette, type ColorRole, type ContentColor } from "../../theme";
 
@@ -13,11 +13,7 @@ interface IconProps {
 
 export function Icon({ icon: Glyph, size = 20, color = "foreground" }: IconProps) {
   const palette = usePalette();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={getContentColor(palette, color)} />
-    </View>
-  );
+  return <Glyph size={size} color={getContentColor(palette, color)} style={styles.icon} />;
 }
 
 interface IconBadgeProps {
@@ -38,3 +34,6 @@ export function IconBadge({ icon, colorRole = "brand", size = 44 }: IconBadgePro
     </View>
   );
 }
+
+/** The defaults of a `View`, so that an icon is laid out and stacked like one. */
+const styles = StyleSheet.create({ icon: { position: "relative", flexShrink: 0 } });

@@ -4,7 +4,6 @@ export * from "./button";
 export * from "./chip";
 export * from "./confirmation";
 export * from "./form-text-field";
-export * from "./gradient-fill";
 export * from "./header";
 export * from "./icon-button";
 export * from "./icon";

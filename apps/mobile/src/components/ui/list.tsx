@@ -6,6 +6,8 @@ import { useListPadding } from "./screen";
 /** Rows are mounted ahead of the viewport up to twice this distance, in points. */
 const DRAW_DISTANCE = 150;
 const SCROLL_ANCHORING = { disabled: true };
+/** By default FlashList fills its viewport two rows at a time, with a render and a layout for each. */
+const SCREENFUL_BATCHES = { initialDrawBatchSize: 16 };
 
 export type ListRef<Item> = FlashListRef<Item>;
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> };
@@ -16,12 +18,13 @@ export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> 
  * so an interrupted render leaves it with indexes that the committed `data` lacks.
  */
 export function List<Item>(props: ListProps<Item>) {
-  // The first frame has only the visible rows.
-  const [hasLoaded, setHasLoaded] = useState(false);
+  // Until the first scroll, opening the list or changing its data renders only the visible rows.
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
-      drawDistance={hasLoaded ? DRAW_DISTANCE : 0}
-      onLoad={() => setHasLoaded(true)}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+      onScroll={() => setHasScrolled(true)}
+      overrideProps={SCREENFUL_BATCHES}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}

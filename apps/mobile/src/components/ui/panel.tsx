@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, View, type ViewStyle } from "react-native";
 
 const PANEL_CLASSES = "rounded-panel border border-border bg-panel";
 
@@ -7,6 +7,7 @@ interface PanelProps {
   children: ReactNode;
   /** Padding and layout. Replaces the default `gap-3 p-4`. */
   className?: string;
+  style?: ViewStyle;
   onPress?: () => void;
   onPressIn?: () => void;
   accessibilityLabel?: string;
@@ -15,12 +16,17 @@ interface PanelProps {
 export function Panel({
   children,
   className = "gap-3 p-4",
+  style,
   onPress,
   onPressIn,
   accessibilityLabel,
 }: PanelProps) {
   if (!onPress) {
-    return <View className={`${PANEL_CLASSES} ${className}`}>{children}</View>;
+    return (
+      <View className={`${PANEL_CLASSES} ${className}`} style={style}>
+        {children}
+      </View>
+    );
   }
   return (
     <Pressable
@@ -29,6 +35,7 @@ export function Panel({
       onPress={onPress}
       onPressIn={onPressIn}
       className={`${PANEL_CLASSES} active:opacity-70 ${className}`}
+      style={style}
     >
       {children}
     </Pressable>

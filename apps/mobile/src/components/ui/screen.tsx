@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { createContext, useContext, type ReactNode } from "react";
-import { View, type ScrollViewProps } from "react-native";
+import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -62,18 +62,25 @@ export function Screen({ header, footer, colorScheme, children }: ScreenProps) {
 /** Room above the keyboard for a field's error message and the screen's footer. */
 export const KEYBOARD_CLEARANCE = 112;
 
+const ScrollContentContext = createContext<ReactNode>(null);
+
+function ScrollContent() {
+  return useContext(ScrollContentContext);
+}
+
 /** The scrolling body of a `Screen`, with gutters and gaps. Keeps the focused field visible. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScreenScrollView({ children }: { children: ReactNode }) {
   const padding = useListPadding();
+  // Through a context, new `children` do not render the scroll view and its animations again.
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        { ...padding, paddingTop: 4, gap: GAP, flexGrow: 1 },
-        contentContainerStyle,
-      ]}
-      {...props}
-    />
+    <ScrollContentContext value={children}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...padding, paddingTop: 4, gap: GAP, flexGrow: 1 }}
+      >
+        <ScrollContent />
+      </KeyboardAwareScrollView>
+    </ScrollContentContext>
   );
 }

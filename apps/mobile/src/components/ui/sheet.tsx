@@ -6,10 +6,11 @@ import {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStore, useStore, type StoreApi } from "zustand";
 
 import { GAP, ThemeScope, usePalette, useScopedColorScheme } from "../../theme";
 import { IconButton } from "./icon-button";
@@ -47,9 +48,24 @@ export function Sheet(props: SheetProps) {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }
 
-/** Presents on mount. The library animates the dismissal when this component unmounts. */
+/** Passes `props` on through a store, so that new content does not render the modal again. */
 function OpenSheet(props: SheetProps) {
-  const { onClose, title, footer, size = "content", children } = props;
+  const [propsStore] = useState(() => createStore(() => props));
+  useLayoutEffect(() => propsStore.setState(props, true), [propsStore, props]);
+  useBackButton(props.onClose);
+  return <SheetModal propsStore={propsStore} title={props.title} size={props.size ?? "content"} />;
+}
+
+interface SheetPartProps {
+  propsStore: StoreApi<SheetProps>;
+}
+
+/** Presents on mount. The library animates the dismissal when this component unmounts. */
+function SheetModal({
+  propsStore,
+  title,
+  size,
+}: SheetPartProps & Pick<SheetProps, "title" | "size">) {
   const modalRef = useRef<BottomSheetModal>(null);
   const colorScheme = useScopedColorScheme();
   const palette = usePalette();
@@ -61,14 +77,12 @@ function OpenSheet(props: SheetProps) {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-  useBackButton(onClose);
 
-  const bottomPadding = { paddingBottom: safeAreaInsets.bottom + GAP };
   return (
     <BottomSheetModal
       ref={modalRef}
       // The ref is null after an unmount, when the owner has already closed the sheet.
-      onDismiss={() => modalRef.current && onClose()}
+      onDismiss={() => modalRef.current && propsStore.getState().onClose()}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -98,22 +112,14 @@ function OpenSheet(props: SheetProps) {
         >
           {size === "content" ? (
             <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-              <SheetHeading {...props} />
-              <View className="gap-3 px-4 pt-1" style={bottomPadding}>
-                {children}
-                {footer}
-              </View>
+              <SheetHeading propsStore={propsStore} />
+              <FittedBody propsStore={propsStore} />
             </BottomSheetScrollView>
           ) : (
-            <BottomInsetContext value={footer ? 0 : null}>
-              <SheetHeading {...props} />
-              <View className="flex-1">{children}</View>
-              {footer && (
-                <View className="gap-2 px-4 pt-2" style={bottomPadding}>
-                  {footer}
-                </View>
-              )}
-            </BottomInsetContext>
+            <>
+              <SheetHeading propsStore={propsStore} />
+              <FullBody propsStore={propsStore} />
+            </>
           )}
         </View>
       </ThemeScope>
@@ -121,7 +127,34 @@ function OpenSheet(props: SheetProps) {
   );
 }
 
-function SheetHeading({ title, subtitle, headerActions, onClose }: SheetProps) {
+function FittedBody({ propsStore }: SheetPartProps) {
+  const { children, footer } = useStore(propsStore);
+  const paddingBottom = useSafeAreaInsets().bottom + GAP;
+  return (
+    <View className="gap-3 px-4 pt-1" style={{ paddingBottom }}>
+      {children}
+      {footer}
+    </View>
+  );
+}
+
+function FullBody({ propsStore }: SheetPartProps) {
+  const { children, footer } = useStore(propsStore);
+  const paddingBottom = useSafeAreaInsets().bottom + GAP;
+  return (
+    <BottomInsetContext value={footer ? 0 : null}>
+      <View className="flex-1">{children}</View>
+      {footer && (
+        <View className="gap-2 px-4 pt-2" style={{ paddingBottom }}>
+          {footer}
+        </View>
+      )}
+    </BottomInsetContext>
+  );
+}
+
+function SheetHeading({ propsStore }: SheetPartProps) {
+  const { title, subtitle, headerActions, onClose } = useStore(propsStore);
   return (
     <View className="rounded-t-sheet bg-background px-4 pb-2">
       <View className="my-2 h-1 w-10 self-center rounded-full bg-border" />

@@ -5,7 +5,15 @@ import {
   type TextStyle,
 } from "react-native";
 
-import { FONT_FAMILIES, getContentColor, usePalette, type ContentColor } from "../../theme";
+import {
+  CONTENT_COLORS,
+  FONT_FAMILIES,
+  getContentColor,
+  PALETTES,
+  useScopedColorScheme,
+  type ContentColor,
+  type Palette,
+} from "../../theme";
 
 export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 34, lineHeight: 42 },
@@ -20,7 +28,19 @@ export const TEXT_STYLES = StyleSheet.create({
   tiny: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 15 },
 });
 
-const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
+function createColorStyles(palette: Palette): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(
+      CONTENT_COLORS.map((color) => [color, { color: getContentColor(palette, color) }]),
+    ),
+  );
+}
+
+const COLOR_STYLES = {
+  light: createColorStyles(PALETTES.light),
+  dark: createColorStyles(PALETTES.dark),
+};
+const styles = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -37,18 +57,17 @@ export function Text({
   color = "foreground",
   isTabular = false,
   style,
+  className,
   ...props
 }: TextProps) {
-  const palette = usePalette();
+  const colorStyles = COLOR_STYLES[useScopedColorScheme()];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        TEXT_STYLES[variant],
-        { color: getContentColor(palette, color) },
-        isTabular && TABULAR_STYLE,
-        style,
-      ]}
+      // NativeWind's wrapper is a second component, which text without classes does not need.
+      cssInterop={className !== undefined}
+      className={className}
+      style={[TEXT_STYLES[variant], colorStyles[color], isTabular && styles.tabular, style]}
       {...props}
     />
   );

@@ -11,7 +11,6 @@ import { ArtHero } from "../../components/card";
 import {
   BackHeader,
   Divider,
-  GradientFill,
   Icon,
   IconBadge,
   ListItem,
@@ -22,7 +21,7 @@ import {
   Text,
 } from "../../components/ui";
 import { useServices } from "../../services";
-import { usePalette } from "../../theme";
+import { getGradientStyle, usePalette } from "../../theme";
 import { FeatureTile } from "./feature-tile";
 import { formatPremiumPeriod } from "./format-access";
 import { ManageSubscriptionButton } from "./manage-subscription-button";
@@ -33,8 +32,11 @@ import { useActivePremium } from "./use-entitlements";
 function CrownBadge() {
   const { gradient, onGradient } = usePalette().premium;
   return (
-    <View aria-hidden className="h-11 w-11 items-center justify-center">
-      <GradientFill colors={gradient} borderRadius={15} />
+    <View
+      aria-hidden
+      className="h-11 w-11 items-center justify-center rounded-[15px]"
+      style={getGradientStyle(gradient)}
+    >
       <View>
         <Crown size={24} color={onGradient} />
       </View>

@@ -2,8 +2,8 @@ import Bot from "lucide-react-native/icons/bot";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
 
-import { GradientFill, Icon, Text, type IconComponent } from "../../components/ui";
-import { usePalette, type ColorRole } from "../../theme";
+import { Icon, Text, type IconComponent } from "../../components/ui";
+import { getGradientStyle, usePalette, type ColorRole } from "../../theme";
 import type { DraftSeat } from "./draft-session";
 
 export const SEAT_AVATAR_SIZE = 44;
@@ -38,9 +38,11 @@ export function SeatAvatar({ seat, size = SEAT_AVATAR_SIZE, icon }: SeatAvatarPr
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size, backgroundColor: colors.container }}
+      style={[
+        { width: size, height: size, backgroundColor: colors.container },
+        isFilled && getGradientStyle(colors.gradient),
+      ]}
     >
-      {isFilled && <GradientFill colors={colors.gradient} />}
       {shownIcon ? (
         <Icon
           icon={shownIcon}

@@ -4,8 +4,8 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import Search from "lucide-react-native/icons/search";
 import { ActivityIndicator, Pressable, View } from "react-native";
 
-import { GradientFill, Icon, Text, type IconComponent } from "../../components/ui";
-import { usePalette } from "../../theme";
+import { Icon, Text, type IconComponent } from "../../components/ui";
+import { getGradientStyle, usePalette } from "../../theme";
 
 interface SideButtonProps {
   icon: IconComponent;
@@ -55,8 +55,11 @@ export function CaptureControls(props: CaptureControlsProps) {
         className="h-20 w-20 rounded-full border-[3px] p-1 active:opacity-70"
         style={{ borderColor: text }}
       >
-        <View aria-hidden className="flex-1 items-center justify-center">
-          <GradientFill colors={gradient} borderRadius={999} />
+        <View
+          aria-hidden
+          className="flex-1 items-center justify-center rounded-full"
+          style={getGradientStyle(gradient)}
+        >
           <View>
             {isBusy ? (
               <ActivityIndicator color={onGradient} />

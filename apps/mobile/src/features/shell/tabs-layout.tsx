@@ -1,8 +1,8 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { Tabs } from "expo-router/js-tabs";
+import { View } from "react-native";
 
 import { BottomInsetContext } from "../../components/ui";
-import { usePalette } from "../../theme";
+import { getGradientStyle, usePalette } from "../../theme";
 import { TabBar, useTabBarClearance } from "./tab-bar";
 
 /** Fades scrolled content out behind the tab bar, so that none shows below it. */
@@ -10,10 +10,12 @@ function TabBarScrim() {
   const { background } = usePalette();
   const height = useTabBarClearance();
   return (
-    <LinearGradient
-      colors={[`${background}00`, background]}
-      locations={[0, 0.6]}
-      style={{ position: "absolute", left: 0, right: 0, bottom: 0, height, pointerEvents: "none" }}
+    <View
+      className="absolute inset-x-0 bottom-0"
+      style={[
+        { height, pointerEvents: "none" },
+        getGradientStyle([`${background}00`, `${background} 60%`], "to bottom"),
+      ]}
     />
   );
 }

@@ -1,9 +1,10 @@
+/** @jsxImportSource react */
 import type { CardSet } from "@cardloft/rules/cards";
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardArt, FaceText, getSetPalette } from "../../../components/card";
+import { getGradientStyle } from "../../../theme";
 import { SEAL_HEIGHT_RATIO, WrapperSeal } from "./wrapper-seal";
 
 /** Height of a whole wrapper divided by its width. */
@@ -11,17 +12,19 @@ export const WRAPPER_HEIGHT_RATIO = 1.64;
 const BODY_HEIGHT_RATIO = WRAPPER_HEIGHT_RATIO - 2 * SEAL_HEIGHT_RATIO;
 
 /** Shadows at the sides and two highlights, which make the flat art look like filled foil. */
-const SHADING_COLORS = [
-  "#00000066",
-  "#FFFFFF00",
-  "#FFFFFF47",
-  "#FFFFFF00",
-  "#FFFFFF00",
-  "#FFFFFF24",
-  "#00000000",
-  "#00000073",
-] as const;
-const SHADING_LOCATIONS = [0, 0.06, 0.13, 0.26, 0.74, 0.86, 0.92, 1] as const;
+const SHADING_STYLE = getGradientStyle(
+  [
+    "#00000066",
+    "#FFFFFF00 6%",
+    "#FFFFFF47 13%",
+    "#FFFFFF00 26%",
+    "#FFFFFF00 74%",
+    "#FFFFFF24 86%",
+    "#00000000 92%",
+    "#00000073",
+  ],
+  "to right",
+);
 /** Mean advance of a character of the set name, in ems. */
 const CHARACTER_WIDTH = 0.58;
 
@@ -44,6 +47,10 @@ export function BoosterWrapper({ set, width, topSeal, overlay }: BoosterWrapperP
   const palette = getSetPalette(set);
   const unit = width / 100;
   const nearRidgeColor = palette.ridges[2];
+  const scrimStyle = getGradientStyle(
+    [`${nearRidgeColor}00 48%`, `${nearRidgeColor} 88%`],
+    "to bottom",
+  );
   return (
     <View aria-hidden style={{ width }}>
       {topSeal ?? <WrapperSeal width={width} color={palette.sky[0]} edge="top" />}
@@ -57,11 +64,7 @@ export function BoosterWrapper({ set, width, topSeal, overlay }: BoosterWrapperP
         }}
       >
         <CardArt seed={set.name} palette={palette} aspectRatio={1 / BODY_HEIGHT_RATIO} />
-        <LinearGradient
-          colors={[`${nearRidgeColor}00`, nearRidgeColor]}
-          locations={[0.48, 0.88]}
-          style={StyleSheet.absoluteFill}
-        />
+        <View style={[StyleSheet.absoluteFill, scrimStyle]} />
         <View
           style={{
             paddingHorizontal: 4 * unit,
@@ -91,13 +94,7 @@ export function BoosterWrapper({ set, width, topSeal, overlay }: BoosterWrapperP
             BOOSTER
           </FaceText>
         </View>
-        <LinearGradient
-          colors={SHADING_COLORS}
-          locations={SHADING_LOCATIONS}
-          start={{ x: 0, y: 0.5 }}
-          end={{ x: 1, y: 0.5 }}
-          style={StyleSheet.absoluteFill}
-        />
+        <View style={[StyleSheet.absoluteFill, SHADING_STYLE]} />
         {overlay}
       </View>
       <WrapperSeal width={width} color={nearRidgeColor} edge="bottom" />

@@ -17,10 +17,7 @@ import { ItemRow } from "./item-row";
 import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
 import type { ListLayout } from "./search-store";
 import { useAddListedCopy } from "./use-add-listed-copy";
-import { useCollectionItems, useStagedItems } from "./use-collection-items";
-
-/** As many items as fit below the header on a tall phone. */
-const VISIBLE_ITEM_COUNTS: Record<ListLayout, number> = { grid: 9, list: 12 };
+import { useCollectionItems } from "./use-collection-items";
 
 /** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
 const getPositionKey = (_: CollectionItem, index: number) => String(index);
@@ -60,7 +57,6 @@ export function ItemList(props: ItemListProps) {
     hasNextPage,
     fetchNextPage,
   } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
-  const items = useStagedItems(data, VISIBLE_ITEM_COUNTS[layout]);
   const addCopy = useAddListedCopy();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
@@ -72,7 +68,7 @@ export function ItemList(props: ItemListProps) {
   const hasNumbers = shownSearch.sort.field === "number";
   const addFromTile = needsAddButtons(shownSearch) ? addCopy : undefined;
   const loadNextPage = () => {
-    if (hasNextPage && !isPlaceholderData && items === data?.items) {
+    if (hasNextPage && !isPlaceholderData) {
       void fetchNextPage({ cancelRefetch: false });
     }
   };
@@ -97,7 +93,7 @@ export function ItemList(props: ItemListProps) {
         // FlashList keeps the row heights of the previous column count unless it remounts.
         key={layout}
         ref={listRef}
-        data={items}
+        data={data?.items}
         numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
         keyExtractor={getPositionKey}
         renderItem={isGrid ? renderTile : renderRow}

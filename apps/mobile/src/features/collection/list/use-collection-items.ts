@@ -3,7 +3,6 @@ import { useIsFocused } from "expo-router";
 
 import { useDatabase, type AppDatabase } from "../../../database";
 import { COLLECTION_QUERY_KEY } from "../hooks/query-keys";
-import { useDebouncedValue } from "../hooks/use-debounced-value";
 import {
   listCollectionItems,
   PAGE_SIZE,
@@ -12,8 +11,6 @@ import {
 } from "../queries/list-queries";
 
 export const ITEMS_QUERY_KEY = [...COLLECTION_QUERY_KEY, "items"] as const;
-/** Longer than the interval between keystrokes, so that typing renders the visible items only. */
-const OFF_SCREEN_DELAY_MS = 250;
 /** Long enough for a prefetch. An older result could predate an edit, and a page is quick to read. */
 const UNUSED_RESULT_LIFETIME_MS = 1000;
 
@@ -25,20 +22,6 @@ export interface SearchResult {
 
 function mergePages({ pages }: { pages: SearchResult[] }): SearchResult {
   return pages.reduce((first, second) => ({ ...first, items: [...first.items, ...second.items] }));
-}
-
-/**
- * Returns the items of `result`. For a new search, those after the first `visibleCount` change in a
- * later render. That render must not be a transition: FlashList mutates its state while it renders,
- * so an interrupted render leaves it with indexes that its committed data lacks.
- */
-export function useStagedItems(result: SearchResult | undefined, visibleCount: number) {
-  const previousResult = useDebouncedValue(result, OFF_SCREEN_DELAY_MS);
-  if (!result || result.search === previousResult?.search) {
-    return result?.items;
-  }
-  const offScreenItems = previousResult?.items.slice(visibleCount, result.items.length) ?? [];
-  return [...result.items.slice(0, visibleCount), ...offScreenItems];
 }
 
 export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {

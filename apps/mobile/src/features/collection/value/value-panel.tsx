@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { formatCount, formatDate, formatEuro, formatInteger } from "../../../components/format";
-import { Badge, GradientFill, Panel, Text } from "../../../components/ui";
-import { usePalette } from "../../../theme";
+import { Badge, Panel, Text } from "../../../components/ui";
+import { getGradientStyle, usePalette } from "../../../theme";
 import { useIsPriceStale } from "../hooks/use-is-price-stale";
 import { joinDetails } from "../labels";
 import type { VirtualFilter } from "../queries/filters";
@@ -70,8 +70,10 @@ export function ValuePanel(props: ValuePanelProps) {
     </>
   );
   return (
-    <Panel className="overflow-hidden px-4 py-3">
-      <GradientFill colors={[palette.panel, palette.premium.container]} />
+    <Panel
+      className="px-4 py-3"
+      style={getGradientStyle([palette.panel, palette.premium.container])}
+    >
       <View className="flex-row items-center gap-2">
         {onPress ? (
           <Pressable

@@ -5,8 +5,9 @@ import Play from "lucide-react-native/icons/play";
 import { View } from "react-native";
 
 import { CardPicture } from "../../../components/card";
-import { Button, GradientFill, Text } from "../../../components/ui";
+import { Button, Text } from "../../../components/ui";
 import { useDatabase } from "../../../database";
+import { getGradientStyle } from "../../../theme";
 import { openStoredDraft, useUnfinishedDraft } from "../history/history-hooks";
 import type { DraftSummary } from "../history/history-queries";
 import { formatPickPosition, POD_STATUS_LABELS } from "../labels";
@@ -77,8 +78,10 @@ export function DraftHero() {
   const { selectedSet } = useDraftSetChoice();
   const content = getHeroContent(pod, summary, selectedSet?.name);
   return (
-    <View className="min-h-44 flex-row overflow-hidden rounded-panel pr-5">
-      <GradientFill colors={HERO_GRADIENT} />
+    <View
+      className="min-h-44 flex-row overflow-hidden rounded-panel pr-5"
+      style={getGradientStyle(HERO_GRADIENT)}
+    >
       <View className="flex-1 items-start justify-center gap-1 py-4 pl-5">
         <Text variant="label" color="white" className="uppercase tracking-widest">
           Draft

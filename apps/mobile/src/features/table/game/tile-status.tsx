@@ -10,8 +10,8 @@ import {
 import { View, type ViewStyle } from "react-native";
 import { Pressable } from "react-native-gesture-handler";
 
-import { GradientFill, Icon, Text, type IconComponent } from "../../../components/ui";
-import { usePalette } from "../../../theme";
+import { Icon, Text, type IconComponent } from "../../../components/ui";
+import { getGradientStyle, usePalette } from "../../../theme";
 import { describeLoss } from "../table-text";
 import { COUNTER_ICONS } from "./counter-icons";
 
@@ -89,8 +89,10 @@ export function TileStatus({ player, mode, tileWidth, onPress }: TileStatusProps
       style={({ pressed }) => [BUTTON_STYLE, { opacity: pressed ? 0.7 : 1 }]}
     >
       {loss ? (
-        <View className="min-h-7 shrink justify-center px-2.5 py-0.5">
-          <GradientFill colors={negative.gradient} borderRadius={14} />
+        <View
+          className="min-h-7 shrink justify-center rounded-[14px] px-2.5 py-0.5"
+          style={getGradientStyle(negative.gradient)}
+        >
           <Text
             variant="label"
             color="white"
