@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text } from "../../components/ui";
 import { FLOATING_SHADOW, usePalette } from "../../theme";
 import { MODULE_APPEARANCES, useActiveGame } from "../games";
+import { useTabPreload } from "./use-tab-preload";
 
 const BAR_HEIGHT = 68;
 const BAR_MARGIN = 10;
@@ -30,7 +31,9 @@ function useTabWidths(tabCount: number) {
   return { hasAllLabels, inactiveWidth, activeWidth: innerWidth - inactiveWidth * (tabCount - 1) };
 }
 
-export function TabBar({ state, navigation }: BottomTabBarProps) {
+export function TabBar(props: BottomTabBarProps) {
+  const { state, navigation } = props;
+  const preloadTab = useTabPreload(props);
   const palette = usePalette();
   const tabs = [
     { routeName: "index", label: "Home", icon: House },
@@ -51,13 +54,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     // `useScrollToTop` listens for this event.
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
     navigation.navigate(routeName);
-  }
-
-  /** Mounts a tab's screen while the finger is still down, so that its queries start early. */
-  function preloadTab(routeName: string): void {
-    if (routeName !== activeRouteName) {
-      navigation.preload(routeName);
-    }
   }
 
   return (
