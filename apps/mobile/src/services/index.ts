@@ -3,6 +3,7 @@ export type * from "./services";
 export * from "./services-context";
 export * from "./use-can-reach-server";
 export * from "./use-clock-value";
+export * from "./use-debounced-value";
 export * from "./use-exclusive-mutation";
 export * from "./use-haptics";
 export * from "./use-is-foreground";

@@ -22,3 +22,10 @@ export function sortByKey<Item>(items: Iterable<Item>, getKey: (item: Item) => s
     .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
     .map(({ item }) => item);
 }
+
+/** Splits `items` into consecutive arrays of `chunkSize` items. The last one can be shorter. */
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

@@ -23,6 +23,12 @@ export function getSideFaces(card: Card, side: CardSide): [CardFace, ...CardFace
   return [side === "front" ? front : back];
 }
 
+/** Ends `text` at the first space after `characterCount` characters, so that no hidden line is laid out. */
+export function truncateRulesText(text: string, characterCount: number): string {
+  const endIndex = text.indexOf(" ", characterCount);
+  return endIndex === -1 ? text : `${text.slice(0, endIndex)}…`;
+}
+
 export const RULES_LINE_HEIGHT = 1.22;
 /** Mean advance of a Nunito character, in ems, with an allowance for word wrapping. */
 const CHARACTER_WIDTH = 0.5;

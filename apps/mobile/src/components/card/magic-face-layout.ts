@@ -110,7 +110,6 @@ function createMagicFaceLayout(width: number) {
       borderWidth: Math.max(1, 0.7 * unit),
       borderColor: CARD_INK,
       borderRadius: 3 * unit,
-      overflow: "hidden",
     },
   });
   return { isCompact, metrics, unit, compactRulesFontSize, styles };

@@ -5,7 +5,13 @@ import { Text, View } from "react-native";
 import { getGradientStyle } from "../../theme";
 import { getCardPalette, RARITY_COLORS } from "./art-palettes";
 import { CardArt } from "./card-art";
-import { fitFontSize, getSideFaces, RULES_LINE_HEIGHT, type CardSide } from "./card-layout";
+import {
+  fitFontSize,
+  getSideFaces,
+  RULES_LINE_HEIGHT,
+  truncateRulesText,
+  type CardSide,
+} from "./card-layout";
 import { getMagicFaceLayout, type MagicFaceLayout } from "./magic-face-layout";
 import { getTypeGlyph } from "./mana-glyphs";
 import { GlyphText, ManaSymbol, ManaSymbolRow, SymbolText } from "./mana-symbols";
@@ -19,6 +25,9 @@ export interface DrawnFaceProps {
 
 /** Printed text scales with the card, not with the system font size. */
 const PRINTED_LINE = { allowFontScaling: false, numberOfLines: 1 };
+
+/** More characters than one line of a compact face can show. */
+const MAXIMUM_COMPACT_LINE_LENGTH = 32;
 
 function getStatistics({ power, toughness, loyalty }: CardFace): string | undefined {
   return power === undefined ? loyalty : `${power}/${toughness}`;
@@ -111,14 +120,10 @@ interface RulesTextProps {
 function RulesText({ text, layout, height }: RulesTextProps) {
   const { isCompact, unit, compactRulesFontSize, styles } = layout;
   if (isCompact) {
-    const lineCount = Math.floor(height / (compactRulesFontSize * RULES_LINE_HEIGHT));
+    const lineCount = Math.max(1, Math.floor(height / (compactRulesFontSize * RULES_LINE_HEIGHT)));
     return (
-      <Text
-        allowFontScaling={false}
-        numberOfLines={Math.max(1, lineCount)}
-        style={styles.rulesText}
-      >
-        <GlyphText text={text} />
+      <Text allowFontScaling={false} numberOfLines={lineCount} style={styles.rulesText}>
+        <GlyphText text={truncateRulesText(text, lineCount * MAXIMUM_COMPACT_LINE_LENGTH)} />
       </Text>
     );
   }

@@ -137,7 +137,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   glyph: {
     borderRadius: 999,
-    overflow: "hidden",
     color: CARD_INK,
     textAlign: "center",
     includeFontPadding: false,

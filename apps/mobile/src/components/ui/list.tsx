@@ -15,7 +15,8 @@ export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<ListRef<Item>> 
 /**
  * A virtualised list that fills a `Screen`, with gutters and room for the tab bar. Never change
  * `data` in a transition or through a deferred value: FlashList mutates its state while it renders,
- * so an interrupted render leaves it with indexes that the committed `data` lacks.
+ * so an interrupted render leaves it with indexes that the committed `data` lacks. Make a tall
+ * header the first row: FlashList adds the height of `ListHeaderComponent` to its draw distance.
  */
 export function List<Item>(props: ListProps<Item>) {
   // Until the first scroll, opening the list or changing its data renders only the visible rows.

@@ -16,6 +16,7 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  onPressIn?: (value: Value) => void;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
+  onPressIn,
 }: SegmentedControlProps<Value>) {
   return (
     <View role="tablist" aria-label={label} className="flex-row rounded-full bg-brand-container">
@@ -33,6 +35,7 @@ export function SegmentedControl<Value extends string | number>({
           aria-label={segment.accessibilityLabel ?? segment.label}
           aria-selected={segment.value === value}
           onPress={() => onChange(segment.value)}
+          onPressIn={() => onPressIn?.(segment.value)}
           className="min-h-11 flex-auto p-1 active:opacity-70"
         >
           <View

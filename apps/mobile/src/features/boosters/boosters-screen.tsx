@@ -16,7 +16,7 @@ import {
   TabHeader,
 } from "../../components/ui";
 import { useCardSets } from "../../database";
-import { useActiveGame } from "../games";
+import { useTabGame } from "../games";
 import { useOpenPack, usePrefetchPackHistory } from "./hooks";
 import { PackHistorySection } from "./pack-history-section";
 import { SetPanel } from "./set-panel";
@@ -24,7 +24,7 @@ import { useSetSelection, type SetSelection } from "./use-set-selection";
 import { WrapperCarousel } from "./wrapper/wrapper-carousel";
 
 export function BoostersScreen() {
-  const { code: game } = useActiveGame();
+  const { code: game } = useTabGame();
   return <GameBoosters key={game} game={game} />;
 }
 

@@ -25,9 +25,11 @@ import {
   saveRevealedCount,
 } from "./queries/pack-queries";
 
+const HISTORY_QUERY_KEY = ["boosters", "history"];
+
 function getHistoryOptions(database: AppDatabase, game: GameCode) {
   return queryOptions({
-    queryKey: ["boosters", "history", game],
+    queryKey: [...HISTORY_QUERY_KEY, game],
     queryFn: () => getPackHistory(database, game),
   });
 }
@@ -156,6 +158,8 @@ export function useDecidePack(pack: OpenedPack) {
         return;
       }
       updateCachedPack({ outcome: OUTCOME_BY_DECISION[decision] });
+      // The Boosters tab has its best pulls rendered when the user returns to it.
+      void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
       if (decision === "add") {
         void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });
       }

@@ -1,4 +1,3 @@
-import type { CardFilters } from "@cardloft/catalog/queries";
 import type { Card } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
@@ -9,15 +8,12 @@ import { IconButton, SearchField, Sheet, type SheetProps } from "../../component
 import { DeckLimitChips, type DeckLimits } from "./deck-limit-chips";
 import { FilterPanel } from "./filter-panel";
 import { SearchResults } from "./search-results";
-import { countActiveFilters, DEFAULT_FILTERS } from "./search-state";
+import { countActiveFilters, DEFAULT_FILTERS, type CardSearchLimits } from "./search-state";
 import { useCardSearch } from "./use-card-search";
 
 const NO_LIMITS: DeckLimits = {};
 
-interface CardSearchProps {
-  /** The filters that the user cannot change. */
-  scope: Pick<CardFilters, "game" | "setId" | "includeAllCards" | "isCommanderCandidate">;
-  deckLimits?: DeckLimits;
+interface CardSearchProps extends CardSearchLimits {
   initialText?: string;
   /** Shown between the search field and the results. */
   header?: ReactNode;

@@ -1,5 +1,5 @@
 export { ConditionField } from "./entry/condition-field";
-export { PrintingPickerSheet } from "./entry/printing-picker-sheet";
+export { PrintingPickerSheet, usePrefetchPrintings } from "./entry/printing-picker-sheet";
 export { VariantField } from "./entry/variant-field";
 export { COLLECTION_QUERY_KEY } from "./hooks/query-keys";
 export { useCurrentPrices, useTopSets, useValueSummary } from "./hooks/use-collection-data";

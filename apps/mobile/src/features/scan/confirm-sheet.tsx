@@ -5,7 +5,13 @@ import { useWindowDimensions, View } from "react-native";
 
 import { CardView } from "../../components/card";
 import { Button, ListItem, ListPanel, Sheet, Stepper } from "../../components/ui";
-import { ConditionField, describePrinting, PrintingPickerSheet, VariantField } from "../collection";
+import {
+  ConditionField,
+  describePrinting,
+  PrintingPickerSheet,
+  usePrefetchPrintings,
+  VariantField,
+} from "../collection";
 import { chooseVariant, type Copies } from "./use-scan-session";
 
 /** Below this window height, in points, the card is smaller so that the fields need no scrolling. */
@@ -21,6 +27,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({ initialCopies, onConfirm, onClose }: ConfirmSheetProps) {
   const [copies, setCopies] = useState(initialCopies);
   const [isChoosingPrinting, setIsChoosingPrinting] = useState(false);
+  const prefetchPrintings = usePrefetchPrintings();
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const { card, variant, condition, quantity } = copies;
 
@@ -47,6 +54,7 @@ export function ConfirmSheet({ initialCopies, onConfirm, onClose }: ConfirmSheet
             title={card.setName}
             subtitle={describePrinting(card)}
             accessibilityLabel={`Printing: ${card.setName}, number ${card.collectorNo}`}
+            onPressIn={() => prefetchPrintings(card)}
             onPress={() => setIsChoosingPrinting(true)}
           />
           <ListItem

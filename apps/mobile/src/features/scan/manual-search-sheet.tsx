@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { formatInteger } from "../../components/format";
 import { IconButton } from "../../components/ui";
-import { CardRow, CardSearchSheet } from "../card-search";
+import { CardRow, CardSearchSheet, type CardSearchLimits } from "../card-search";
 import { describePrinting } from "../collection";
 import { ConfirmSheet } from "./confirm-sheet";
 import type { Copies, ScanSession } from "./use-scan-session";
@@ -38,6 +38,10 @@ function ResultRow({ card, addedQuantity, onEdit, onAdd }: ResultRowProps) {
   );
 }
 
+export function getSearchLimits(game: GameCode, lockedSetId: string | null): CardSearchLimits {
+  return { scope: { game, includeAllCards: true, setId: lockedSetId ?? undefined } };
+}
+
 interface ManualSearchSheetProps {
   game: GameCode;
   lockedSetId: string | null;
@@ -65,7 +69,7 @@ export function ManualSearchSheet({ game, lockedSetId, session, onClose }: Manua
         onClose={onClose}
         title="Search cards"
         subtitle={lockedSetId === null ? undefined : "In the locked set only"}
-        scope={{ game, includeAllCards: true, setId: lockedSetId ?? undefined }}
+        {...getSearchLimits(game, lockedSetId)}
         renderCard={(card) => (
           <ResultRow
             card={card}

@@ -9,10 +9,11 @@ import { SetPickerSheet } from "../../components/card";
 import { formatInteger } from "../../components/format";
 import { BackHeader, Badge, IconButton, Screen } from "../../components/ui";
 import { useCardSets } from "../../database";
+import { usePreloadCardSearch } from "../card-search";
 import { useActiveGame } from "../games";
 import { AdditionsSheet } from "./addition-list";
 import { CameraUnavailable } from "./camera-unavailable";
-import { ManualSearchSheet } from "./manual-search-sheet";
+import { getSearchLimits, ManualSearchSheet } from "./manual-search-sheet";
 import { Scanner } from "./scanner";
 import { useCameraPermission } from "./use-camera-permission";
 import { useScanSession } from "./use-scan-session";
@@ -38,6 +39,7 @@ export function ScanScreen() {
   const [openSheet, setOpenSheet] = useState<"search" | "additions" | "sets" | null>(null);
 
   const scope = { game: game.code, lockedSetId: lockedSet?.id ?? null };
+  usePreloadCardSearch(getSearchLimits(scope.game, scope.lockedSetId));
   const addedQuantity = sumQuantities(session.additions);
   const cameraStatus = hasCameraFailed ? "failed" : permission.status;
   const isCameraLive = cameraStatus === "granted";

@@ -1,5 +1,4 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
-import { useQueryClient } from "@tanstack/react-query";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import Layers from "lucide-react-native/icons/layers";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -19,9 +18,8 @@ import {
   ListPanel,
   SectionTitle,
 } from "../../../components/ui";
-import { useDatabase } from "../../../database";
 import { PrintingItem } from "../entry/printing-item";
-import { getPrintingsOptions } from "../hooks/query-options";
+import { usePrefetchPrintings } from "../entry/printing-picker-sheet";
 import { useCurrentPrices } from "../hooks/use-collection-data";
 import { useIsPriceStale } from "../hooks/use-is-price-stale";
 import { useDecksUsingCard, useInlinePrintings } from "./use-card-detail";
@@ -61,8 +59,7 @@ interface CardBadgesProps {
 }
 
 export function CardBadges({ card, variant, onShowPrintings }: CardBadgesProps) {
-  const database = useDatabase();
-  const queryClient = useQueryClient();
+  const prefetchPrintings = usePrefetchPrintings();
   const isPriceStale = useIsPriceStale();
   const priceDate = useCurrentPrices([card.id]).data?.find(
     (price) => price.variant === variant,
@@ -87,9 +84,7 @@ export function CardBadges({ card, variant, onShowPrintings }: CardBadgesProps) 
           icon={Layers}
           colorRole="informative"
           onPress={onShowPrintings}
-          onPressIn={() =>
-            void queryClient.prefetchQuery(getPrintingsOptions(database, card.oracleId))
-          }
+          onPressIn={() => prefetchPrintings(card)}
         />
       )}
       {deckCount > 0 && (

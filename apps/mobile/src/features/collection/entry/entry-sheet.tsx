@@ -18,7 +18,7 @@ import {
 import { describePrinting } from "../labels";
 import { EntryFields } from "./entry-fields";
 import { createEntrySchema, type EntryFormOutput } from "./entry-form";
-import { PrintingPickerSheet } from "./printing-picker-sheet";
+import { PrintingPickerSheet, usePrefetchPrintings } from "./printing-picker-sheet";
 
 interface EntrySheetProps {
   game: GameCode;
@@ -39,6 +39,7 @@ export function EntrySheet(props: EntrySheetProps) {
   const { initialValues, onSave, onDelete, onClose } = props;
   const [card, setCard] = useState(props.card);
   const [isPickingPrinting, setIsPickingPrinting] = useState(false);
+  const prefetchPrintings = usePrefetchPrintings();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestConfirmation = useConfirmation();
   const minimumQuantity = onDelete ? 0 : 1;
@@ -101,6 +102,7 @@ export function EntrySheet(props: EntrySheetProps) {
                 subtitle={describePrinting(card)}
                 accessibilityLabel={`Printing: ${card.setName} ${card.collectorNo}`}
                 leading={<CardThumbnail card={card} />}
+                onPressIn={() => prefetchPrintings(card)}
                 onPress={() => setIsPickingPrinting(true)}
               />
             </ListPanel>

@@ -1,6 +1,6 @@
 import type { Card } from "@cardloft/rules/cards";
 import { normalizeSearchText } from "@cardloft/rules/text";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { View } from "react-native";
@@ -75,6 +75,13 @@ function PrintingList({ printings, selectedCardId, onSelect }: PrintingListProps
       />
     </>
   );
+}
+
+/** Returns a function that starts the read of a `PrintingPickerSheet`. */
+export function usePrefetchPrintings(): (card: Card) => void {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return (card) => void queryClient.prefetchQuery(getPrintingsOptions(database, card.oracleId));
 }
 
 interface PrintingPickerSheetProps {

@@ -5,18 +5,17 @@ import type { TextInput } from "react-native";
 
 import { IconButton, Screen, TabHeader } from "../../../components/ui";
 import { useStoredValue } from "../../../services";
-import { useActiveGame } from "../../games";
+import { useTabGame } from "../../games";
 import { usePriceRefresh } from "../prices/use-price-refresh";
 import { CollectionMenu } from "./collection-menu";
 import { EmptyResult } from "./empty-result";
 import { ItemList } from "./item-list";
 import { ListHeader } from "./list-header";
-import { LAYOUT_PREFERENCE, SORT_PREFERENCE, useSearchState } from "./search-store";
+import { LAYOUT_PREFERENCE, useCollectionSearch } from "./search-store";
 
 export function CollectionScreen() {
-  const game = useActiveGame();
-  const { state } = useSearchState(game.code);
-  const { value: sort, isLoaded: isSortLoaded } = useStoredValue(SORT_PREFERENCE);
+  const game = useTabGame();
+  const { search, isLoaded: isSearchLoaded } = useCollectionSearch(game.code);
   const { value: layout } = useStoredValue(LAYOUT_PREFERENCE);
   const { isRefreshing, startRefresh } = usePriceRefresh();
   const searchFieldRef = useRef<TextInput>(null);
@@ -32,8 +31,8 @@ export function CollectionScreen() {
       <ItemList
         // The previous items stay while a search loads, and must not be those of another game.
         key={game.code}
-        search={{ ...state, game: game.code, sort }}
-        isSearchLoaded={isSortLoaded}
+        search={search}
+        isSearchLoaded={isSearchLoaded}
         layout={layout}
         header={<ListHeader game={game} searchFieldRef={searchFieldRef} />}
         emptyState={

@@ -21,7 +21,7 @@ import { ChoiceGroup } from "../entry/choice-group";
 import { useBinders } from "../hooks/use-collection-data";
 import { DEFAULT_FILTERS } from "../queries/filters";
 import { OwnershipControl } from "./list-controls";
-import { countActiveFilters, useSearchState } from "./search-store";
+import { countActiveFilters, useCollectionSearch, useSearchState } from "./search-store";
 
 const CONDITION_OPTIONS = CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value] }));
 const VIRTUAL_OPTIONS = [
@@ -98,6 +98,7 @@ function CopyFilters({ game }: { game: GameDefinition }) {
 /** Applies each change at once. It is open while mounted. */
 function FilterSheet({ game, onClose }: { game: GameDefinition; onClose: () => void }) {
   const { state, updateState } = useSearchState(game.code);
+  const { search } = useCollectionSearch(game.code);
   const resetButton = (
     <Button
       label="Reset"
@@ -116,10 +117,7 @@ function FilterSheet({ game, onClose }: { game: GameDefinition; onClose: () => v
       footer={<Button label="Show cards" onPress={onClose} />}
     >
       <SheetScrollView>
-        <OwnershipControl
-          value={state.ownership}
-          onChange={(ownership) => updateState({ ownership })}
-        />
+        <OwnershipControl search={search} onChange={(ownership) => updateState({ ownership })} />
         <SetFilter game={game} />
         <FilterGroup
           {...game.colorFilter}

@@ -1,7 +1,8 @@
 import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
+import { View } from "react-native";
 
-import { useGridCardWidth } from "../../../components/card";
+import { CARD_GRID_GAP, useGridCardWidth } from "../../../components/card";
 import {
   Button,
   Divider,
@@ -14,20 +15,21 @@ import { usePrefetchCardDetail } from "../detail/use-card-detail";
 import type { CollectionItem, CollectionSearch } from "../queries/list-queries";
 import { ItemDetailSheet } from "./item-detail-sheet";
 import { ItemRow } from "./item-row";
-import { GRID_COLUMN_COUNT, ItemTile } from "./item-tile";
+import { ItemTile } from "./item-tile";
+import { buildListRows, GRID_COLUMN_COUNT, type ListRow } from "./list-rows";
 import type { ListLayout } from "./search-store";
 import { useAddListedCopy } from "./use-add-listed-copy";
 import { useCollectionItems } from "./use-collection-items";
 
 /** Keys by position, so that a new result updates the mounted cards instead of replacing them. */
-const getPositionKey = (_: CollectionItem, index: number) => String(index);
+const getPositionKey = (_: ListRow, index: number) => String(index);
 
 /** Grid tiles omit their add buttons only while the user browses the owned cards. */
 function needsAddButtons({ ownership, text, setId }: CollectionSearch): boolean {
   return ownership !== "owned" || text !== "" || setId !== null;
 }
 
-interface ItemListProps extends Pick<ListProps<CollectionItem>, "refreshing" | "onRefresh"> {
+interface ItemListProps extends Pick<ListProps<ListRow>, "refreshing" | "onRefresh"> {
   search: CollectionSearch;
   /** False while `search` lacks a stored preference. */
   isSearchLoaded?: boolean;
@@ -60,10 +62,9 @@ export function ItemList(props: ItemListProps) {
   const addCopy = useAddListedCopy();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
-  const listRef = useRef<ListRef<CollectionItem>>(null);
+  const listRef = useRef<ListRef<ListRow>>(null);
   useScrollToTop(listRef);
 
-  const isGrid = layout === "grid";
   const shownSearch = data?.search ?? search;
   const hasNumbers = shownSearch.sort.field === "number";
   const addFromTile = needsAddButtons(shownSearch) ? addCopy : undefined;
@@ -72,43 +73,55 @@ export function ItemList(props: ItemListProps) {
       void fetchNextPage({ cancelRefetch: false });
     }
   };
-  const renderTile = ({ item, index }: { item: CollectionItem; index: number }) => (
-    <ItemTile
-      item={item}
-      index={index}
-      width={tileWidth}
-      hasNumber={hasNumbers}
-      onOpen={setOpenItem}
-      onPrefetch={prefetchCardDetail}
-      onAdd={addFromTile}
-    />
-  );
-  const renderRow = ({ item }: { item: CollectionItem }) => (
-    <ItemRow item={item} onOpen={setOpenItem} onPrefetch={prefetchCardDetail} onAdd={addCopy} />
-  );
+  const itemProps = { onOpen: setOpenItem, onPrefetch: prefetchCardDetail };
 
+  function renderRow({ item: row }: { item: ListRow }) {
+    switch (row.type) {
+      case "header":
+        return header;
+      case "tiles":
+        return (
+          <View className="flex-row" style={{ gap: CARD_GRID_GAP }}>
+            {row.items.map((item, columnIndex) => (
+              <ItemTile
+                key={columnIndex}
+                item={item}
+                width={tileWidth}
+                hasNumber={hasNumbers}
+                onAdd={addFromTile}
+                {...itemProps}
+              />
+            ))}
+          </View>
+        );
+      case "row":
+        return (
+          <>
+            {!row.isFirst && <Divider />}
+            <ItemRow item={row.item} onAdd={addCopy} {...itemProps} />
+          </>
+        );
+    }
+  }
+
+  const footer = data?.items.length ? (
+    isFetchNextPageError ? (
+      <Button label="Load more cards" variant="tonal" onPress={loadNextPage} />
+    ) : null
+  ) : (
+    <QueryState query={{ data, isError, refetch }} subject="your cards">
+      {() => (isPlaceholderData ? null : emptyState)}
+    </QueryState>
+  );
   return (
     <>
       <List
-        // FlashList keeps the row heights of the previous column count unless it remounts.
-        key={layout}
         ref={listRef}
-        data={data?.items}
-        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+        data={buildListRows(data?.items ?? [], layout)}
         keyExtractor={getPositionKey}
-        renderItem={isGrid ? renderTile : renderRow}
-        ItemSeparatorComponent={isGrid ? undefined : Divider}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <QueryState query={{ data, isError, refetch }} subject="your cards">
-            {() => (isPlaceholderData ? null : emptyState)}
-          </QueryState>
-        }
-        ListFooterComponent={
-          isFetchNextPageError ? (
-            <Button label="Load more cards" variant="tonal" onPress={loadNextPage} />
-          ) : null
-        }
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListFooterComponent={footer}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1.5}
         refreshing={refreshing}

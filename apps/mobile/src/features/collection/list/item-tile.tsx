@@ -13,8 +13,6 @@ import {
   type ItemViewProps,
 } from "./item-parts";
 
-const COLUMN_ALIGNMENTS = ["flex-start", "center", "flex-end"] as const;
-export const GRID_COLUMN_COUNT = COLUMN_ALIGNMENTS.length;
 /** A missing card is drawn smaller, inside an empty pocket. Its image is never dimmed. */
 const MISSING_CARD_SCALE = 0.8;
 
@@ -57,22 +55,19 @@ function TilePicture({ item, width, onOpen, onPrefetch }: ItemViewProps & { widt
 }
 
 interface ItemTileProps extends ItemViewProps {
-  /** The position in the grid, which determines the column. */
-  index: number;
   width: number;
   /** Shows the collector number, as a binder page does. */
   hasNumber: boolean;
 }
 
 export function ItemTile(props: ItemTileProps) {
-  const { item, index, width, hasNumber, onOpen, onPrefetch, onAdd } = props;
-  const alignSelf = COLUMN_ALIGNMENTS[index % GRID_COLUMN_COUNT];
+  const { item, width, hasNumber, onOpen, onPrefetch, onAdd } = props;
   const caption = joinDetails([
     hasNumber && item.card && `No. ${item.card.collectorNo}`,
     describeKind(item),
   ]);
   return (
-    <View className="gap-1 pb-3" style={{ width, alignSelf }}>
+    <View className="gap-1 pb-3" style={{ width }}>
       <TilePicture item={item} width={width} onOpen={onOpen} onPrefetch={onPrefetch} />
       <View className="flex-row items-center">
         <View

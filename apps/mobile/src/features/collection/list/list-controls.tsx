@@ -14,8 +14,14 @@ import {
   Sheet,
 } from "../../../components/ui";
 import { useStoredValue, type StoredValue } from "../../../services";
-import { DEFAULT_SORT, type CollectionSort, type Ownership } from "../queries/list-queries";
+import {
+  DEFAULT_SORT,
+  type CollectionSearch,
+  type CollectionSort,
+  type Ownership,
+} from "../queries/list-queries";
 import { SORT_PREFERENCE, type ListLayout } from "./search-store";
+import { usePrefetchItems } from "./use-collection-items";
 
 const OWNERSHIP_SEGMENTS = [
   { value: "owned", label: "Owned" },
@@ -23,11 +29,22 @@ const OWNERSHIP_SEGMENTS = [
   { value: "all", label: "All cards" },
 ] as const;
 
-export function OwnershipControl(props: {
-  value: Ownership;
-  onChange: (value: Ownership) => void;
-}) {
-  return <SegmentedControl label="Cards to show" segments={OWNERSHIP_SEGMENTS} {...props} />;
+interface OwnershipControlProps {
+  search: CollectionSearch;
+  onChange: (ownership: Ownership) => void;
+}
+
+export function OwnershipControl({ search, onChange }: OwnershipControlProps) {
+  const prefetchItems = usePrefetchItems();
+  return (
+    <SegmentedControl
+      label="Cards to show"
+      segments={OWNERSHIP_SEGMENTS}
+      value={search.ownership}
+      onChange={onChange}
+      onPressIn={(ownership) => prefetchItems({ ...search, ownership })}
+    />
+  );
 }
 
 export function LayoutButton({ preference }: { preference: StoredValue<ListLayout> }) {
@@ -43,23 +60,26 @@ export function LayoutButton({ preference }: { preference: StoredValue<ListLayou
   );
 }
 
-const SORT_OPTIONS: (CollectionSort & { label: string })[] = [
-  { field: "name", isDescending: false, label: "Name A–Z" },
-  { field: "name", isDescending: true, label: "Name Z–A" },
-  { field: "price", isDescending: true, label: "Highest price" },
-  { field: "price", isDescending: false, label: "Lowest price" },
-  { field: "number", isDescending: false, label: "Set and number" },
-  { field: "addedAt", isDescending: true, label: "Last added" },
-  { field: "addedAt", isDescending: false, label: "First added" },
+const SORT_OPTIONS: { label: string; sort: CollectionSort }[] = [
+  { label: "Name A–Z", sort: { field: "name", isDescending: false } },
+  { label: "Name Z–A", sort: { field: "name", isDescending: true } },
+  { label: "Highest price", sort: { field: "price", isDescending: true } },
+  { label: "Lowest price", sort: { field: "price", isDescending: false } },
+  { label: "Set and number", sort: { field: "number", isDescending: false } },
+  { label: "Last added", sort: { field: "addedAt", isDescending: true } },
+  { label: "First added", sort: { field: "addedAt", isDescending: false } },
 ];
 
-export function SortButton({ ownership }: { ownership: Ownership }) {
-  const { value: sort, setValue: setSort } = useStoredValue(SORT_PREFERENCE);
+export function SortButton({ search }: { search: CollectionSearch }) {
+  const { setValue: setSort } = useStoredValue(SORT_PREFERENCE);
+  const prefetchItems = usePrefetchItems();
   const [isOpen, setIsOpen] = useState(false);
-  const options = SORT_OPTIONS.filter(({ field }) => field !== "addedAt" || ownership === "owned");
+  const options = SORT_OPTIONS.filter(
+    ({ sort }) => sort.field !== "addedAt" || search.ownership === "owned",
+  );
   const findOption = ({ field, isDescending }: CollectionSort) =>
-    options.find((option) => option.field === field && option.isDescending === isDescending);
-  const selectedOption = findOption(sort) ?? findOption(DEFAULT_SORT);
+    options.find(({ sort }) => sort.field === field && sort.isDescending === isDescending);
+  const selectedOption = findOption(search.sort) ?? findOption(DEFAULT_SORT);
   return (
     <>
       <Badge
@@ -79,9 +99,10 @@ export function SortButton({ ownership }: { ownership: Ownership }) {
               }
               hasChevron={false}
               trailing={option === selectedOption && <Icon icon={Check} color="brand" />}
+              onPressIn={() => prefetchItems({ ...search, sort: option.sort })}
               onPress={() => {
                 setIsOpen(false);
-                setSort({ field: option.field, isDescending: option.isDescending });
+                setSort(option.sort);
               }}
             />
           ))}

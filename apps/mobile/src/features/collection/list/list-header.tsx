@@ -23,6 +23,7 @@ import {
   countActiveFilters,
   isSearchNarrowed,
   LAYOUT_PREFERENCE,
+  useCollectionSearch,
   useSearchState,
 } from "./search-store";
 
@@ -74,6 +75,7 @@ interface ListHeaderProps {
 /** The value, search field and controls above the cards of the Collection tab. */
 export function ListHeader({ game, searchFieldRef }: ListHeaderProps) {
   const { state, updateState } = useSearchState(game.code);
+  const { search } = useCollectionSearch(game.code);
   const { ownership, virtual } = state;
   const { data: summary } = useValueSummary(game.code, virtual);
 
@@ -102,11 +104,11 @@ export function ListHeader({ game, searchFieldRef }: ListHeaderProps) {
       {!isCollectionEmpty && (
         <>
           <OwnershipControl
-            value={ownership}
+            search={search}
             onChange={(value) => updateState({ ownership: value })}
           />
           <View className="-my-2 flex-row items-center gap-2">
-            <SortButton ownership={ownership} />
+            <SortButton search={search} />
             {hiddenQuantity > 0 && !isNarrowed && (
               <Badge
                 label={`Show ${formatInteger(hiddenQuantity)} virtual`}

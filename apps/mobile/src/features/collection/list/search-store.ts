@@ -2,11 +2,12 @@ import type { GameCode } from "@cardloft/rules/cards";
 import { z } from "zod";
 import { create } from "zustand";
 
-import type { StoredValue } from "../../../services";
+import { useStoredValue, type StoredValue } from "../../../services";
 import { DEFAULT_FILTERS, type CollectionFilters, type VirtualFilter } from "../queries/filters";
 import {
   DEFAULT_SORT,
   SORT_FIELDS,
+  type CollectionSearch,
   type CollectionSort,
   type Ownership,
 } from "../queries/list-queries";
@@ -75,3 +76,11 @@ export const SORT_PREFERENCE: StoredValue<CollectionSort> = {
   schema: z.object({ field: z.enum(SORT_FIELDS), isDescending: z.boolean() }),
   defaultValue: DEFAULT_SORT,
 };
+
+/** The search of the Collection tab. `isLoaded` is false while it lacks the stored sort order. */
+export function useCollectionSearch(game: GameCode) {
+  const { state } = useSearchState(game);
+  const { value: sort, isLoaded } = useStoredValue(SORT_PREFERENCE);
+  const search: CollectionSearch = { ...state, game, sort };
+  return { search, isLoaded };
+}

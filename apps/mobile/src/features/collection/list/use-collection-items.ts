@@ -1,4 +1,9 @@
-import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
 import { useDatabase, type AppDatabase } from "../../../database";
@@ -24,7 +29,7 @@ function mergePages({ pages }: { pages: SearchResult[] }): SearchResult {
   return pages.reduce((first, second) => ({ ...first, items: [...first.items, ...second.items] }));
 }
 
-export function getItemsOptions(database: AppDatabase, search: CollectionSearch) {
+function getItemsOptions(database: AppDatabase, search: CollectionSearch) {
   return infiniteQueryOptions({
     queryKey: [...ITEMS_QUERY_KEY, search],
     queryFn: async ({ pageParam: offset }): Promise<SearchResult> => ({
@@ -36,6 +41,13 @@ export function getItemsOptions(database: AppDatabase, search: CollectionSearch)
       lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
     gcTime: UNUSED_RESULT_LIFETIME_MS,
   });
+}
+
+/** Returns a function that starts reading the first page of a search. */
+export function usePrefetchItems(): (search: CollectionSearch) => void {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return (search) => void queryClient.prefetchInfiniteQuery(getItemsOptions(database, search));
 }
 
 /** The loaded pages of `search`. While `isPaused` or its screen is covered, no page is read again. */

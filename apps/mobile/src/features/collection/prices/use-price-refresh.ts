@@ -4,9 +4,8 @@ import { usePathname } from "expo-router";
 import { useApiClient } from "../../../api";
 import { showErrorToast, showToast } from "../../../components/ui";
 import { useDatabase } from "../../../database";
-import { useCanReachServer, useServices } from "../../../services";
+import { useCanReachServer, useDebouncedValue, useServices } from "../../../services";
 import { COLLECTION_QUERY_KEY, PRICES_QUERY_KEY } from "../hooks/query-keys";
-import { useDebouncedValue } from "../hooks/use-debounced-value";
 import {
   expireLastRefresh,
   getDueRefreshCursor,

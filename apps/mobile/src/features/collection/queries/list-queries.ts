@@ -17,7 +17,7 @@ import {
 } from "./filters";
 import { selectPricedPrintings } from "./price-queries";
 
-export const PAGE_SIZE = 60;
+export const PAGE_SIZE = 30;
 /** Ranking sorts every match instead of stopping after one page, and shorter text matches too many. */
 const MIN_RANKED_TEXT_LENGTH = 3;
 

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import { getCardSetOptions, useDatabase } from "../../../database";
 import { getCompletionOptions } from "../hooks/query-options";
 import { getVirtualFilter } from "../list/search-store";
-import { getItemsOptions } from "../list/use-collection-items";
+import { usePrefetchItems } from "../list/use-collection-items";
 import { DEFAULT_FILTERS, type VirtualFilter } from "../queries/filters";
 import type { CollectionSearch } from "../queries/list-queries";
 
@@ -31,12 +31,11 @@ export function openSetBinder(setId: string): void {
 export function usePrefetchBinder(): (set: SetReference) => void {
   const database = useDatabase();
   const queryClient = useQueryClient();
+  const prefetchItems = usePrefetchItems();
   return (set) => {
     const virtual = getVirtualFilter(set.game);
     void queryClient.prefetchQuery(getCardSetOptions(database, set.id));
-    void queryClient.prefetchInfiniteQuery(
-      getItemsOptions(database, createBinderSearch(set, virtual)),
-    );
+    prefetchItems(createBinderSearch(set, virtual));
     void queryClient.prefetchQuery(getCompletionOptions(database, set.id, virtual));
   };
 }

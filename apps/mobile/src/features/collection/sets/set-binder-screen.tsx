@@ -93,14 +93,15 @@ function Binder({ set }: { set: CardSet }) {
   if (!isGameAvailable(game)) {
     return <ComingSoon featureName={game.name} />;
   }
+  const search = { ...createBinderSearch(set, virtual), ownership };
   return (
     <ItemList
-      search={{ ...createBinderSearch(set, virtual), ownership }}
+      search={search}
       layout={layout}
       header={
         <View className="gap-3 pb-3">
           <CompletionPanel set={set} virtual={virtual} />
-          <OwnershipControl value={ownership} onChange={setOwnership} />
+          <OwnershipControl search={search} onChange={setOwnership} />
         </View>
       }
       emptyState={

@@ -14,7 +14,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { formatCount } from "../../../components/format";
 import { IconButton } from "../../../components/ui";
-import { CardRow, CardSearchSheet } from "../../card-search";
+import { CardRow, CardSearchSheet, type CardSearchLimits } from "../../card-search";
 import { FORMAT_LABELS, ZONE_LABELS } from "../deck-details";
 import type { Deck } from "../deck-queries";
 import { PROBLEM_NOTES } from "../problem-text";
@@ -38,6 +38,22 @@ function getSearchIdentity(deck: Deck) {
     : getCombinedIdentity(commanders);
 }
 
+/** The limits of the search for the selected zone. */
+export function useSearchLimits(editor: DeckEditor): CardSearchLimits {
+  const game = useStore(editor, ({ deck }) => deck.game);
+  const format = useStore(editor, ({ deck }) => deck.format);
+  const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
+  const identity = useStore(
+    editor,
+    useShallow(({ deck }) => getSearchIdentity(deck)),
+  );
+  if (isCommandZone) {
+    return { scope: { game, isCommanderCandidate: true }, deckLimits: { legalIn: "commander" } };
+  }
+  const legalIn = RULES_BY_FORMAT[format].legalityFormat ?? undefined;
+  return { scope: { game }, deckLimits: { withinColorIdentity: identity, legalIn } };
+}
+
 function CommanderRow({ card, onSelect }: { card: Card; onSelect: (card: Card) => void }) {
   const note = getLegalityNote("commander", card);
   return (
@@ -58,7 +74,7 @@ function CommanderRow({ card, onSelect }: { card: Card; onSelect: (card: Card) =
 }
 
 function CommanderSearchSheet({ editor }: { editor: DeckEditor }) {
-  const game = useStore(editor, ({ deck }) => deck.game);
+  const limits = useSearchLimits(editor);
   const hasCommander = useStore(editor, ({ deck }) => getCommanders(deck.entries).length > 0);
   const { closeSheet } = editor.getState();
   const selectCard = (card: Card) => {
@@ -71,8 +87,7 @@ function CommanderSearchSheet({ editor }: { editor: DeckEditor }) {
       onClose={closeSheet}
       title="Choose a commander"
       subtitle={hasCommander ? "A partner joins yours. Any other card replaces it." : undefined}
-      scope={{ game, isCommanderCandidate: true }}
-      deckLimits={{ legalIn: "commander" }}
+      {...limits}
       renderCard={(card) => <CommanderRow card={card} onSelect={selectCard} />}
     />
   );
@@ -100,12 +115,7 @@ function ResultRow({ editor, zone, card }: ZoneProps & { card: Card }) {
 }
 
 function ZoneSearchSheet({ editor, zone }: ZoneProps) {
-  const game = useStore(editor, ({ deck }) => deck.game);
-  const format = useStore(editor, ({ deck }) => deck.format);
-  const identity = useStore(
-    editor,
-    useShallow(({ deck }) => getSearchIdentity(deck)),
-  );
+  const limits = useSearchLimits(editor);
   const cardCount = useStore(editor, ({ deck }) => sumCounts(getZoneEntries(deck.entries, zone)));
   return (
     <CardSearchSheet
@@ -113,11 +123,7 @@ function ZoneSearchSheet({ editor, zone }: ZoneProps) {
       onClose={editor.getState().closeSheet}
       title="Add cards"
       subtitle={`${ZONE_LABELS[zone]} · ${formatCount(cardCount, "card")}`}
-      scope={{ game }}
-      deckLimits={{
-        withinColorIdentity: identity,
-        legalIn: RULES_BY_FORMAT[format].legalityFormat ?? undefined,
-      }}
+      {...limits}
       renderCard={(card) => <ResultRow editor={editor} zone={zone} card={card} />}
     />
   );

@@ -13,7 +13,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner, Button, IconButton } from "../../../components/ui";
+import { usePreloadCardSearch } from "../../card-search";
 import { isPoolDeck } from "../deck-details";
+import { useSearchLimits } from "./add-card-sheet";
 import type { DeckEditor, DeckEditorState } from "./deck-editor";
 import { showUndoToast } from "./entry-commands";
 import { useBasicLands } from "./use-basic-lands";
@@ -55,6 +57,7 @@ function SearchButton({ editor }: { editor: DeckEditor }) {
   const isCommandZone = useStore(editor, ({ zone }) => zone === "commander");
   const label = useStore(editor, getSearchLabel);
   const isZoneDisabled = useIsZoneDisabled(editor);
+  usePreloadCardSearch(useSearchLimits(editor));
   return (
     <Button
       label={label}

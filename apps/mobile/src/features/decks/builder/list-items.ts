@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "@cardloft/rules/arrays";
 import type { DeckZone } from "@cardloft/rules/deck";
 
 import type { DeckSection } from "./deck-editor";
@@ -27,10 +28,10 @@ function buildRows({ entryKeys }: DeckSection): DeckListItem[] {
 }
 
 function buildTileRows({ groupKey, entryKeys }: DeckSection): DeckListItem[] {
-  return Array.from({ length: Math.ceil(entryKeys.length / GRID_COLUMN_COUNT) }, (_, index) => ({
+  return splitIntoChunks(entryKeys, GRID_COLUMN_COUNT).map((rowKeys, index) => ({
     type: "tiles",
     key: `${groupKey}:${index}`,
-    entryKeys: entryKeys.slice(index * GRID_COLUMN_COUNT, (index + 1) * GRID_COLUMN_COUNT),
+    entryKeys: rowKeys,
   }));
 }
 

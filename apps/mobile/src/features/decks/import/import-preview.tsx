@@ -38,6 +38,8 @@ function getDefaultDetails(decklist: ResolvedDecklist) {
   return { name, format, game: "mtg" } as const;
 }
 
+const FORM_ROW = { type: "form" } as const;
+
 interface ImportPreviewProps {
   decklist: ResolvedDecklist;
   onBack: () => void;
@@ -52,7 +54,7 @@ export function ImportPreview({ decklist, onBack, onCreated }: ImportPreviewProp
   const { control, handleSubmit } = useDeckDetailsForm(defaultDetails);
   const isCommanderDeck = useWatch({ control, name: "format" }) === "commander";
   const creation = useCreateDeck(onCreated);
-  const listRef = useRef<ListRef<PreviewItem>>(null);
+  const listRef = useRef<ListRef<PreviewItem | typeof FORM_ROW>>(null);
 
   const listedEntries = buildEntries(lines);
   const foundCommanders = findCommanders(lines);
@@ -64,6 +66,20 @@ export function ImportPreview({ decklist, onBack, onCreated }: ImportPreviewProp
       (details) => creation.mutate({ ...details, sourceDraftId: null, entries }),
       () => listRef.current?.scrollToTop({ animated: true }),
     )();
+  const form = (
+    <View className="gap-3 pt-1">
+      <ImportNotes lines={lines} />
+      <NameAndFormatFields control={control} />
+      {isCommanderDeck && foundCommanders.isInferred && (
+        <CommanderQuestion
+          entries={listedEntries}
+          commanders={commanders}
+          isConfirmed={confirmedCommanders !== null}
+          onConfirm={setConfirmedCommanders}
+        />
+      )}
+    </View>
+  );
   return (
     <Screen
       header={
@@ -80,22 +96,10 @@ export function ImportPreview({ decklist, onBack, onCreated }: ImportPreviewProp
     >
       <List
         ref={listRef}
-        data={buildPreviewItems(lines, entries)}
+        data={[FORM_ROW, ...buildPreviewItems(lines, entries)]}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <PreviewRow item={item} onFix={setSelectedLine} />}
-        ListHeaderComponent={
-          <View className="gap-3 pt-1">
-            <ImportNotes lines={lines} />
-            <NameAndFormatFields control={control} />
-            {isCommanderDeck && foundCommanders.isInferred && (
-              <CommanderQuestion
-                entries={listedEntries}
-                commanders={commanders}
-                isConfirmed={confirmedCommanders !== null}
-                onConfirm={setConfirmedCommanders}
-              />
-            )}
-          </View>
+        renderItem={({ item }) =>
+          item.type === "form" ? form : <PreviewRow item={item} onFix={setSelectedLine} />
         }
       />
       {selectedLine && (

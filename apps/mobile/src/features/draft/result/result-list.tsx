@@ -26,7 +26,6 @@ type ResultRow =
   | { type: "group"; group: PoolGroup }
   | { type: "pick"; review: PickReview };
 
-/** A row, not the list's header, whose height FlashList would add to its draw distance. */
 const SCORE_ROW: ResultRow = { type: "score" };
 
 function buildRows(section: Section, pool: Card[], reviews: PickReview[]): ResultRow[] {
