@@ -27,9 +27,10 @@ function selectPrintingRows(database: CatalogDatabase) {
 export type PrintingRow = InferResult<ReturnType<typeof selectPrintingRows>>[number];
 
 export async function loadPrintingsById(database: CatalogDatabase, ids: string[]) {
-  const rows = await selectPrintingRows(database)
-    .where("id", "in", selectJsonValues(ids))
-    .execute();
+  const rows =
+    ids.length === 0
+      ? []
+      : await selectPrintingRows(database).where("id", "in", selectJsonValues(ids)).execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -74,14 +75,17 @@ export async function loadPrintingsInSets(
   column: "collectorNo" | "oracleKey",
   pairs: [setId: string, value: string | number][],
 ) {
-  const rows = await selectPrintingRows(database)
-    .where(
-      sql`(setId, ${sql.ref(`printings.${column}`)})`,
-      "in",
-      sql`(select value ->> 0, value ->> 1 from json_each(${JSON.stringify(pairs)}))`,
-    )
-    .orderBy("collectorIndex")
-    .execute();
+  const rows =
+    pairs.length === 0
+      ? []
+      : await selectPrintingRows(database)
+          .where(
+            sql`(setId, ${sql.ref(`printings.${column}`)})`,
+            "in",
+            sql`(select value ->> 0, value ->> 1 from json_each(${JSON.stringify(pairs)}))`,
+          )
+          .orderBy("collectorIndex")
+          .execute();
   return groupBy(rows, (row) => getPairKey(row.setId, row[column]));
 }
 

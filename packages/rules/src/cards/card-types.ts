@@ -16,7 +16,7 @@ type CardWithFaces = Pick<Card, "faces">;
 
 /** Tests the front face for a supertype, type or subtype, such as `Legendary` or `Land`. */
 export function hasType(card: CardWithFaces, type: string): boolean {
-  return card.faces[0].typeLine.split(" ").includes(type);
+  return ` ${card.faces[0].typeLine} `.includes(` ${type} `);
 }
 
 export function isLand(card: CardWithFaces): boolean {

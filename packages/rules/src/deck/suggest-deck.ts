@@ -27,10 +27,17 @@ export interface SuggestedDeck {
   lands: Card[];
 }
 
-function isCastable(card: Card, colors: readonly ManaColor[]): boolean {
-  return parseManaSymbols(card.faces[0].manaCost)
+/** Returns a predicate that tests whether lands of some colours can cast `card`. */
+function createCastabilityTest(card: Card): (colors: readonly ManaColor[]) => boolean {
+  const coloredSymbols = parseManaSymbols(card.faces[0].manaCost)
     .map(getSymbolColors)
-    .every((payable) => payable.length === 0 || payable.some((color) => colors.includes(color)));
+    .filter((payable) => payable.length > 0);
+  return (colors) =>
+    coloredSymbols.every((payable) => payable.some((color) => colors.includes(color)));
+}
+
+function isCastable(card: Card, colors: readonly ManaColor[]): boolean {
+  return createCastabilityTest(card)(colors);
 }
 
 function isExpensive(card: Card): boolean {
@@ -57,13 +64,14 @@ function selectSpells(candidates: readonly Card[]): Card[] {
 
 /** Returns the element of `colorOptions` whose 23 best castable spells have the highest total. */
 function selectColors(spells: readonly Card[], colorOptions: ManaColor[][]): ManaColor[] {
+  const rankedSpells = spells
+    .map((card) => ({ rating: card.draftRating, isCastableWith: createCastabilityTest(card) }))
+    .sort((first, second) => second.rating - first.rating);
   const totals = colorOptions.map((colors) =>
-    spells
-      .filter((card) => isCastable(card, colors))
-      .map((card) => card.draftRating)
-      .sort((first, second) => second - first)
+    rankedSpells
+      .filter(({ isCastableWith }) => isCastableWith(colors))
       .slice(0, SPELL_COUNT)
-      .reduce((sum, rating) => sum + rating, 0),
+      .reduce((sum, { rating }) => sum + rating, 0),
   );
   return colorOptions[totals.indexOf(Math.max(...totals))] ?? [];
 }

@@ -48,6 +48,7 @@ export function suggestLands({ pool, basicLands, spells, colors, landCount }: La
   const symbolCountByColor = countManaSymbols(countCards(spells));
   const lands = selectNonbasicLands(pool, colors);
   const draftedBasicLands = pool.filter(isBasicLand);
+  const unlimitedLands = [...basicLands, ...pool.filter(isUnlimitedBasicLand)];
   const getPriority = (color: ManaColor) => {
     const sourceCount = lands.filter((land) => getSourceColors(land, [color]).length > 0).length;
     const symbolCount = symbolCountByColor[color];
@@ -56,7 +57,7 @@ export function suggestLands({ pool, basicLands, spells, colors, landCount }: La
   };
 
   while (lands.length < landCount) {
-    const candidates = [...draftedBasicLands, ...basicLands, ...pool.filter(isUnlimitedBasicLand)];
+    const candidates = [...draftedBasicLands, ...unlimitedLands];
     const land = [...colors]
       .sort((first, second) => getPriority(second) - getPriority(first))
       .flatMap((color) => candidates.filter((card) => card.colorIdentity.includes(color)))[0];

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import type { ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
@@ -18,10 +18,37 @@ interface CardArtProps {
   aspectRatio?: number;
   /** Turn off in small formats, and behind numbers, where a star reads as a decimal point. */
   hasStars?: boolean;
+  /** Draws the sky at once and the rest in a deferred render, so that a list's text comes first. */
+  isDeferred?: boolean;
   /** Size and shape. By default the art covers its parent, which clips it. */
   style?: StyleProp<ViewStyle>;
   /** Absolutely positioned views above the art. */
   children?: ReactNode;
+}
+
+type ShapesProps = Required<Pick<CardArtProps, "seed" | "palette" | "hasStars">> & {
+  height: number;
+};
+
+function LandscapeShapes({ seed, palette, hasStars, height }: ShapesProps) {
+  const { starsPath, disc, ridgePaths } = createArtGeometry(seed, palette.ridgeShape, height);
+  return (
+    <>
+      {hasStars && <Path d={starsPath} fill="#FFFFFFD9" />}
+      <Circle
+        cx={disc.x}
+        cy={disc.y}
+        r={disc.radius}
+        fill={palette.disc}
+        stroke={palette.disc}
+        strokeOpacity={0.2}
+        strokeWidth={disc.radius * HALO_WIDTH}
+      />
+      {ridgePaths.map((path, index) => (
+        <Path key={index} d={path} fill={palette.ridges[index]} />
+      ))}
+    </>
+  );
 }
 
 /** A drawn landscape. */
@@ -30,34 +57,31 @@ export function CardArt({
   palette,
   aspectRatio = 1.4,
   hasStars = true,
+  isDeferred = false,
   style = styles.cover,
   children,
 }: CardArtProps) {
   const height = ART_WIDTH / aspectRatio;
-  const { starsPath, disc, ridgePaths } = createArtGeometry(seed, palette.ridgeShape, height);
+  const shapes = useMemo(
+    () => <LandscapeShapes seed={seed} palette={palette} hasStars={hasStars} height={height} />,
+    [seed, palette, hasStars, height],
+  );
+  const deferredShapes = useDeferredValue(isDeferred ? shapes : null, null);
+  const shownShapes = isDeferred ? deferredShapes : shapes;
   const skyStyle = getGradientStyle([palette.sky[0], `${palette.sky[1]} 75%`], "to bottom");
   return (
     <View aria-hidden style={[styles.sky, skyStyle, style]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${ART_WIDTH} ${height}`}
-        preserveAspectRatio="xMidYMid slice"
-      >
-        {hasStars && <Path d={starsPath} fill="#FFFFFFD9" />}
-        <Circle
-          cx={disc.x}
-          cy={disc.y}
-          r={disc.radius}
-          fill={palette.disc}
-          stroke={palette.disc}
-          strokeOpacity={0.2}
-          strokeWidth={disc.radius * HALO_WIDTH}
-        />
-        {ridgePaths.map((path, index) => (
-          <Path key={index} d={path} fill={palette.ridges[index]} />
-        ))}
-      </Svg>
+      {shownShapes && (
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${ART_WIDTH} ${height}`}
+          preserveAspectRatio="xMidYMid slice"
+          opacity={shownShapes === shapes ? 1 : 0}
+        >
+          {shownShapes}
+        </Svg>
+      )}
       {children}
     </View>
   );
@@ -76,6 +100,7 @@ export function ArtThumbnail({ seed, palette, width = 56, height = 44 }: ArtThum
       palette={palette}
       aspectRatio={width / height}
       hasStars={false}
+      isDeferred
       style={[styles.thumbnail, { width, height }]}
     />
   );

@@ -2,7 +2,7 @@
 import type { Card, Variant } from "@cardloft/rules/cards";
 import { getGame } from "@cardloft/rules/games";
 import { Image } from "expo-image";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../services";
@@ -50,7 +50,7 @@ function useImageUrl({ card, width, side }: CardPictureProps): string | null {
  * The drawn face of a card, with its image faded in above it once loaded. The image is never
  * tinted or cropped, so a foil image gets a border instead of the sheen. Not interactive.
  */
-export function CardPicture(props: CardPictureProps) {
+export const CardPicture = memo(function CardPicture(props: CardPictureProps) {
   const { card, width, side = "front", variant, faceOverlay, isCovered } = props;
   const Face =
     width < MINIATURE_CARD_WIDTH ? MiniatureFace : FACE_COMPONENTS[getGame(card.game).cardFace];
@@ -86,6 +86,6 @@ export function CardPicture(props: CardPictureProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { overflow: "hidden", backgroundColor: CARD_INK } });

@@ -69,10 +69,18 @@ export function MagicFace({ card, side, width, isCovered }: DrawnFaceProps) {
       <Text {...PRINTED_LINE} style={[styles.nameBar, boxColor, !isCompact && regularNameStyle]}>
         {face.name}
       </Text>
-      <CardArt seed={face.name} palette={palette} aspectRatio={89 / metrics.art} style={styles.art}>
-        <Text allowFontScaling={false} style={styles.typeGlyph}>
-          {getTypeGlyph(face)}
-        </Text>
+      <CardArt
+        isDeferred={isCompact}
+        seed={face.name}
+        palette={palette}
+        aspectRatio={89 / metrics.art}
+        style={styles.art}
+      >
+        {!isCovered && (
+          <Text allowFontScaling={false} style={styles.typeGlyph}>
+            {getTypeGlyph(face)}
+          </Text>
+        )}
       </CardArt>
       {!isCovered && (
         <>

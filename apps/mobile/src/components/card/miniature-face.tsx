@@ -19,6 +19,7 @@ export function MiniatureFace({ card, side }: DrawnFaceProps) {
       palette={palette}
       aspectRatio={CARD_ASPECT_RATIO}
       hasStars={false}
+      isDeferred
       style={[styles.frame, { borderColor: palette.frame[1] }]}
     />
   );

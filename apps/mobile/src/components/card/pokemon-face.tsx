@@ -57,7 +57,12 @@ export function PokemonFace({ card, width }: DrawnFaceProps) {
             borderColor: "#FFFFFF",
           }}
         >
-          <CardArt seed={face.name} palette={getCardPalette(card)} aspectRatio={86 / metrics.art} />
+          <CardArt
+            isDeferred={isCompact}
+            seed={face.name}
+            palette={getCardPalette(card)}
+            aspectRatio={86 / metrics.art}
+          />
           <View
             style={{
               position: "absolute",

@@ -3,7 +3,7 @@ import { hashText } from "@cardloft/rules/random";
 import { normalizeSearchText } from "@cardloft/rules/text";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { View } from "react-native";
 
 import { formatCount } from "../format";
@@ -101,7 +101,8 @@ function SetList({ sets, selectedSetId, onSelect, onClose }: SetPickerSheetProps
             }
             onPress={() => {
               onClose();
-              onSelect(set);
+              // The sheet starts to close before the screen behind it changes.
+              startTransition(() => onSelect(set));
             }}
           />
         )}

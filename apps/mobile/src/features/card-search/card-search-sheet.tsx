@@ -72,6 +72,16 @@ function CardSearch({
     setFilters(DEFAULT_FILTERS);
     setAppliedLimits(NO_LIMITS);
   };
+  const resultsHeader = (
+    <>
+      {header}
+      <DeckLimitChips
+        limits={deckLimits}
+        appliedLimits={appliedLimits}
+        onChange={setAppliedLimits}
+      />
+    </>
+  );
 
   return (
     <>
@@ -104,16 +114,7 @@ function CardSearch({
         <SearchResults
           results={results}
           text={text}
-          header={
-            <>
-              {header}
-              <DeckLimitChips
-                limits={deckLimits}
-                appliedLimits={appliedLimits}
-                onChange={setAppliedLimits}
-              />
-            </>
-          }
+          header={resultsHeader}
           renderCard={renderCard}
           onClearFilters={isFiltered ? clearFilters : null}
         />

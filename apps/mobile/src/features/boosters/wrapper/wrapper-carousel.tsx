@@ -1,5 +1,5 @@
 import type { CardSet } from "@cardloft/rules/cards";
-import { useDeferredValue, useEffect } from "react";
+import { memo, useDeferredValue, useEffect } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -140,7 +140,12 @@ interface CarouselItemProps {
   scrollPosition: SharedValue<number>;
 }
 
-function CarouselItem({ set, width, itemPosition, scrollPosition }: CarouselItemProps) {
+const CarouselItem = memo(function CarouselItem({
+  set,
+  width,
+  itemPosition,
+  scrollPosition,
+}: CarouselItemProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const offset = itemPosition - scrollPosition.get();
     const distance = Math.abs(offset);
@@ -169,4 +174,4 @@ function CarouselItem({ set, width, itemPosition, scrollPosition }: CarouselItem
       <BoosterWrapper set={set} width={width} />
     </Animated.View>
   );
-}
+});

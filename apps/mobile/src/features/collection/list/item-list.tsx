@@ -50,15 +50,8 @@ export function ItemList(props: ItemListProps) {
     onRefresh,
   } = props;
   const [openItem, setOpenItem] = useState<CollectionItem | null>(null);
-  const {
-    data,
-    isError,
-    refetch,
-    isPlaceholderData,
-    isFetchNextPageError,
-    hasNextPage,
-    fetchNextPage,
-  } = useCollectionItems(search, !isSearchLoaded || openItem !== null);
+  const { data, isError, refetch, isPlaceholderData, isFetchNextPageError, fetchNextPage } =
+    useCollectionItems(search, !isSearchLoaded || openItem !== null);
   const addCopy = useAddListedCopy();
   const prefetchCardDetail = usePrefetchCardDetail();
   const tileWidth = useGridCardWidth(GRID_COLUMN_COUNT);
@@ -69,7 +62,7 @@ export function ItemList(props: ItemListProps) {
   const hasNumbers = shownSearch.sort.field === "number";
   const addFromTile = needsAddButtons(shownSearch) ? addCopy : undefined;
   const loadNextPage = () => {
-    if (hasNextPage && !isPlaceholderData) {
+    if (data?.hasNextPage) {
       void fetchNextPage({ cancelRefetch: false });
     }
   };

@@ -23,22 +23,23 @@ const UNUSED_RESULT_LIFETIME_MS = 1000;
 export interface SearchResult {
   search: CollectionSearch;
   items: CollectionItem[];
+  hasNextPage: boolean;
 }
 
 function mergePages({ pages }: { pages: SearchResult[] }): SearchResult {
-  return pages.reduce((first, second) => ({ ...first, items: [...first.items, ...second.items] }));
+  return pages.reduce((first, second) => ({ ...second, items: [...first.items, ...second.items] }));
 }
 
 function getItemsOptions(database: AppDatabase, search: CollectionSearch) {
   return infiniteQueryOptions({
     queryKey: [...ITEMS_QUERY_KEY, search],
-    queryFn: async ({ pageParam: offset }): Promise<SearchResult> => ({
-      search,
-      items: await listCollectionItems(database, search, { offset }),
-    }),
+    queryFn: async ({ pageParam: offset }): Promise<SearchResult> => {
+      const items = await listCollectionItems(database, search, { offset });
+      return { search, items, hasNextPage: items.length === PAGE_SIZE };
+    },
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
-      lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
+      lastPage.hasNextPage ? pages.length * PAGE_SIZE : undefined,
     gcTime: UNUSED_RESULT_LIFETIME_MS,
   });
 }

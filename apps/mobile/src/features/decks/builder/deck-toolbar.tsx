@@ -13,6 +13,7 @@ import { Button, IconButton } from "../../../components/ui";
 import { isPoolDeck } from "../deck-details";
 import type { DeckEditor } from "./deck-editor";
 import { MissingCardsSheet } from "./missing-cards-sheet";
+import { useBasicLands } from "./use-basic-lands";
 import { useMissingCards } from "./use-deck-totals";
 import { useViewMode } from "./use-view-mode";
 
@@ -47,6 +48,8 @@ export function DeckToolbar({ editor }: { editor: DeckEditor }) {
     editor,
     ({ deck }) => !isPoolDeck(deck) && deck.entries.length > 0,
   );
+  // Loaded with the deck, so that their sheet opens at its full height.
+  useBasicLands(editor);
   const openBasicLands = () => editor.getState().openSheet({ kind: "basicLands" });
   return (
     <View className="flex-row items-center gap-2">

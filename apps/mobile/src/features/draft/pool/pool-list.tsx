@@ -15,6 +15,7 @@ export function PoolList({ cards, automaticCardIds }: PoolListProps) {
   const rows = ["curve" as const, ...groupByColor(cards)];
   return (
     <SheetList
+      hasTallRows
       data={rows}
       keyExtractor={(row) => (row === "curve" ? row : row.key)}
       getItemType={(row) => (row === "curve" ? row : "group")}

@@ -83,6 +83,7 @@ export function ResultList({ session, pool }: { session: FinishedSession; pool: 
   return (
     <>
       <List
+        hasTallRows
         data={buildRows(section, pool, reviews)}
         keyExtractor={(row, index) => `${row.type}-${index}`}
         getItemType={(row) => row.type}
