@@ -6,3 +6,4 @@ export { MagicLinkScreen } from "./magic-link-screen";
 export { SignInScreen } from "./sign-in-screen";
 export { useEntitlementUpload } from "./use-entitlement-upload";
 export { useSessionActions } from "./use-session-actions";
+export { useSignedInAction } from "./use-signed-in-action";

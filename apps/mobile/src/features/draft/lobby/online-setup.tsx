@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useSession } from "../../../api";
 import { Banner, Button, SectionTitle, SegmentedControl, Text } from "../../../components/ui";
 import { useIsOnline, useStoredValue } from "../../../services";
+import { useSignedInAction } from "../../account";
 import { DisplayNameBanner } from "../online/display-name-banner";
 import { useCreatePod } from "../online/pod-hooks";
 import { PICK_SECONDS_PREFERENCE } from "./lobby-preferences";
@@ -62,18 +63,16 @@ export function PickTimerChoice() {
 }
 
 export function OnlineActions({ set }: { set: CardSet }) {
-  const { session } = useSession();
   const { difficulty, requestAccess } = useDifficultyChoice();
   const { value: pickSeconds } = useStoredValue(PICK_SECONDS_PREFERENCE);
   const createMutation = useCreatePod();
 
   async function createPod() {
-    if (session === null) {
-      router.navigate("/sign-in");
-    } else if (await requestAccess()) {
+    if (await requestAccess()) {
       createMutation.mutateOnce({ setId: set.id, difficulty, pickSeconds });
     }
   }
+  const signInAndCreatePod = useSignedInAction(() => void createPod());
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -87,7 +86,7 @@ export function OnlineActions({ set }: { set: CardSet }) {
         label="Create pod"
         className="grow"
         isLoading={createMutation.isPending}
-        onPress={() => void createPod()}
+        onPress={signInAndCreatePod}
       />
     </View>
   );

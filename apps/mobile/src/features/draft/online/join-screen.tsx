@@ -19,6 +19,7 @@ import {
   Text,
 } from "../../../components/ui";
 import { useCardSet, useDatabase } from "../../../database";
+import { useSignedInAction } from "../../account";
 import { CatalogOffer } from "./catalog-offer";
 import { describeDraftError, joinPod, previewPod } from "./draft-endpoints";
 import { getPodRoute } from "./pod-hooks";
@@ -66,7 +67,7 @@ export function JoinScreen() {
       onSuccess: ({ pod }) => pod && router.replace(getPodRoute(pod.id)),
     }),
   );
-  const submitForm = () => (session ? void joinWithCode() : router.navigate("/sign-in"));
+  const submitForm = useSignedInAction(() => void joinWithCode());
 
   return (
     <Screen

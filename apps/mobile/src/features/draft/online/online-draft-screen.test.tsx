@@ -215,3 +215,27 @@ test("Sign in to join opens Sign-in before a code is typed", async () => {
 
   expect(screen).toHavePathname("/sign-in");
 });
+
+test("signing in from an invitation joins its pod", async () => {
+  await leavePod(guest.client, pod.id);
+  renderApp(services, `/draft/join?code=${pod.code}`);
+  await pressButton("Sign in to join");
+
+  fireEvent.changeText(screen.getByLabelText("Email"), "guest@example.com");
+  fireEvent.changeText(screen.getByLabelText("Password"), PASSWORD);
+  await pressButton("Sign in");
+
+  expect(await screen.findByText("2 of 8")).toBeOnTheScreen();
+});
+
+test("leaving Sign-in without an account sends no request to join", async () => {
+  renderApp(services, `/draft/join?code=${pod.code}`);
+  await pressButton("Sign in to join");
+
+  await pressButton("Back");
+
+  expect(screen).toHavePathname("/draft/join");
+  expect(services.apiAdapter).not.toHaveBeenCalledWith(
+    expect.objectContaining({ url: expect.stringContaining(pod.code) }),
+  );
+});
