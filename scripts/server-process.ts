@@ -33,10 +33,10 @@ function readServerUrl(stdout: Readable): Promise<string | undefined> {
 }
 
 /**
- * Builds and starts the Go dev server on a free loopback port, with a scratch database on the
+ * Builds and starts the Go dev server on a loopback `port`, by default a free one, with a scratch database on the
  * PostgreSQL server of `DATABASE_URL`. It imports the catalog in `catalogDirectory` if given.
  */
-export async function startDevServer({ catalogDirectory = "" } = {}): Promise<DevServer> {
+export async function startDevServer({ catalogDirectory = "", port = 0 } = {}): Promise<DevServer> {
   const directory = await mkdtemp(path.join(tmpdir(), "cardloft-server-"));
   const executablePath = path.join(directory, "server.exe");
   // `go run` would not forward SIGTERM to the server.
@@ -47,7 +47,7 @@ export async function startDevServer({ catalogDirectory = "" } = {}): Promise<De
     stdio: ["ignore", "pipe", "inherit"],
     env: {
       ...process.env,
-      HTTP_ADDRESS: "127.0.0.1:0",
+      HTTP_ADDRESS: `127.0.0.1:${port}`,
       CATALOG_DIRECTORY: catalogDirectory,
       MEDIA_DIRECTORY: path.join(directory, "media"),
       LOG_LEVEL: "error",
