@@ -9,6 +9,7 @@ export interface MenuAction {
   description?: string;
   isDestructive?: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
 interface MenuSheetProps extends Pick<SheetProps, "isOpen" | "onClose" | "title" | "subtitle"> {
@@ -28,7 +29,7 @@ export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps) {
 export function MenuList({ actions, onClose }: Pick<MenuSheetProps, "actions" | "onClose">) {
   return (
     <ListPanel>
-      {actions.map(({ label, icon, description, isDestructive, onPress }) => (
+      {actions.map(({ label, icon, description, isDestructive, onPress, onPressIn }) => (
         <ListItem
           key={label}
           title={label}
@@ -38,6 +39,7 @@ export function MenuList({ actions, onClose }: Pick<MenuSheetProps, "actions" | 
           leading={
             <IconBadge icon={icon} size={36} colorRole={isDestructive ? "negative" : "brand"} />
           }
+          onPressIn={onPressIn}
           onPress={() => {
             onClose();
             onPress();

@@ -73,7 +73,7 @@ function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps) 
               variant="plain"
               size="small"
               onPress={() => {
-                startTransition(handleClose);
+                handleClose();
                 onActionPress?.();
               }}
             />

@@ -25,6 +25,7 @@ import {
   saveRevealedCount,
 } from "./queries/pack-queries";
 
+/** Invalidated while the Boosters tab is covered, so that it is current when the user returns. */
 const HISTORY_QUERY_KEY = ["boosters", "history"];
 
 function getHistoryOptions(database: AppDatabase, game: GameCode) {
@@ -116,6 +117,7 @@ export function useOpenPack(onOpened: (packId: string) => void): (set: CardSet) 
     onSuccess: (pack) => {
       queryClient.setQueryData(getPackQueryKey(pack.id), pack);
       onOpened(pack.id);
+      void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
     },
   });
   const unlock = useCallback(() => {
@@ -158,7 +160,6 @@ export function useDecidePack(pack: OpenedPack) {
         return;
       }
       updateCachedPack({ outcome: OUTCOME_BY_DECISION[decision] });
-      // The Boosters tab has its best pulls rendered when the user returns to it.
       void queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
       if (decision === "add") {
         void queryClient.invalidateQueries({ queryKey: COLLECTION_QUERY_KEY });

@@ -2,6 +2,7 @@ export { ConditionField } from "./entry/condition-field";
 export { PrintingPickerSheet, usePrefetchPrintings } from "./entry/printing-picker-sheet";
 export { VariantField } from "./entry/variant-field";
 export { COLLECTION_QUERY_KEY } from "./hooks/query-keys";
+export { getPricesOptions } from "./hooks/query-options";
 export { useCurrentPrices, useTopSets, useValueSummary } from "./hooks/use-collection-data";
 export { useAddCopies, useUndoChanges } from "./hooks/use-entry-mutations";
 export { useDailyPriceRefresh } from "./prices/use-price-refresh";

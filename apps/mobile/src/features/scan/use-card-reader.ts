@@ -3,6 +3,7 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/r
 
 import { useDatabase, type AppDatabase } from "../../database";
 import { useHaptics, useServices } from "../../services";
+import { getPricesOptions } from "../collection";
 import { identifyCard, type ScanScope } from "./identify-card";
 import { readCardPhoto, type CardPhoto } from "./read-card-photo";
 import { loadNameIndex } from "./scan-queries";
@@ -28,7 +29,12 @@ export function useCardReader(scope: ScanScope, isCameraReady: boolean) {
     mutationFn: async (takePhoto: () => Promise<CardPhoto>) => {
       const getNameIndex = () => queryClient.fetchQuery(nameIndexOptions);
       const reading = await readCardPhoto(services, await takePhoto(), getNameIndex);
-      return identifyCard(database, reading, scope);
+      const outcome = await identifyCard(database, reading, scope);
+      if (outcome.kind === "matched") {
+        // The best candidate then appears with its price.
+        await queryClient.prefetchQuery(getPricesOptions(database, [outcome.candidates[0].id]));
+      }
+      return outcome;
     },
     onSuccess: (outcome) => playHaptic(outcome.kind === "matched" ? "selection" : "warning"),
     onError: () => playHaptic("warning"),

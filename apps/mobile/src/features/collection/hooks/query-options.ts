@@ -5,6 +5,7 @@ import { queryOptions } from "@tanstack/react-query";
 import type { AppDatabase } from "../../../database";
 import { listEntries } from "../queries/entry-queries";
 import type { TotalsScope, VirtualFilter } from "../queries/filters";
+import { listImports } from "../queries/import-queries";
 import { listBinders } from "../queries/list-queries";
 import { getPrintingOverview, listDecksUsingCard } from "../queries/ownership-queries";
 import { listCurrentPrices } from "../queries/price-queries";
@@ -67,5 +68,12 @@ export function getBreakdownOptions(database: AppDatabase, scope: TotalsScope) {
   return queryOptions({
     queryKey: [...COLLECTION_QUERY_KEY, "breakdown", scope],
     queryFn: () => getValueBreakdown(database, scope),
+  });
+}
+
+export function getImportsOptions(database: AppDatabase) {
+  return queryOptions({
+    queryKey: [...COLLECTION_QUERY_KEY, "imports"],
+    queryFn: () => listImports(database),
   });
 }

@@ -1,4 +1,5 @@
 import { getGame } from "@cardloft/rules/games";
+import { useQuery } from "@tanstack/react-query";
 
 import { formatCount, formatDate } from "../../../components/format";
 import {
@@ -9,12 +10,13 @@ import {
   showToast,
   useConfirmation,
 } from "../../../components/ui";
+import { useDatabase } from "../../../database";
 import type { CollectionImportRow } from "../../../database/tables/collection";
 import { useServices } from "../../../services";
-import { useCollectionQuery } from "../hooks/use-collection-query";
+import { getImportsOptions } from "../hooks/query-options";
 import { useCollectionMutation } from "../hooks/use-entry-mutations";
 import { joinDetails } from "../labels";
-import { listImports, undoImport } from "../queries/import-queries";
+import { undoImport } from "../queries/import-queries";
 
 interface UndoImportButtonProps {
   label: string;
@@ -59,7 +61,7 @@ export function UndoImportButton({ label, savedImport, onUndone }: UndoImportBut
 }
 
 export function ImportHistory() {
-  const { data: imports = [] } = useCollectionQuery(["imports"], listImports);
+  const { data: imports = [] } = useQuery(getImportsOptions(useDatabase()));
   if (imports.length === 0) {
     return null;
   }

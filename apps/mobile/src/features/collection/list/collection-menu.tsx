@@ -1,4 +1,5 @@
 import type { GameCode } from "@cardloft/rules/cards";
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import ChartPie from "lucide-react-native/icons/chart-pie";
@@ -11,8 +12,10 @@ import { useState } from "react";
 
 import { formatCount } from "../../../components/format";
 import { IconButton, MenuSheet, type MenuAction } from "../../../components/ui";
+import { useDatabase } from "../../../database";
 import { useServices } from "../../../services";
 import { CollectionExportSheet } from "../export/collection-export-sheet";
+import { getImportsOptions } from "../hooks/query-options";
 import { useValueSummary } from "../hooks/use-collection-data";
 import { useCollectionMutation, useUndoToast } from "../hooks/use-entry-mutations";
 import { clearVirtualEntries } from "../queries/entry-queries";
@@ -28,6 +31,8 @@ export function CollectionMenu({ game, onRefreshPrices }: CollectionMenuProps) {
   const [openSheet, setOpenSheet] = useState<"menu" | "export" | null>(null);
   const virtualQuantity = useValueSummary(game).data?.virtualQuantity ?? 0;
   const { now } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
   const showUndoToast = useUndoToast();
   const { mutate: clearVirtualCards } = useCollectionMutation(
     (database, gameCode: GameCode) => clearVirtualEntries(database, gameCode, now()),
@@ -41,6 +46,7 @@ export function CollectionMenu({ game, onRefreshPrices }: CollectionMenuProps) {
       description: "From ManaBox, Moxfield and other apps",
       icon: FileDown,
       onPress: () => router.push("/collection/import"),
+      onPressIn: () => void queryClient.prefetchQuery(getImportsOptions(database)),
     },
     {
       label: "Export",
