@@ -1,6 +1,6 @@
 import { buildCard } from "@cardloft/rules/testing";
 
-import { fitFontSize, getSideFaces } from "./card-layout";
+import { fitFontSize, getSideFaces, truncateRulesText } from "./card-layout";
 
 const BOX = { width: 240, height: 120, minimumFontSize: 6, maximumFontSize: 15 };
 
@@ -29,4 +29,12 @@ test("a split card shows both faces on its front", () => {
   const card = buildTwoFacedCard("split");
 
   expect(getSideFaces(card, "front").map((face) => face.name)).toEqual(["Day", "Night"]);
+});
+
+test("truncated rules text keeps its last symbol whole", () => {
+  expect(truncateRulesText("Add {W}{U}. Draw a card.", 6)).toBe("Add {W}{U}.…");
+});
+
+test("rules text within the limit is not truncated", () => {
+  expect(truncateRulesText("Draw a card.", 20)).toBe("Draw a card.");
 });
