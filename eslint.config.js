@@ -75,6 +75,15 @@ module.exports = defineConfig([
     files: [`${SOURCE}/**/*.{ts,tsx}`],
     rules: {
       "no-restricted-globals": ["error", "__DEV__"],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXAttribute[name.name='className'] ~ JSXAttribute[name.name='style'] > * > ArrayExpression",
+          message:
+            "Beside className, pass style as an object: NativeWind appends to a memoised array.",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         {

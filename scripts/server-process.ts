@@ -33,8 +33,8 @@ function readServerUrl(stdout: Readable): Promise<string | undefined> {
 }
 
 /**
- * Builds and starts the Go dev server on a loopback `port`, by default a free one, with a scratch database on the
- * PostgreSQL server of `DATABASE_URL`. It imports the catalog in `catalogDirectory` if given.
+ * Builds and starts the Go dev server on a loopback `port`, by default a free one, with a scratch
+ * database at `DATABASE_URL`. It imports the catalog in `catalogDirectory` if given.
  */
 export async function startDevServer({ catalogDirectory = "", port = 0 } = {}): Promise<DevServer> {
   const directory = await mkdtemp(path.join(tmpdir(), "cardloft-server-"));

@@ -11,6 +11,6 @@ export function getGradientStyle(
   direction: GradientDirection = "to bottom right",
 ): ViewStyle & { backgroundImage: string } {
   const gradient = `linear-gradient(${direction}, ${colorStops.join(", ")})`;
-  // React Native drops the prefix in 0.87.
+  // React Native 0.86 reads the first key. The preview reads the second, as 0.87 and later do.
   return { experimental_backgroundImage: gradient, backgroundImage: gradient };
 }

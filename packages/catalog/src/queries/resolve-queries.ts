@@ -134,8 +134,8 @@ async function createRequests(
   const lookupLists = references.map(({ name }) => (name ? listNameLookups(name) : []));
   const nameKeys = new Set(lookupLists.flat().map((lookup) => lookup.nameKey));
   const cardsByNameKey = await loadCardsByNameKey(database, games, [...nameKeys]);
-  const namesSet = references.some(({ setCode, setName }) => setCode || setName);
-  const listSetIds = namesSet ? await loadSetResolver(database, games) : () => [];
+  const hasSetReference = references.some(({ setCode, setName }) => setCode || setName);
+  const listSetIds = hasSetReference ? await loadSetResolver(database, games) : () => [];
 
   return references.map((reference, index) => {
     const cards = (lookupLists[index] ?? []).flatMap(({ nameKey, isNonDeckCard }) =>

@@ -129,20 +129,3 @@ export function parseGame(cell: string): GameCode | undefined {
   const key = getNameKey(cell);
   return GAMES.find((game) => key === game.code || key.startsWith(getNameKey(game.name)))?.code;
 }
-
-const ISO_DATE =
-  /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{3})?)?)\d*(Z|[+-]\d\d:\d\d)?)?$/;
-const DATE_TO_STRING_FORMAT = /^\w{3} \w{3} \d\d \d{4} [\d:]{8} GMT[+-]\d{4}/;
-
-/**
- * Returns epoch milliseconds for a year-first date or the output of `Date.toString`. A date without
- * a time is noon UTC. Day-first and month-first dates cannot be told apart and give undefined.
- */
-export function parseTimestamp(cell: string): number | undefined {
-  const [, year, month, day, time = "12:00", zone = "Z"] = ISO_DATE.exec(cell) ?? [];
-  const text = year
-    ? `${year}-${month}-${day}T${time}${zone}`
-    : DATE_TO_STRING_FORMAT.exec(cell)?.[0];
-  const timestamp = Date.parse(text ?? "");
-  return timestamp >= 0 ? timestamp : undefined;
-}

@@ -16,9 +16,9 @@ import {
   parseGame,
   parseLanguage,
   parseQuantity,
-  parseTimestamp,
   type Finish,
 } from "./cell-values";
+import { parseTimestamp } from "./parse-timestamp";
 import type { FileLayout } from "./file-layout";
 import { ColumnLookup, RowCells } from "./row-cells";
 

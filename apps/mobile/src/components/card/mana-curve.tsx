@@ -38,10 +38,10 @@ export function ManaCurve({ counts, height = 52 }: ManaCurveProps) {
           </Text>
           <View
             className="w-full rounded-b rounded-t-lg bg-border"
-            style={[
-              { height: Math.max(MINIMUM_BAR_HEIGHT, (count / maximumCount) * height) },
-              count > 0 && barStyle,
-            ]}
+            style={{
+              height: Math.max(MINIMUM_BAR_HEIGHT, (count / maximumCount) * height),
+              ...(count > 0 && barStyle),
+            }}
           />
           <Text variant="caption" color="subtle" isTabular>
             {label}

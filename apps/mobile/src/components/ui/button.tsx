@@ -58,13 +58,11 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 active:opacity-75 ${sizeClasses} ${borderClasses} ${isDisabled ? "opacity-45" : ""} ${className}`}
-      style={[
-        variant === "filled" && getGradientStyle(gradient),
-        {
-          backgroundColor: colors.background,
-          boxShadow: hasGlow ? `0 6px 16px ${gradient[1]}47` : undefined,
-        },
-      ]}
+      style={{
+        ...(variant === "filled" && getGradientStyle(gradient)),
+        backgroundColor: colors.background,
+        boxShadow: hasGlow ? `0 6px 16px ${gradient[1]}47` : undefined,
+      }}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors.content} />}
       {Glyph && !isLoading && <Glyph size={size === "large" ? 20 : 18} color={colors.content} />}

@@ -60,14 +60,17 @@ export function Text({
   className,
   ...props
 }: TextProps) {
+  // In the preview NativeWind appends to the `style` array, so a memoised one would keep old classes.
+  "use no memo";
   const colorStyles = COLOR_STYLES[useScopedColorScheme()];
+  const textStyle = [TEXT_STYLES[variant], colorStyles[color], isTabular && styles.tabular, style];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // NativeWind's wrapper is a second component, which text without classes does not need.
       cssInterop={className !== undefined}
       className={className}
-      style={[TEXT_STYLES[variant], colorStyles[color], isTabular && styles.tabular, style]}
+      style={textStyle}
       {...props}
     />
   );

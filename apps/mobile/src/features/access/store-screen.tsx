@@ -37,9 +37,7 @@ function CrownBadge() {
       className="h-11 w-11 items-center justify-center rounded-[15px]"
       style={getGradientStyle(gradient)}
     >
-      <View>
-        <Crown size={24} color={onGradient} />
-      </View>
+      <Crown size={24} color={onGradient} />
     </View>
   );
 }

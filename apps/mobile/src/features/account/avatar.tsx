@@ -11,7 +11,7 @@ export function Avatar({ user, size }: { user: User; size: number }) {
     <View
       aria-hidden
       className="items-center justify-center rounded-full"
-      style={[{ width: size, height: size }, getGradientStyle(gradient)]}
+      style={{ width: size, height: size, ...getGradientStyle(gradient) }}
     >
       <Text variant={size > 48 ? "title" : "headline"} color="white" allowFontScaling={false}>
         {initial.toUpperCase()}

@@ -2,30 +2,30 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useSession } from "../../api";
+import { useDatabaseClaim } from "../sync";
 
 /**
  * Returns a function that calls `action`. Without a session it opens Sign-in instead, and calls
- * `action` if the user returns to this screen signed in.
+ * `action` if the user returns to this screen signed in, after any choice about another account's data.
  */
 export function useSignedInAction(action: () => void): () => void {
   const { session } = useSession();
   const isFocused = useIsFocused();
   const isPendingRef = useRef(false);
-
-  const resumeAction = useEffectEvent(() => {
-    if (isPendingRef.current && session) {
-      action();
-    }
-    isPendingRef.current = false;
-  });
+  const isSignedIn = session !== null;
+  const isClaimed = useDatabaseClaim(session?.user).data === null;
+  const runAction = useEffectEvent(action);
   useEffect(() => {
-    if (isFocused) {
-      resumeAction();
+    if (isFocused && !isSignedIn) {
+      isPendingRef.current = false;
+    } else if (isFocused && isClaimed && isPendingRef.current) {
+      isPendingRef.current = false;
+      runAction();
     }
-  }, [isFocused]);
+  }, [isFocused, isSignedIn, isClaimed]);
 
   return () => {
-    if (session) {
+    if (isSignedIn) {
       action();
     } else {
       isPendingRef.current = true;

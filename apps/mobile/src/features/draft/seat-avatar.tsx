@@ -38,10 +38,12 @@ export function SeatAvatar({ seat, size = SEAT_AVATAR_SIZE, icon }: SeatAvatarPr
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
-      style={[
-        { width: size, height: size, backgroundColor: colors.container },
-        isFilled && getGradientStyle(colors.gradient),
-      ]}
+      style={{
+        width: size,
+        height: size,
+        backgroundColor: colors.container,
+        ...(isFilled && getGradientStyle(colors.gradient)),
+      }}
     >
       {shownIcon ? (
         <Icon

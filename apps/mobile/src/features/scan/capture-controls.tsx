@@ -60,13 +60,11 @@ export function CaptureControls(props: CaptureControlsProps) {
           className="flex-1 items-center justify-center rounded-full"
           style={getGradientStyle(gradient)}
         >
-          <View>
-            {isBusy ? (
-              <ActivityIndicator color={onGradient} />
-            ) : (
-              <ScanLine size={30} color={onGradient} />
-            )}
-          </View>
+          {isBusy ? (
+            <ActivityIndicator color={onGradient} />
+          ) : (
+            <ScanLine size={30} color={onGradient} />
+          )}
         </View>
       </Pressable>
       <SideButton

@@ -12,10 +12,11 @@ function TabBarScrim() {
   return (
     <View
       className="absolute inset-x-0 bottom-0"
-      style={[
-        { height, pointerEvents: "none" },
-        getGradientStyle([`${background}00`, `${background} 60%`], "to bottom"),
-      ]}
+      style={{
+        height,
+        pointerEvents: "none",
+        ...getGradientStyle([`${background}00`, `${background} 60%`], "to bottom"),
+      }}
     />
   );
 }

@@ -1,13 +1,13 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import type { User } from "../../api";
 import { useDatabase } from "../../database";
 import { useServices } from "../../services";
-import { ACCESS_QUERY_KEY } from "../access";
 import { AccountSwitchSheet } from "./account-switch-sheet";
-import { claimDatabase, getOwner, switchOwner, type ForeignDataChoice } from "./owner-queries";
+import { switchOwner, type ForeignDataChoice } from "./owner-queries";
 import { useBackgroundSync } from "./use-background-sync";
+import { useDatabaseClaim } from "./use-database-claim";
 
 function BackgroundSync({ userId }: { userId: string }) {
   useBackgroundSync(userId);
@@ -26,20 +26,7 @@ export function SyncHost({ user, onSignOut }: SyncHostProps) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   const account = { userId: user.id, email: user.email };
-  const { data: foreignData, refetch: refetchClaim } = useQuery({
-    queryKey: ["sync", "claim", user.id],
-    queryFn: async () => {
-      const result = await claimDatabase(database, account);
-      clock.setOffsetMs((await getOwner(database))?.clockOffsetMs ?? 0);
-      // A claim can remove the previous owner's unlocks.
-      void queryClient.invalidateQueries({ queryKey: ACCESS_QUERY_KEY });
-      return result;
-    },
-    staleTime: "static",
-    gcTime: 0,
-    // Nothing syncs before the claim, so it is retried with backoff until it succeeds.
-    retry: true,
-  });
+  const { data: foreignData, refetch: refetchClaim } = useDatabaseClaim(user);
   const accountSwitch = useMutation({
     mutationFn: (choice: ForeignDataChoice) => switchOwner(database, account, choice),
     onSuccess: () => Promise.all([refetchClaim(), queryClient.invalidateQueries()]),

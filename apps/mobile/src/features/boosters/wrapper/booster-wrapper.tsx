@@ -20,7 +20,8 @@ const SHADING_STYLE = getGradientStyle(
     "#FFFFFF00 26%",
     "#FFFFFF00 74%",
     "#FFFFFF24 86%",
-    "#00000000 92%",
+    // iOS would draw transparent black as the previous colour, which turns the shadow grey.
+    "#01010100 92%",
     "#00000073",
   ],
   "to right",

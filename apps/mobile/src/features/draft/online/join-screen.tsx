@@ -49,7 +49,7 @@ export function JoinScreen() {
   const { session } = useSession();
   const client = useApiClient();
   const database = useDatabase();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(joinSchema),
     values: { code: linkedCode },
   });
@@ -67,7 +67,9 @@ export function JoinScreen() {
       onSuccess: ({ pod }) => pod && router.replace(getPodRoute(pod.id)),
     }),
   );
-  const submitForm = useSignedInAction(() => void joinWithCode());
+  const signInAndJoin = useSignedInAction(() => void joinWithCode());
+  const submitForm = () =>
+    !session && getValues("code") === "" ? router.navigate("/sign-in") : signInAndJoin();
 
   return (
     <Screen

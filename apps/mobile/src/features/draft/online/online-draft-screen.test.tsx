@@ -5,10 +5,13 @@ import { AxiosError } from "axios";
 import { AppState } from "react-native";
 
 import { createMemoryServer } from "../../../../dev/server";
+import { openServicesDatabase } from "../../../../test/collection-fixture";
 import { pressButton } from "../../../../test/press-button";
 import { renderApp } from "../../../../test/render-app";
 import { createTestServices } from "../../../../test/test-services";
 import { createApiClient, signUp } from "../../../api";
+import { addCopies } from "../../collection/queries";
+import { adoptRows, claimDatabase } from "../../sync/owner-queries";
 import { createPod, joinPod, leavePod, listPods, startPod } from "./draft-endpoints";
 
 const SET = { id: "mtg:tst", isDraftable: true, boosterSlots: PLAY_BOOSTER_SLOTS };
@@ -216,16 +219,36 @@ test("Sign in to join opens Sign-in before a code is typed", async () => {
   expect(screen).toHavePathname("/sign-in");
 });
 
+async function signInAsGuest() {
+  fireEvent.changeText(screen.getByLabelText("Email"), "guest@example.com");
+  fireEvent.changeText(screen.getByLabelText("Password"), PASSWORD);
+  await pressButton("Sign in");
+}
+
 test("signing in from an invitation joins its pod", async () => {
   await leavePod(guest.client, pod.id);
   renderApp(services, `/draft/join?code=${pod.code}`);
   await pressButton("Sign in to join");
 
-  fireEvent.changeText(screen.getByLabelText("Email"), "guest@example.com");
-  fireEvent.changeText(screen.getByLabelText("Password"), PASSWORD);
-  await pressButton("Sign in");
+  await signInAsGuest();
 
   expect(await screen.findByText("2 of 8")).toBeOnTheScreen();
+});
+
+test("an invitation waits for the choice about another account's data", async () => {
+  await leavePod(guest.client, pod.id);
+  const database = await openServicesDatabase(services);
+  await claimDatabase(database, { userId: host.session.user.id, email: "host@example.com" });
+  await addCopies(database, [{ card: buildBoosterCards()[0], quantity: 1 }], services);
+  await adoptRows(database, host.session.user.id);
+  renderApp(services, `/draft/join?code=${pod.code}`);
+  await pressButton("Sign in to join");
+
+  await signInAsGuest();
+  await screen.findByText("Switch accounts");
+  await advanceTime(1000);
+
+  expect(screen).toHavePathname("/draft/join");
 });
 
 test("leaving Sign-in without an account sends no request to join", async () => {
