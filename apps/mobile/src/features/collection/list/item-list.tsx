@@ -109,6 +109,8 @@ export function ItemList(props: ItemListProps) {
   return (
     <>
       <List
+        // With the list's row heights still cached, the grid would mount several screens of cards.
+        key={layout}
         ref={listRef}
         data={buildListRows(data?.items ?? [], layout)}
         keyExtractor={getPositionKey}

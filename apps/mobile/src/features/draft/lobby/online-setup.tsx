@@ -10,6 +10,7 @@ import { useIsOnline, useStoredValue } from "../../../services";
 import { useSignedInAction } from "../../account";
 import { DisplayNameBanner } from "../online/display-name-banner";
 import { useCreatePod } from "../online/pod-hooks";
+import { useSetCards } from "../online/use-set-cards";
 import { PICK_SECONDS_PREFERENCE } from "./lobby-preferences";
 import { useDifficultyChoice } from "./use-difficulty-choice";
 
@@ -66,6 +67,8 @@ export function OnlineActions({ set }: { set: CardSet }) {
   const { difficulty, requestAccess } = useDifficultyChoice();
   const { value: pickSeconds } = useStoredValue(PICK_SECONDS_PREFERENCE);
   const createMutation = useCreatePod();
+  // Loaded ahead, since the pod's lobby waits for them.
+  useSetCards(set.id);
 
   async function createPod() {
     if (await requestAccess()) {

@@ -1,29 +1,18 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { useKeepAwake } from "expo-keep-awake";
 import DoorClosed from "lucide-react-native/icons/door-closed";
 
 import { ApiError } from "../../../api";
 import { Button, EmptyState, navigateBack, QueryState } from "../../../components/ui";
-import { useDatabase } from "../../../database";
 import { PickScreen } from "../pick/pick-screen";
 import { CatalogOffer } from "./catalog-offer";
 import { describeDraftError } from "./draft-endpoints";
-import { getSetCards } from "./online-draft-queries";
 import { toPickingSession } from "./online-session";
 import { PodLobby } from "./pod-lobby";
 import { ReconnectBanner } from "./reconnect-banner";
 import { ResultDownload } from "./result-download";
 import { StatusScreen } from "./status-screen";
 import { useDraftConnection, type SeatAddress } from "./use-draft-connection";
-
-/** Loads the whole set once, so that each new pack renders without a query. */
-function useSetCards(setId: string | undefined) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["catalog", "setCards", setId],
-    queryFn: setId === undefined ? skipToken : () => getSetCards(database, setId),
-  });
-}
+import { useSetCards } from "./use-set-cards";
 
 export function ConnectedDraft(address: SeatAddress) {
   const { state, confirmPick } = useDraftConnection(address);
