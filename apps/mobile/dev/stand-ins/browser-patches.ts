@@ -4,6 +4,8 @@ import { Appearance, TextInput } from "react-native";
 const PHONE_BEHAVIOR_STYLES = `
   /* A covered screen keeps its size. At size 0, FlashList would render all of its rows. */
   #root div[style*="display: none"]:not(:empty) { display: flex !important; content-visibility: hidden; }
+  /* A phone detaches the inactive tabs, which the browser would paint beneath the active one. */
+  #root div[style*="z-index: -1"] { content-visibility: hidden; }
   /* Focus must not scroll the clipped container of a sheet that is still sliding in. */
   #root div[style*="bottom: 0px; overflow: hidden"] { overflow: clip !important; }
   /* react-native-web ignores thumbColor on a switch that is on. */
